@@ -1,0 +1,61 @@
+import { DAY, HOUR, MINUTE, toMillis } from "./time.js";
+
+export const DUE_SOON_WINDOW = 24 * HOUR;
+
+/** The colour of a deadline: "normal", "soon" (amber) or "late" (red). */
+export function deadlineState(dueAt, now) {
+	if (dueAt == null) return "normal";
+	const due = toMillis(dueAt);
+	if (now > due) return "late";
+	return now >= due - DUE_SOON_WINDOW ? "soon" : "normal";
+}
+
+/** The deadline that colours a card: its current stage's, while it is open on a live board. */
+export const activeDeadline = (card) =>
+	card.status === "open" && !card.archived ? card.due_at : null;
+
+/** The first instant after `now` at which the colour differs. */
+export function nextCrossing(dueAt, now) {
+	const state = deadlineState(dueAt, now);
+	if (dueAt == null || state === "late") return Infinity;
+	return state === "soon" ? toMillis(dueAt) + 1 : toMillis(dueAt) - DUE_SOON_WINDOW;
+}
+
+export function countStates(deadlines, now) {
+	const counts = { normal: 0, soon: 0, late: 0 };
+	for (const dueAt of deadlines) counts[deadlineState(dueAt, now)] += 1;
+	return counts;
+}
+
+/** The distance between two instants, in the unit that a person would say it in. */
+export function distance(from, to) {
+	const span = Math.abs(toMillis(to) - toMillis(from));
+	const minutes = Math.max(1, Math.round(span / MINUTE));
+	if (minutes < 60) return { amount: minutes, unit: "min" };
+	if (span < 2 * DAY) return { amount: Math.round(span / HOUR), unit: "h" };
+	return { amount: Math.round(span / DAY), unit: "d" };
+}
+
+/** Earliest deadline first, undated cards last, then by number. */
+export function byDeadline(a, b) {
+	if (a.due_at === b.due_at) return a.number - b.number;
+	if (a.due_at == null) return 1;
+	if (b.due_at == null) return -1;
+	// The server writes every instant in one format, in which text order is time order.
+	return a.due_at < b.due_at ? -1 : 1;
+}
+
+/**
+ * Whether a stage that the card has left was finished in time: "met", "missed", or null where
+ * there is nothing to judge. `moves` is the card's history, oldest first.
+ */
+export function stageOutcome(stageId, dueAt, moves) {
+	const standing = moves.filter(
+		(move, index) => move.kind !== "undo" && moves[index + 1]?.kind !== "undo",
+	);
+	const last = standing.findLast((move) =>
+		[move.from_stage_id, move.to_stage_id].includes(stageId),
+	);
+	if (dueAt == null || !last || last.to_stage_id === stageId || last.kind === "cancel") return null;
+	return deadlineState(dueAt, toMillis(last.at)) === "late" ? "missed" : "met";
+}

@@ -1,0 +1,40 @@
+import * as z from "zod";
+import { LIMITS } from "../limits.js";
+import { distinct, id, instant, requiredText, storable, text, version } from "./basics.js";
+
+const clearable = (maximum) => text(maximum).nullable();
+
+const schedule = z
+	.array(z.object({ stage_id: id, due_at: instant.nullish(), holder_id: id.nullish() }))
+	.max(LIMITS.stages)
+	.superRefine(distinct("stage_id", "duplicate_entry"));
+
+export const cardDetails = z.object({
+	title: requiredText(LIMITS.title),
+	customer: clearable(LIMITS.customer).optional(),
+	customer_phone: clearable(LIMITS.phone).optional(),
+	customer_note: clearable(LIMITS.note).optional(),
+});
+
+const cardContent = cardDetails.extend({
+	values: z.record(id, z.union([storable, z.number(), z.null()])).optional(),
+	schedule: schedule.optional(),
+});
+
+export const cardInput = cardContent.extend({ id: id.optional(), stage_id: id.nullish() });
+
+export const cardChangeInput = cardContent.partial().extend({ version, holder_id: id.nullish() });
+
+export const moveInput = z.object({ id, from_stage_id: id, to_stage_id: id.nullable() });
+
+export const messageBody = z.object({ body: requiredText(LIMITS.message) });
+
+export const messageInput = messageBody.extend({ id, created_at: instant.optional() });
+
+export const timeCorrectionInput = z.object({ minutes: z.int().min(1).max(LIMITS.entryMinutes) });
+
+export const timeLogInput = timeCorrectionInput.extend({
+	id,
+	stage_id: id,
+	ended_at: instant.optional(),
+});

@@ -1,0 +1,42 @@
+import * as z from "zod";
+import { LIMITS } from "../limits.js";
+import { isHandle } from "../mentions.js";
+import { PRO_MONTHS } from "../plans.js";
+import { fold } from "../text.js";
+import { email } from "./accounts.js";
+import { day, id, requiredText } from "./basics.js";
+
+const name = requiredText(LIMITS.name);
+const role = z.enum(["admin", "member"]);
+const stageIds = z.array(id).max(5_000);
+
+export const workshopInput = z.object({ id: id.optional(), name, time_zone: requiredText(64) });
+
+export const workshopChangeInput = workshopInput.omit({ id: true }).partial();
+
+export const workshopDeletionInput = z.object({ name });
+
+export const inviteInput = z.object({
+	email,
+	role: role.default("member"),
+	stage_ids: stageIds.default([]),
+});
+
+export const memberChangeInput = z.object({ role, stage_ids: stageIds }).partial();
+
+export const handleInput = z.object({
+	handle: requiredText(LIMITS.handle)
+		.overwrite((handle) => fold(handle).replace(/^@/, ""))
+		.refine(isHandle, "bad_handle"),
+});
+
+export const purchaseInput = z.object({
+	workshop_id: id,
+	plan_id: z.enum(Object.keys(PRO_MONTHS)),
+	receipt: requiredText(500),
+});
+
+export const exportRangeInput = z
+	.object({ from: day, to: day })
+	.partial()
+	.refine(({ from, to }) => !from || !to || from <= to, { error: "range_reversed", path: ["to"] });

@@ -1,0 +1,8 @@
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** Milliseconds since 1970, from either that or an ISO instant. */
+export const toMillis = (instant) => (typeof instant === "string" ? Date.parse(instant) : instant);
+
+export const toIso = (instant) => new Date(instant).toISOString();

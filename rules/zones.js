@@ -1,0 +1,28 @@
+// This build of moment-timezone has no zone data. The server loads all of it, and the app only
+// its workshops' zones, so both read a wall clock by the same table.
+import moment from "moment-timezone/moment-timezone.js";
+import { toMillis } from "./time.js";
+
+const DAY_FORMAT = "YYYY-MM-DD";
+
+export const addZone = (packedZone) => moment.tz.add(packedZone);
+
+export const isKnownZone = (zone) => moment.tz.zone(zone) !== null;
+
+export const inZone = (instant, zone) => moment.tz(toMillis(instant), zone);
+
+export const dayOf = (instant, zone) => inZone(instant, zone).format(DAY_FORMAT);
+
+/** An hour that the clocks skip becomes the next; one that happens twice is the first. */
+export const instantAt = (day, hour, zone) =>
+	moment.tz(`${day} ${hour}`, `${DAY_FORMAT} H`, zone).valueOf();
+
+export const addDays = (day, days) => moment.utc(day).add(days, "days").format(DAY_FORMAT);
+
+export const daysBetween = (from, to) => moment.utc(to).diff(moment.utc(from), "days");
+
+/** The first Monday to Friday after `day`. */
+export function nextWorkingDay(day) {
+	const weekday = moment.utc(day).isoWeekday();
+	return addDays(day, weekday >= 5 ? 8 - weekday : 1);
+}

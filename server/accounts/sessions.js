@@ -1,0 +1,37 @@
+import { DAY, MINUTE } from "../../rules/time.js";
+import { sql } from "../database/sql.js";
+import { hashToken, randomToken } from "../tokens.js";
+
+const LIFETIMES = { session: 180 * DAY, challenge: 10 * MINUTE, reset: DAY };
+
+/** Makes a token for the user that `db` acts as. Only its hash is stored. */
+export async function issueToken(db, purpose) {
+	const token = randomToken();
+	await db.json(sql`
+		insert into sessions values (${hashToken(token)}, request.user_id(), ${purpose},
+			request.now() + make_interval(secs => ${LIFETIMES[purpose] / 1000}))`);
+	return token;
+}
+
+export const openSession = async (tx) => ({
+	token: await issueToken(tx, "session"),
+	user: await tx.value(sql`select app.user_json()`),
+});
+
+/** A session lasts while it is used. Renewing it once a day at most keeps reads free of writes. */
+export const renewSession = (tx, tokenHash) =>
+	tx.json(sql`
+		update sessions set expires_at = request.now() + make_interval(secs => ${LIFETIMES.session / 1000})
+		where token_hash = ${tokenHash}
+			and expires_at < request.now() + make_interval(secs => ${(LIFETIMES.session - DAY) / 1000})`);
+
+export const endSession = (db, tokenHash) =>
+	db.json(sql`delete from sessions where token_hash = ${tokenHash}`);
+
+/** Ends the user's sessions and links, all but `keptHash`, and gives the hashes that ended. */
+export const endOtherSessions = (db, keptHash) =>
+	db.value(sql`
+		with ended as (
+			delete from sessions where user_id = request.user_id() and token_hash is distinct from ${keptHash}
+			returning token_hash)
+		select coalesce(json_agg(token_hash), '[]') from ended`);

@@ -1,0 +1,39 @@
+import { randomUUID } from "node:crypto";
+import { sql } from "../database/sql.js";
+import { Refusal } from "../errors.js";
+import { hashPassword, isRightPassword, readCredentials } from "./passwords.js";
+import { issueToken, openSession } from "./sessions.js";
+import { refuseIfLocked } from "./two-factor.js";
+
+export async function signUp({ database }, { email, password, display_name }) {
+	const passwordHash = await hashPassword(password);
+	return database.asUser(randomUUID()).transaction(async (tx) => {
+		await tx.json(
+			sql`insert into users (id, email, display_name) values (request.user_id(), ${email}, ${display_name})`,
+		);
+		await tx.json(
+			sql`insert into credentials (user_id, password_hash) values (request.user_id(), ${passwordHash})`,
+		);
+		return openSession(tx);
+	});
+}
+
+export async function signIn({ database, now }, { email, password }, address) {
+	const userId = await database.asUser(null).value(sql`select to_json(app.user_id_for(${email}))`);
+	const db = database.asUser(userId);
+	const passwordHash = await db.value(
+		sql`select to_json(password_hash) from credentials where user_id = request.user_id()`,
+	);
+	if (!(await isRightPassword(db, passwordHash, password, `${email} ${address}`))) {
+		throw new Refusal("wrong_credentials");
+	}
+
+	return db.transaction(async (tx) => {
+		const credentials = await readCredentials(tx);
+		// The password may have been changed while this one was being checked.
+		if (credentials.password_hash !== passwordHash) throw new Refusal("wrong_credentials");
+		if (!credentials.totp_enabled) return openSession(tx);
+		refuseIfLocked(credentials, now());
+		return { totp_required: true, challenge: await issueToken(tx, "challenge") };
+	});
+}

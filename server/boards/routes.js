@@ -1,0 +1,73 @@
+import { randomUUID } from "node:crypto";
+import * as z from "zod";
+import { boardChangeInput, boardInput } from "../../rules/inputs/boards.js";
+import { sql } from "../database/sql.js";
+import { wholeList } from "../http/lists.js";
+import * as shapes from "../http/shapes.js";
+import { changeBoard } from "./change-board.js";
+import { listBoards } from "./list-boards.js";
+
+const { array, count } = shapes;
+
+export function boardRoutes(route, { now }) {
+	route(
+		"GET /workshops/:id/boards",
+		{
+			summary:
+				"The boards that the user can access, with counts of the open cards that they can see",
+			query: z.object({ include_archived: z.stringbool().default(false) }),
+			gives: shapes.list(
+				shapes.layout.extend({
+					card_count: count,
+					overdue_count: count,
+					due_soon_count: count,
+					deadlines: array(count).describe("The counted cards' deadlines, in ms since 1970"),
+				}),
+			),
+		},
+		({ db, params, query }) => listBoards(db, params.id, query.include_archived, now),
+	);
+
+	route(
+		"POST /workshops/:id/boards",
+		{
+			summary: "Create a board (admins). A repeated id creates it once",
+			body: boardInput,
+			gives: shapes.board,
+		},
+		({ db, params, body: { id = randomUUID(), ...board } }) =>
+			db.transaction(async (tx) => {
+				await tx.json(sql`select app.create_board(${params.id}, ${id}, ${board})`);
+				return tx.json(sql`select app.read_board(${id})`);
+			}),
+	);
+
+	route(
+		"GET /boards/:id",
+		{ summary: "A board with its visible open cards", gives: shapes.board },
+		({ db, params }) => db.json(sql`select app.read_board(${params.id})`),
+	);
+
+	route(
+		"PATCH /boards/:id",
+		{
+			summary: "Change a board (admins). A stage or field that is left out of its list is deleted",
+			body: boardChangeInput,
+			gives: shapes.board,
+		},
+		({ db, params, body }) => changeBoard(db, params.id, body),
+	);
+
+	route(
+		"GET /workshops/:id/open-cards",
+		{ summary: "The visible open cards of all live boards", gives: shapes.list(shapes.summary) },
+		async ({ db, params }) =>
+			wholeList(
+				await db.json(sql`
+					select concat('[', (
+						select string_agg(app.open_card_summaries(id), ',') from boards
+						where workshop_id = w and not archived), ']')
+					from app.require_role(${params.id}, 'member') w`),
+			),
+	);
+}

@@ -1,0 +1,71 @@
+create function app.field_json(f field_defs) returns json language sql stable
+return json_build_object(
+	'id', f.id, 'label', f.label, 'type', f.type, 'options', f.options, 'required', f.required);
+
+-- A board without its cards.
+create function app.board_json(b boards) returns json language plpgsql stable as $$
+declare
+	live_stages json;
+	deleted_stages json;
+	live_fields json;
+	deleted_fields json;
+begin
+	select
+		json_agg(json_build_object('id', id, 'name', name, 'assignee_ids',
+			array(select user_id from stage_assignees where stage_id = s.id)) order by position)
+			filter (where deleted_at is null),
+		json_agg(json_build_object('id', id, 'name', name)) filter (where deleted_at is not null)
+	into live_stages, deleted_stages from stages s where board_id = b.id;
+
+	select
+		json_agg(app.field_json(f) order by position) filter (where deleted_at is null),
+		json_agg(app.field_json(f) order by deleted_at)
+			filter (where deleted_at > request.now() - app.deleted_field_lifetime())
+	into live_fields, deleted_fields from field_defs f where board_id = b.id;
+
+	return json_build_object(
+		'id', b.id, 'workshop_id', b.workshop_id, 'name', b.name, 'version', b.version,
+		'archived', b.archived, 'position', b.position,
+		'stages', live_stages, 'deleted_stages', coalesce(deleted_stages, '[]'),
+		'fields', coalesce(live_fields, '[]'), 'deleted_fields', coalesce(deleted_fields, '[]'));
+end $$;
+
+-- Adds members to a JSON object as text, which spares the parsing of a large board.
+create function app.with_members(object json, members text) returns text language sql immutable
+return left(object::text, -1) || ',' || members || '}';
+
+-- The open cards that the user can see on a board, as JSON items joined by commas.
+create function app.open_card_summaries(p_board uuid) returns text language plpgsql stable as $$
+begin
+	return (select string_agg(summary, ',') from cards where board_id = p_board and status = 'open');
+end $$;
+
+create function app.visible_board(p_id uuid) returns boards language plpgsql as $$
+declare
+	b boards;
+begin
+	select * into b from boards where id = p_id;
+	if not found then perform app.refuse_unseen('board', p_id); end if;
+	return b;
+end $$;
+
+create function app.read_board(p_id uuid) returns text language plpgsql as $$
+begin
+	return app.with_members(app.board_json(app.visible_board(p_id)),
+		concat('"cards":[', app.open_card_summaries(p_id), ']'));
+end $$;
+
+create function app.announce_board(p_id uuid) returns void language plpgsql as $$
+declare
+	b boards;
+begin
+	select * into b from boards where id = p_id;
+	perform app.emit('board.changed', array[b.workshop_id], array(
+		select m.user_id from memberships m
+		where m.workshop_id = b.workshop_id and m.active and (
+			m.role <> 'member'
+			or (select true from stages s join stage_access a on a.stage_id = s.id
+				where s.board_id = b.id and a.membership_id = m.id limit 1)
+			or (select true from cards c where c.holder_id = m.user_id and c.board_id = b.id limit 1))
+	), app.board_json(b));
+end $$;

@@ -1,0 +1,53 @@
+create function app.create_board(p_workshop uuid, p_id uuid, input jsonb) returns void
+language plpgsql security definer as $$
+declare
+	b boards;
+begin
+	perform app.claim_workshop(p_workshop, 'admin');
+	select * into b from boards where id = p_id;
+	if b.workshop_id <> p_workshop then perform app.refuse('id_taken'); end if;
+	if b.id is not null then return; end if;
+
+	insert into boards (id, workshop_id, name, position)
+	select p_id, p_workshop, input ->> 'name', count(*) from boards where workshop_id = p_workshop
+	returning * into b;
+	perform app.save_stages(b, input -> 'stages');
+	perform app.save_fields(b, input -> 'fields');
+	perform app.announce_board(b.id);
+	perform app.announce_plan(p_workshop);
+end $$;
+
+create function app.claim_board(p_id uuid, p_version int) returns boards language plpgsql as $$
+declare
+	b boards;
+begin
+	perform app.claim_workshop((select workshop_id from boards where id = p_id), 'admin');
+	select * into b from boards where id = p_id;
+	if b.version <> p_version then perform app.refuse('changed_meanwhile'); end if;
+	return b;
+end $$;
+
+create function app.change_board(p_id uuid, input jsonb, conversions jsonb) returns void
+language plpgsql security definer as $$
+declare
+	before boards := app.claim_board(p_id, (input ->> 'version')::int);
+	b boards;
+begin
+	update boards set
+		name = coalesce(input ->> 'name', name),
+		archived = coalesce((input ->> 'archived')::boolean, archived),
+		version = version + 1
+	where id = p_id returning * into b;
+	if before.archived and b.archived and input ?| '{name,stages,fields}' then
+		perform app.refuse('board_archived');
+	end if;
+
+	if input ? 'stages' then perform app.save_stages(b, input -> 'stages'); end if;
+	if input ? 'fields' then perform app.save_fields(b, input -> 'fields'); end if;
+	perform app.convert_values(b, conversions);
+	perform app.announce_board(b.id);
+	if b.archived <> before.archived then
+		perform app.stop_stranded_timers(b.workshop_id);
+		perform app.announce_plan(b.workshop_id);
+	end if;
+end $$;

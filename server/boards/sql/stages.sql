@@ -1,0 +1,70 @@
+create function app.stage_order(p_board uuid) returns uuid[] language plpgsql stable as $$
+begin
+	return array(select id from stages where board_id = p_board and deleted_at is null order by position);
+end $$;
+
+create function app.save_stages(b boards, wanted jsonb) returns void language plpgsql as $$
+declare
+	before uuid[] := app.stage_order(b.id);
+	kept uuid[] := '{}';
+	stage jsonb;
+	saved_id uuid;
+begin
+	if wanted = '[]' then
+		perform app.refuse('last_stage', jsonb_build_object(
+			'count', (select count(*) from cards where board_id = b.id and status = 'open')));
+	end if;
+
+	for stage in select * from jsonb_array_elements(wanted) loop
+		if stage ? 'id' then
+			update stages set name = stage ->> 'name', position = cardinality(kept)
+			where id = (stage ->> 'id')::uuid and id = any (before) returning id into saved_id;
+			if not found then perform app.refuse('unknown_stage'); end if;
+		else
+			insert into stages (workshop_id, board_id, name, position)
+			values (b.workshop_id, b.id, stage ->> 'name', cardinality(kept)) returning id into saved_id;
+		end if;
+		kept := kept || saved_id;
+		if stage ? 'assignee_ids' then
+			perform app.set_assignees(b, saved_id,
+				array(select jsonb_array_elements_text(stage -> 'assignee_ids')::uuid));
+		end if;
+	end loop;
+
+	perform app.delete_stage(s) from stages s where id = any (before) and id <> all (kept);
+	-- Which stages count as later ones has changed, and the trigger works that out again.
+	if kept <> before then update cards set version = version where board_id = b.id and status = 'open'; end if;
+end $$;
+
+create function app.set_assignees(b boards, p_stage uuid, user_ids uuid[]) returns void
+language plpgsql as $$
+declare
+	m memberships;
+begin
+	perform app.require_members(b.workshop_id, user_ids);
+	delete from stage_assignees where stage_id = p_stage;
+	for m in select * from memberships where workshop_id = b.workshop_id and user_id = any (user_ids) loop
+		insert into stage_assignees values (b.workshop_id, p_stage, m.user_id);
+		insert into stage_access values (b.workshop_id, m.id, p_stage) on conflict do nothing;
+		if found then perform app.announce_member(m.id); end if;
+	end loop;
+end $$;
+
+create function app.delete_stage(s stages) returns void language plpgsql as $$
+declare
+	held int := (select count(*) from cards where board_id = s.board_id and status = 'open' and stage_id = s.id);
+	lost memberships;
+begin
+	if held > 0 then
+		perform app.refuse('stage_has_cards', jsonb_build_object('stage', s.name, 'stage_id', s.id, 'count', held));
+	end if;
+	update stages set deleted_at = request.now() where id = s.id;
+	delete from stage_assignees where stage_id = s.id;
+	for lost in
+		with gone as (delete from stage_access where stage_id = s.id returning membership_id)
+		select m.* from gone join memberships m on m.id = gone.membership_id
+	loop
+		perform app.announce_member(lost.id);
+		perform app.announce_access(s.workshop_id, array[lost.user_id]);
+	end loop;
+end $$;

@@ -1,0 +1,33 @@
+import { searchWords } from "../../rules/text.js";
+import { sql } from "../database/sql.js";
+import { page, PAGE_SIZE } from "../http/lists.js";
+
+const LARGEST_NUMBER = 2 ** 31 - 1;
+
+export async function listFinished(db, boardId, cursor) {
+	const cards = await db.value(sql`
+		select to_json(array(
+			select app.listed_card(c) || jsonb_build_object('arrival', closed_order) from cards c
+			where board_id = b.id and status <> 'open' and closed_order < ${cursor}
+			order by closed_order desc limit ${PAGE_SIZE + 1}))
+		from app.visible_board(${boardId}) b`);
+	return page(cards);
+}
+
+/** Newest first, after the order whose number is exactly what was typed. */
+export async function searchCards(db, workshopId, query, cursor) {
+	const words = searchWords(query);
+	const number = words.length === 1 && /^\d{1,9}$/.test(words[0]) ? Number(words[0]) : 0;
+	const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`);
+	const { exact, matches } = await db.value(sql`
+		select json_build_object(
+			'exact', array(
+				select app.listed_card(c) from cards c
+				where workshop_id = w and number = ${cursor > LARGEST_NUMBER ? number : 0}),
+			'matches', array(
+				select (select app.listed_card(c) from cards c where c.id = found)
+				from unnest(app.search_cards(w, ${patterns}, ${Math.min(cursor, LARGEST_NUMBER)}, ${PAGE_SIZE + 1})) found))
+		from app.require_role(${workshopId}, 'member') w`);
+	const { items, next } = page(matches.filter(Boolean), "number");
+	return { items: [...exact, ...items.filter((card) => card.number !== number)], next };
+}

@@ -1,0 +1,142 @@
+import * as z from "zod";
+import { id, text } from "../../rules/inputs/basics.js";
+import { cardChangeInput, cardInput, moveInput } from "../../rules/inputs/cards.js";
+import { LIMITS } from "../../rules/limits.js";
+import { sql } from "../database/sql.js";
+import { pageQuery } from "../http/lists.js";
+import * as shapes from "../http/shapes.js";
+import { listFinished, searchCards } from "./find-cards.js";
+import { changeCard, createCard } from "./save-card.js";
+
+const listedCard = shapes.summary.extend({
+	closed_at: shapes.instant.nullable(),
+	archived: shapes.flag,
+	arrival: shapes.count.optional(),
+});
+
+export function cardRoutes(route) {
+	route(
+		"POST /boards/:id/cards",
+		{
+			summary: "Create a card. A repeated id creates it once",
+			body: cardInput,
+			gives: shapes.card,
+		},
+		({ db, params, body }) => createCard(db, params.id, body),
+	);
+
+	route("GET /cards/:id", { summary: "A card", gives: shapes.card }, ({ db, params }) =>
+		db.json(sql`select app.card_json(app.visible_card(${params.id}))`),
+	);
+
+	route(
+		"PATCH /cards/:id",
+		{
+			summary: "Change a card. Values and schedule steps that are left out stay, and null clears",
+			body: cardChangeInput,
+			gives: z.union([shapes.card, shapes.object({ id: shapes.id, hidden: shapes.flag })]),
+		},
+		({ db, params, body }) => changeCard(db, params.id, body),
+	);
+
+	moveRoutes(route);
+	findingRoutes(route);
+}
+
+function moveRoutes(route) {
+	const gives = shapes.moveResult;
+
+	route(
+		"POST /cards/:id/moves",
+		{
+			summary: "Move a card, or finish it with a null stage. A repeated id moves it once",
+			body: moveInput,
+			gives,
+		},
+		({ db, params, body }) =>
+			db.json(
+				sql`select app.move_card(${params.id}, ${body.id}, ${body.from_stage_id}, ${body.to_stage_id})`,
+			),
+	);
+
+	route(
+		"POST /cards/:id/moves/:move_id/undo",
+		{ summary: "Undo one's own last move", gives },
+		({ db, params }) => db.json(sql`select app.undo_move(${params.id}, ${params.move_id})`),
+	);
+
+	route(
+		"POST /cards/:id/cancel",
+		{ summary: "Cancel an order (admins)", gives },
+		({ db, params }) => db.json(sql`select app.cancel_card(${params.id})`),
+	);
+
+	route(
+		"POST /cards/:id/reopen",
+		{
+			summary: "Reopen a done or cancelled order (admins)",
+			body: z.object({ stage_id: id }),
+			gives,
+		},
+		({ db, params, body }) => db.json(sql`select app.reopen_card(${params.id}, ${body.stage_id})`),
+	);
+}
+
+function findingRoutes(route) {
+	const cardId = shapes.object({ card_id: shapes.id });
+
+	route(
+		"GET /boards/:id/finished",
+		{
+			summary: "Done and cancelled orders, last finished first",
+			query: pageQuery,
+			gives: shapes.list(listedCard),
+		},
+		({ db, params, query }) => listFinished(db, params.id, query.cursor),
+	);
+
+	route(
+		"GET /workshops/:id/search",
+		{
+			summary: "Find any order by number, title or customer, ignoring case and accents",
+			query: pageQuery.extend({ q: text(LIMITS.title).default("") }),
+			gives: shapes.list(listedCard),
+		},
+		({ db, params, query }) => searchCards(db, params.id, query.q, query.cursor),
+	);
+
+	route(
+		"GET /qr/:token",
+		{ summary: "The card that a QR code stands for", gives: cardId },
+		({ db, params }) => db.json(sql`select app.card_for_code(${params.token})`),
+	);
+
+	route(
+		"GET /workshops/:id/numbered",
+		{
+			summary: "The card with a number",
+			query: z.object({ number: z.coerce.number().pipe(z.int32()) }),
+			gives: cardId,
+		},
+		({ db, params, query }) =>
+			db.json(sql`
+				select coalesce(
+					(select json_build_object('card_id', id) from cards where workshop_id = w and number = ${query.number}),
+					app.refuse('unknown_number'))
+				from app.require_role(${params.id}, 'member') w`),
+	);
+
+	route(
+		"POST /me/visible-cards",
+		{
+			summary: "Which of these cards the user can still see, for pruning a cache",
+			body: z.object({ ids: z.array(id).max(1_000) }),
+			gives: shapes.object({ ids: shapes.array(shapes.id) }),
+		},
+		({ db, body }) =>
+			db.json(sql`
+				select json_build_object('ids', array(
+					select wanted from unnest(${body.ids}::uuid[]) wanted
+					where (select true from cards where id = wanted)))`),
+	);
+}

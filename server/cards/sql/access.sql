@@ -1,0 +1,75 @@
+-- Everyone who may read a card. The row policy on cards says the same from one user's side.
+create function app.card_readers(c cards) returns uuid[] language plpgsql stable as $$
+begin
+	return array(
+		select m.user_id from memberships m
+		where m.workshop_id = c.workshop_id and m.active and (
+			m.role <> 'member' or m.user_id = c.holder_id
+			or m.id = any (array(select membership_id from stage_access where stage_id = c.stage_id))));
+end $$;
+
+create function app.works_in_stage(p_workshop uuid, p_stage uuid) returns boolean
+language plpgsql stable as $$
+begin
+	return p_workshop = any (request.admin_workshop_ids()) or p_stage = any (request.stage_ids());
+end $$;
+
+create function app.visible_card(p_id uuid) returns cards language plpgsql as $$
+declare
+	c cards;
+begin
+	select * into c from cards where id = p_id;
+	if not found then perform app.refuse_unseen('card', p_id); end if;
+	return c;
+end $$;
+
+create function app.lock_card(p_id uuid) returns cards language plpgsql as $$
+declare
+	c cards;
+begin
+	perform app.share_workshop(workshop_id) from cards where id = p_id;
+	select * into c from cards where id = p_id for no key update;
+	if not found then perform app.refuse('missing'); end if;
+	return c;
+end $$;
+
+create function app.require_live_board(p_board uuid) returns void language plpgsql as $$
+begin
+	perform from boards where id = p_board and archived;
+	if found then perform app.refuse('board_archived'); end if;
+end $$;
+
+-- Gives the card's readers, if the user is one of them and the card can be written to.
+create function app.require_writable(c cards) returns uuid[] language plpgsql as $$
+declare
+	readers uuid[] := app.card_readers(c);
+begin
+	if (request.user_id() = any (readers)) is not true then perform app.refuse('card_hidden'); end if;
+	perform app.require_live_board(c.board_id);
+	return readers;
+end $$;
+
+create function app.require_stage(p_board uuid, p_stage uuid) returns stages language plpgsql as $$
+declare
+	s stages;
+begin
+	select * into s from stages where id = p_stage and board_id = p_board and deleted_at is null;
+	if not found then perform app.refuse('unknown_stage'); end if;
+	return s;
+end $$;
+
+-- Those who could read the card before, and no longer can, get its id alone.
+create function app.announce_card(name text, c cards, were_readers uuid[], extra jsonb default '{}')
+returns uuid[] language plpgsql as $$
+declare
+	readers uuid[] := app.card_readers(c);
+	scopes uuid[] := array[c.workshop_id, c.id];
+begin
+	perform app.emit(name, scopes, readers,
+		(extra || jsonb_build_object('card_id', c.id, 'card', c.summary::jsonb))::json);
+	if not were_readers <@ readers then
+		perform app.emit(name, scopes, array(select unnest(were_readers) except select unnest(readers)),
+			json_build_object('card_id', c.id));
+	end if;
+	return readers;
+end $$;

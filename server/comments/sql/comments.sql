@@ -1,0 +1,61 @@
+create function app.comment_json(m comments) returns json language sql stable
+return json_build_object(
+	'id', m.id, 'card_id', m.card_id, 'author_id', m.author_id, 'body', m.body, 'mentions', m.mentions,
+	'created_at', app.iso(m.created_at), 'edited_at', app.iso(m.edited_at), 'arrival', m.arrival);
+
+create function app.mentioned_ids(p_workshop uuid, handles text[]) returns uuid[]
+language plpgsql stable as $$
+begin
+	if handles = '{}' then return '{}'; end if;
+	return array(select user_id from memberships where workshop_id = p_workshop and active and handle = any (handles));
+end $$;
+
+create function app.announce_comment(name text, c cards, readers uuid[], m comments, already_mentioned uuid[])
+returns json language plpgsql as $$
+declare
+	result json := app.comment_json(m);
+begin
+	perform app.emit(name, array[c.workshop_id, c.id], readers, result);
+	if m.mentions <> '{}' then
+		perform app.notify_about_card(c, readers,
+			array(select unnest(m.mentions) except select unnest(already_mentioned || m.author_id)), 'mention');
+	end if;
+	return result;
+end $$;
+
+create function app.post_comment(p_card uuid, p_id uuid, p_body text, handles text[], written_at timestamptz)
+returns json language plpgsql security definer as $$
+declare
+	c cards := app.lock_card(p_card);
+	readers uuid[];
+	m comments;
+begin
+	-- A retry gets its first answer, also where the card has since left the author's sight.
+	select * into m from comments where id = p_id and card_id = p_card and author_id = request.user_id();
+	if found then
+		perform app.require_role(c.workshop_id, 'member');
+		return app.comment_json(m);
+	end if;
+	readers := app.require_writable(c);
+	insert into comments (id, workshop_id, card_id, author_id, body, mentions, created_at)
+	values (p_id, c.workshop_id, p_card, request.user_id(), p_body,
+		app.mentioned_ids(c.workshop_id, handles), least(written_at, request.now()))
+	returning * into m;
+	return app.announce_comment('comment.new', c, readers, m, '{}');
+end $$;
+
+create function app.edit_comment(p_card uuid, p_id uuid, p_body text, handles text[])
+returns json language plpgsql security definer as $$
+declare
+	c cards := app.lock_card(p_card);
+	readers uuid[] := app.require_writable(c);
+	before comments;
+	m comments;
+begin
+	select * into before from comments where id = p_id and card_id = p_card;
+	if not found then perform app.refuse('missing'); end if;
+	if before.author_id <> request.user_id() then perform app.refuse('not_yours'); end if;
+	update comments set body = p_body, mentions = app.mentioned_ids(c.workshop_id, handles), edited_at = request.now()
+	where id = p_id returning * into m;
+	return app.announce_comment('comment.changed', c, readers, m, before.mentions);
+end $$;

@@ -1,0 +1,75 @@
+import { readdir, readFile } from "node:fs/promises";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+import pg from "pg";
+import {
+	DELETED_FIELD_LIFETIME,
+	INVITE_LIFETIME,
+	LIMITS,
+	UNDO_WINDOW,
+} from "../../rules/limits.js";
+import { NOTICE_TEXTS } from "../../rules/notices.js";
+import { PLAN_LIMITS, PRO_MONTHS, TRIAL_LENGTH } from "../../rules/plans.js";
+import { FINAL_REMINDER_LEAD } from "../../rules/reminders.js";
+import { hashToken } from "../tokens.js";
+
+const SERVER = fileURLToPath(new URL("..", import.meta.url));
+
+const interval = (millis) => ["interval", `${millis / 1000} seconds`];
+const jsonb = (value) => ["jsonb", JSON.stringify(value)];
+
+/** The numbers of rules/, as functions that the routines call. */
+const CONSTANTS = {
+	plan_limits: jsonb(PLAN_LIMITS),
+	pro_months: jsonb(PRO_MONTHS),
+	notice_texts: jsonb(NOTICE_TEXTS),
+	trial_length: interval(TRIAL_LENGTH),
+	invite_lifetime: interval(INVITE_LIFETIME),
+	undo_window: interval(UNDO_WINDOW),
+	deleted_field_lifetime: interval(DELETED_FIELD_LIFETIME),
+	final_reminder_lead: interval(FINAL_REMINDER_LEAD),
+	flagged_entry_minutes: ["int", String(LIMITS.flaggedEntryMinutes)],
+};
+
+const FIX_SEARCH_PATHS = `do $$ declare routine regprocedure; begin
+	for routine in select oid from pg_proc where pronamespace = 'app'::regnamespace and prosecdef loop
+		execute format('alter function %s set search_path = public, pg_temp', routine);
+	end loop;
+end $$;`;
+
+/**
+ * The schema `app` holds no data: only the functions and triggers in each subject's sql/ folder.
+ * It is made anew whenever they change, so they are edited in place and need no migration.
+ */
+export async function installRoutines(runScript) {
+	const script = [...constantFunctions(), ...(await readRoutines()), FIX_SEARCH_PATHS].join("\n");
+	const checksum = hashToken(script);
+	const { rows } = await runScript(
+		"select obj_description(to_regnamespace('app'), 'pg_namespace') as checksum",
+	);
+	if (rows[0].checksum === checksum) return;
+	await runScript(`
+		drop schema if exists app cascade;
+		create schema app;
+		grant usage on schema app to pg_database_owner;
+		comment on schema app is '${checksum}';
+		${script}`);
+}
+
+const constantFunctions = () =>
+	Object.entries(CONSTANTS).map(
+		([name, [type, value]]) =>
+			`create function app.${name}() returns ${type} language sql immutable
+			return ${pg.escapeLiteral(value)}::${type};`,
+	);
+
+async function readRoutines() {
+	const files = (await readdir(SERVER, { recursive: true }))
+		.filter((file) => path.basename(path.dirname(file)) === "sql")
+		.sort();
+	// The others' SQL bodies are checked against the basics, which therefore come first.
+	const basics = files.filter((file) => file.startsWith("database"));
+	return Promise.all(
+		[...new Set([...basics, ...files])].map((file) => readFile(path.join(SERVER, file), "utf8")),
+	);
+}

@@ -1,0 +1,56 @@
+create function app.iso(instant timestamptz) returns text language sql stable
+return to_char(instant at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
+-- Ends the transaction with one of the reasons in rules/reasons.js.
+create function app.refuse(reason text, details jsonb default '{}') returns json
+language plpgsql as $$
+begin
+	raise exception using errcode = 'WT001', message = reason, detail = details::text;
+end $$;
+
+-- For a row that the policies did not show: tells a hidden one from one that does not exist.
+create function app.refuse_unseen(kind text, row_id uuid) returns json
+language plpgsql security definer as $$
+begin
+	return app.refuse(case when case kind
+		when 'card' then exists (select from cards where id = row_id)
+		when 'board' then exists (select from boards where id = row_id)
+		when 'workshop' then exists (select from workshops where id = row_id)
+		when 'thread' then exists (select from direct_threads where id = row_id)
+	end then kind || '_hidden' else 'missing' end);
+end $$;
+
+create function app.session_user_id(p_token_hash text, p_purpose text) returns uuid
+language plpgsql security definer as $$
+declare
+	found_id uuid;
+begin
+	select user_id into found_id from sessions
+	where token_hash = p_token_hash and purpose = p_purpose and expires_at > request.now();
+	if not found then
+		perform app.refuse(case p_purpose
+			when 'challenge' then 'challenge_expired'
+			when 'reset' then 'reset_link_expired'
+			else 'signed_out' end);
+	end if;
+	return found_id;
+end $$;
+
+-- Queues a live event, which the server sends once the transaction has committed. It reaches those
+-- of `readers` who joined one of `scopes` (a workshop or card id), or all of them with no scopes.
+create function app.emit(name text, scopes uuid[], readers uuid[], payload json) returns void
+language plpgsql as $$
+begin
+	if cardinality(readers) > 0 then
+		perform set_config('request.events', concat(current_setting('request.events', true), ',',
+			json_build_array(name, scopes, readers, payload)), true);
+	end if;
+end $$;
+
+-- Work on cards shares a workshop's lock. Changes to its boards, team or plan take it alone, so
+-- that no limit or access check is overtaken by a parallel request.
+create function app.share_workshop(id uuid) returns void language sql
+return pg_advisory_xact_lock_shared(uuid_hash_extended(id, 0));
+
+create function app.lock_workshop(id uuid) returns void language sql
+return pg_advisory_xact_lock(uuid_hash_extended(id, 0));

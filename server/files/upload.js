@@ -1,0 +1,69 @@
+import { randomUUID } from "node:crypto";
+import { createWriteStream } from "node:fs";
+import path from "node:path";
+import { pipeline } from "node:stream/promises";
+import { LIMITS } from "../../rules/limits.js";
+import { sql } from "../database/sql.js";
+import { Refusal } from "../errors.js";
+import { withSpool } from "../spool.js";
+import { storagePrefix } from "../workshops/workshops.js";
+
+const MULTIPART_OVERHEAD = 64 * 1024;
+
+/** The file reaches storage only once it is whole, and the database only once it is stored. */
+export async function receiveUpload(request, { files, spoolDir }) {
+	const { db, params, query } = request;
+	const workshopId = await db.value(
+		sql`select to_json((app.visible_card(${params.id})).workshop_id)`,
+	);
+	if (request.headers["content-length"] > LIMITS.fileBytes + MULTIPART_OVERHEAD) {
+		throw new Refusal("file_too_large");
+	}
+
+	const key = `${storagePrefix(workshopId)}/files/${randomUUID()}`;
+	const file = await withSpool(spoolDir, async (folder) => {
+		const spooled = path.join(folder, "upload");
+		const described = await spoolFile(request, spooled);
+		await files.put(key, spooled);
+		return described;
+	});
+
+	const input = { id: randomUUID(), ...query, ...file, object_key: key };
+	try {
+		const { stored, attachment } = await db.value(sql`select app.attach(${params.id}, ${input})`);
+		if (!stored) await files.delete(key);
+		return attachment;
+	} catch (error) {
+		// Where the connection broke, the row may have been written, and needs its file.
+		if (error.statusCode < 500) await files.delete(key);
+		throw error;
+	}
+}
+
+async function spoolFile(request, destination) {
+	const output = createWriteStream(destination);
+	try {
+		const part = request.isMultipart() && (await request.file());
+		if (part?.fieldname !== "file") throw new Refusal("no_file");
+		await pipeline(part.file, output);
+		// The parser cuts an oversize file short and reports success.
+		if (part.file.truncated) throw new Refusal("file_too_large");
+		if (output.bytesWritten === 0) throw new Refusal("empty_file");
+		return {
+			filename: cleanName(part.filename),
+			mime: cleanName(part.mimetype),
+			size_bytes: output.bytesWritten,
+		};
+	} catch (error) {
+		if (error instanceof Refusal || error.syscall === "write") throw error;
+		throw new Refusal(error.statusCode === 413 ? "file_too_large" : "upload_interrupted");
+	} finally {
+		output.destroy();
+	}
+}
+
+// An overlong name loses its start, as its end says what kind of file it is.
+const cleanName = (name = "") =>
+	[...name.replaceAll("%22", '"').replace(/[\p{Cc}\p{Cs}]/gu, "")]
+		.slice(-LIMITS.filename)
+		.join("") || "file";

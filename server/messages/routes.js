@@ -1,0 +1,69 @@
+import * as z from "zod";
+import { id } from "../../rules/inputs/basics.js";
+import { messageInput } from "../../rules/inputs/cards.js";
+import { sql } from "../database/sql.js";
+import { page, PAGE_SIZE, pageQuery, wholeList } from "../http/lists.js";
+import * as shapes from "../http/shapes.js";
+
+export function messageRoutes(route) {
+	route(
+		"GET /workshops/:id/threads",
+		{ summary: "The user's private conversations", gives: shapes.list(shapes.thread) },
+		async ({ db, params }) =>
+			wholeList(
+				await db.json(sql`
+					select to_json(array(select app.thread_json(t) from direct_threads t where workshop_id = w))
+					from app.require_role(${params.id}, 'member') w`),
+			),
+	);
+
+	route(
+		"POST /workshops/:id/threads",
+		{
+			summary: "Find or start the conversation with a member",
+			body: z.object({ user_id: id }),
+			gives: shapes.thread,
+		},
+		({ db, params, body }) => db.json(sql`select app.open_thread(${params.id}, ${body.user_id})`),
+	);
+
+	route(
+		"GET /threads/:id/messages",
+		{
+			summary: "A conversation, newest first",
+			query: pageQuery,
+			gives: shapes.list(shapes.message).extend({ thread: shapes.thread }),
+		},
+		async ({ db, params, query }) => {
+			const { thread, messages } = await db.value(sql`
+				select json_build_object('thread', app.thread_json(t), 'messages', array(
+					select app.message_json(m) from direct_messages m
+					where thread_id = t.id and arrival < ${query.cursor} order by arrival desc limit ${PAGE_SIZE + 1}))
+				from app.own_thread(${params.id}) t`);
+			return { ...page(messages), thread };
+		},
+	);
+
+	route(
+		"POST /threads/:id/messages",
+		{
+			summary: "Send a private message. A repeated id sends it once",
+			body: messageInput,
+			gives: shapes.message,
+		},
+		({ db, params, body }) =>
+			db.json(
+				sql`select app.send_message(${params.id}, ${body.id}, ${body.body}, ${body.created_at})`,
+			),
+	);
+
+	route(
+		"POST /threads/:id/read",
+		{ summary: "Mark a conversation and its notices read" },
+		({ db, params }) =>
+			db.transaction(async (tx) => {
+				await tx.json(sql`select app.mark_thread_read(${params.id})`);
+				await tx.json(sql`select app.mark_notices_read(null, ${params.id})`);
+			}),
+	);
+}

@@ -1,0 +1,55 @@
+-- Triggers hold the limits, so that every path to a new board, card, seat or admin meets them.
+
+create function app.require_room(p_workshop uuid, thing text, count_invites boolean default true)
+returns void language plpgsql as $$
+declare
+	refusal jsonb;
+begin
+	-- With no user it is the operator, who restores a workshop as it was.
+	if request.user_id() is null then return; end if;
+	if thing <> 'card' then perform app.lock_workshop(p_workshop); end if;
+	refusal := app.plan(p_workshop, count_invites) -> 'refusals' -> thing;
+	if refusal <> 'null' then perform app.refuse(refusal ->> 'reason', refusal); end if;
+end $$;
+
+create function app.hold_limit() returns trigger language plpgsql as $$
+begin
+	perform app.require_room(new.workshop_id, tg_argv[0], tg_argv[1] is distinct from 'reserved');
+	return new;
+end $$;
+
+create trigger limit_new before insert on cards
+for each row execute function app.hold_limit('card');
+
+create trigger limit_new before insert on boards
+for each row execute function app.hold_limit('board');
+
+create trigger limit_unarchived before update on boards
+for each row when (old.archived and not new.archived) execute function app.hold_limit('board');
+
+-- Triggers fire in the order of their names, so a missing seat is reported before a missing admin.
+create trigger limit_1_seat before insert on invites
+for each row execute function app.hold_limit('seat');
+
+create trigger limit_2_admin before insert on invites
+for each row when (new.role = 'admin') execute function app.hold_limit('admin');
+
+create trigger limit_1_joined before insert on memberships
+for each row when (new.active and new.role <> 'owner')
+execute function app.hold_limit('seat', 'reserved');
+
+create trigger limit_1_activated before update on memberships
+for each row when (new.active and not old.active) execute function app.hold_limit('seat', 'reserved');
+
+create trigger limit_2_joined_admin before insert on memberships
+for each row when (new.active and new.role = 'admin')
+execute function app.hold_limit('admin', 'reserved');
+
+create trigger limit_2_activated_admin before update on memberships
+for each row when (new.active and not old.active and new.role = 'admin')
+execute function app.hold_limit('admin', 'reserved');
+
+-- A member who is handed the workshop counts too, as the former owner stays on as an admin.
+create trigger limit_promoted before update on memberships
+for each row when (old.active and old.role = 'member' and new.role <> 'member')
+execute function app.hold_limit('admin');

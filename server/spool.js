@@ -1,0 +1,12 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import path from "node:path";
+
+/** Runs `work` with a scratch folder that is gone afterwards, however it ends. */
+export async function withSpool(spoolDir, work) {
+	const folder = await mkdtemp(path.join(spoolDir, "work-"));
+	try {
+		return await work(folder);
+	} finally {
+		await rm(folder, { recursive: true, force: true });
+	}
+}

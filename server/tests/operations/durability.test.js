@@ -1,0 +1,82 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import fs from "node:fs";
+import { test } from "node:test";
+import { setTimeout } from "node:timers/promises";
+import { start } from "../../database/embedded.js";
+import { tidy } from "../../database/upkeep.js";
+import { client } from "../support/client.js";
+import { emptyInstallation } from "../support/databases.js";
+import { spawnServer } from "../support/process.js";
+import { startTestServer } from "../support/server.js";
+import { openShop } from "../support/shop.js";
+
+const KILLS = Number(process.env.TEST_KILLS ?? 4);
+
+test("the embedded database syncs to disk at every commit, and not for a read", async (t) => {
+	const server = await startTestServer({ installation: await emptyInstallation(null) });
+	t.after(() => server.close());
+	const { owner, board, addCard } = await openShop(server);
+	const card = await addCard();
+	const syncs = t.mock.method(fs, "fdatasyncSync").mock;
+
+	for (let n = 0; n < 20; n++) await owner.comment(card, "Kept");
+	assert.ok(syncs.callCount() >= 20);
+	syncs.resetCalls();
+	for (let n = 0; n < 20; n++) await owner.call(`GET /boards/${board.id}`);
+	assert.ok(syncs.callCount() < 20);
+});
+
+test("upkeep vacuums worn tables and makes a checkpoint", async (t) => {
+	const installation = await emptyInstallation(null);
+	const driver = await start(installation.environment.DATA_DIR, console);
+	t.after(() => driver.close().then(installation.remove));
+	const run = async (script) =>
+		(await driver.withScripts((runScript) => runScript(script))).rows[0];
+	const state = () =>
+		run(
+			"select (select reltuples from pg_class where relname = 'worn') as rows, checkpoint_lsn::text from pg_control_checkpoint()",
+		);
+
+	await run("create table worn as select generate_series(1, 5000) as n");
+	await run("delete from worn where n > 1000");
+	const before = await state();
+	await tidy(driver.withScripts);
+	const after = await state();
+	assert.equal(after.rows, 1000);
+	assert.notEqual(after.checkpoint_lsn, before.checkpoint_lsn);
+});
+
+test(`${KILLS} kills under writes lose no acknowledged write`, async (t) => {
+	const { environment, remove } = await emptyInstallation(null);
+	let server = await spawnServer(environment);
+	t.after(() => server.close().then(remove));
+	const { owner, board } = await openShop(server);
+	const acknowledged = [];
+
+	for (let kill = 0; kill < KILLS; kill++) {
+		const writer = client(server, owner.token);
+		const writers = Array.from({ length: 4 }, async () => {
+			for (;;)
+				acknowledged.push(
+					(await writer.call(`POST /boards/${board.id}/cards`, { id: randomUUID(), title: "Gate" }))
+						.id,
+				);
+		});
+		const ended = Promise.allSettled(writers);
+		await setTimeout(400 + ((kill * 137) % 500));
+		await server.close("SIGKILL");
+		for (const { reason } of await ended) assert.equal(reason.name, "TypeError", reason.message);
+		server = await spawnServer(environment);
+	}
+
+	const { cards } = await client(server, owner.token).call(`GET /boards/${board.id}`);
+	const kept = new Set(cards.map(({ id }) => id));
+	assert.ok(acknowledged.length > 0);
+	assert.deepEqual(
+		acknowledged.filter((id) => !kept.has(id)),
+		[],
+	);
+	assert.equal(Math.max(...cards.map(({ number }) => number)), cards.length);
+	t.diagnostic(`${acknowledged.length} writes were acknowledged`);
+});

@@ -1,0 +1,98 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+import { HOUR, MINUTE, toIso } from "../../rules/time.js";
+import { useServer } from "./support/server.js";
+import { openShop } from "./support/shop.js";
+
+const server = useServer();
+const logged = async (person, card) =>
+	(await person.list(`/cards/${card.id}/time-logs`)).map(({ stage_id, minutes, ended_at }) => [
+		stage_id,
+		ended_at ? minutes : "running",
+	]);
+
+async function shopWithTimer() {
+	server.setTime("2026-03-01T08:00:00Z");
+	const shop = await openShop(server);
+	const an = await shop.hire("An", { stages: [shop.cut] });
+	const card = await shop.addCard();
+	return { ...shop, an, card, timer: await an.call(`POST /cards/${card.id}/timer`, {}) };
+}
+
+for (const [name, end] of Object.entries({
+	stopping: ({ an, card }) => an.call(`DELETE /cards/${card.id}/timer`),
+	"a colleague's move": ({ owner, card, cut, weld }) => owner.move(card, cut, weld),
+	cancelling: ({ owner, card }) => owner.call(`POST /cards/${card.id}/cancel`),
+	archiving: ({ owner, board }) => owner.editBoard(board, { archived: true }),
+	"losing access": ({ owner, an }) =>
+		owner.call(`PATCH /members/${an.membership.id}`, { stage_ids: [] }),
+	"starting another": async ({ an, addCard }) =>
+		an.call(`POST /cards/${(await addCard()).id}/timer`, {}),
+})) {
+	test(`${name} closes a timer, rounded up and logged to its stage`, async () => {
+		const shop = await shopWithTimer();
+		server.advance(10 * MINUTE + 1);
+		await end(shop);
+		assert.deepEqual(await logged(shop.owner, shop.card), [[shop.cut.id, 11]]);
+	});
+}
+
+test("a user has one running timer, however they race", async () => {
+	const { an, addCard } = await shopWithTimer();
+	const cards = await Promise.all([1, 2, 3, 4].map(() => addCard()));
+	await Promise.all(cards.map(({ id }) => an.call(`POST /cards/${id}/timer`, {})));
+	assert.equal(
+		await server.sql(
+			"select count(*) from time_logs where user_id = $1 and ended_at is null",
+			an.id,
+		),
+		1,
+	);
+});
+
+test("a stop that waited in a queue counts from when it was pressed", async () => {
+	const { owner, an, card, cut, weld, timer } = await shopWithTimer();
+	const pressed = toIso(server.now() + 20 * MINUTE);
+	server.advance(3 * HOUR);
+	await owner.move(card, cut, weld);
+	await an.call(`DELETE /cards/${card.id}/timer?entry_id=${timer.id}&ended_at=${pressed}`);
+	assert.deepEqual(await logged(owner, card), [[cut.id, 20]]);
+});
+
+test("an entry over 12 h is flagged, and its author or an admin corrects it", async () => {
+	const { owner, an, card, cut, hire } = await shopWithTimer();
+	const bao = await hire("Bảo", { stages: [cut] });
+	server.advance(12 * HOUR + 1);
+	const entry = await an.call(`DELETE /cards/${card.id}/timer`);
+	assert.equal(entry.flagged, true);
+	await bao.refused("403 no_access not_yours", `PATCH /time-logs/${entry.id}`, { minutes: 1 });
+	assert.equal((await an.call(`PATCH /time-logs/${entry.id}`, { minutes: 720 })).flagged, false);
+	assert.equal((await owner.call(`PATCH /time-logs/${entry.id}`, { minutes: 90 })).minutes, 90);
+});
+
+test("hours are never stranded once a card has moved out of sight", async () => {
+	const { owner, an, card, path, cut, weld } = await shopWithTimer();
+	await owner.move(card, cut, weld);
+	await owner.call(`POST /cards/${card.id}/time-logs`, {
+		id: randomUUID(),
+		stage_id: weld.id,
+		minutes: 5,
+	});
+	const post = `POST /cards/${card.id}/time-logs`;
+	const queued = { id: randomUUID(), stage_id: cut.id, minutes: 90 };
+	await Promise.all([an.call(post, queued), an.call(post, queued)]);
+	await an.refused("403 no_access card_hidden", post, {
+		...queued,
+		id: randomUUID(),
+		stage_id: weld.id,
+	});
+
+	await an.call(`PATCH /time-logs/${queued.id}`, { minutes: 75 });
+	assert.deepEqual(await logged(an, card), [
+		[cut.id, 75],
+		[cut.id, 1],
+	]);
+	const [latest] = await an.list(`${path}/my-time-logs`);
+	assert.deepEqual([latest.card_number, latest.title], [1, null]);
+});

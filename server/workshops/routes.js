@@ -1,0 +1,72 @@
+import * as z from "zod";
+import { id } from "../../rules/inputs/basics.js";
+import * as inputs from "../../rules/inputs/workshops.js";
+import { sql } from "../database/sql.js";
+import * as shapes from "../http/shapes.js";
+import { createWorkshop, deleteWorkshop, readOwnWorkshops } from "./workshops.js";
+import { requireZone, withZoneData, zoneNames } from "./zones.js";
+
+export function workshopRoutes(route, services) {
+	route(
+		"GET /time-zones",
+		{
+			summary: "The time zones that a workshop can have",
+			open: true,
+			gives: shapes.list(shapes.text),
+		},
+		() => ({ items: zoneNames, next: null }),
+	);
+
+	route(
+		"GET /workshops",
+		{ summary: "The user's workshops", gives: shapes.list(shapes.workshop) },
+		async ({ db }) => ({ items: await readOwnWorkshops(db), next: null }),
+	);
+
+	route(
+		"POST /workshops",
+		{
+			summary: "Create a workshop and start its trial",
+			body: inputs.workshopInput,
+			gives: shapes.workshop,
+		},
+		({ db, body }) => createWorkshop(db, body),
+	);
+
+	route("GET /workshops/:id", { summary: "A workshop", gives: shapes.workshop }, ({ db, params }) =>
+		db.value(sql`select app.workshop_json(${params.id})`).then(withZoneData),
+	);
+
+	route(
+		"PATCH /workshops/:id",
+		{
+			summary: "Change the name or time zone (admins)",
+			body: inputs.workshopChangeInput,
+			gives: shapes.workshop,
+		},
+		({ db, params, body: { name, time_zone: zone } }) =>
+			db
+				.value(sql`select app.change_workshop(${params.id}, ${name}, ${zone && requireZone(zone)})`)
+				.then(withZoneData),
+	);
+
+	route(
+		"DELETE /workshops/:id",
+		{
+			summary: "Delete a workshop with its files and backups (owner)",
+			body: inputs.workshopDeletionInput,
+		},
+		({ db, params, body }) => deleteWorkshop(db, services, params.id, body.name),
+	);
+
+	route(
+		"POST /workshops/:id/owner",
+		{
+			summary: "Hand the workshop over (owner)",
+			body: z.object({ user_id: id }),
+			gives: shapes.workshop,
+		},
+		({ db, params, body }) =>
+			db.value(sql`select app.hand_over(${params.id}, ${body.user_id})`).then(withZoneData),
+	);
+}

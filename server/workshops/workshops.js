@@ -1,0 +1,40 @@
+import { randomUUID } from "node:crypto";
+import { handleFor } from "../../rules/mentions.js";
+import { sql } from "../database/sql.js";
+import { requireZone, withZoneData } from "./zones.js";
+
+export const storagePrefix = (workshopId) => `workshops/${workshopId}`;
+
+export const wantedHandle = async (db) =>
+	handleFor(
+		await db.value(sql`select to_json(display_name) from users where id = request.user_id()`),
+	);
+
+export async function readOwnWorkshops(db) {
+	const workshops = await db.value(sql`
+		select to_json(array(
+			select app.workshop_json(workshop_id) from memberships
+			where user_id = request.user_id() and active order by joined_at))`);
+	return workshops.map(withZoneData);
+}
+
+export async function createWorkshop(db, { id = randomUUID(), name, time_zone }) {
+	const handle = await wantedHandle(db);
+	return withZoneData(
+		await db.value(
+			sql`select app.create_workshop(${id}, ${name}, ${requireZone(time_zone)}, ${handle})`,
+		),
+	);
+}
+
+export async function deleteWorkshop(db, { files, archives, log }, id, typedName) {
+	await db.json(sql`select app.delete_workshop(${id}, ${typedName})`);
+	// The workshop is gone either way, so a storage fault is the operator's to see.
+	for (const store of new Set([files, archives])) {
+		await store
+			.deleteAll(storagePrefix(id))
+			.catch((error) =>
+				log.error({ err: error }, `Could not delete ${storagePrefix(id)} from storage`),
+			);
+	}
+}
