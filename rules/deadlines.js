@@ -11,14 +11,21 @@ export function deadlineState(dueAt, now) {
 }
 
 /** The deadline that colours a card: its current stage's, while it is open on a live board. */
-export const activeDeadline = (card) =>
-	card.status === "open" && !card.archived ? card.due_at : null;
+export const activeDeadline = (card, board) =>
+	card.status === "open" && !board.archived ? card.due_at : null;
 
 /** The first instant after `now` at which the colour differs. */
 export function nextCrossing(dueAt, now) {
 	const state = deadlineState(dueAt, now);
 	if (dueAt == null || state === "late") return Infinity;
 	return state === "soon" ? toMillis(dueAt) + 1 : toMillis(dueAt) - DUE_SOON_WINDOW;
+}
+
+/** The last instant up to `now` at which the colour changed. */
+export function lastCrossing(dueAt, now) {
+	const state = deadlineState(dueAt, now);
+	if (state === "normal") return -Infinity;
+	return state === "late" ? toMillis(dueAt) + 1 : toMillis(dueAt) - DUE_SOON_WINDOW;
 }
 
 export function countStates(deadlines, now) {

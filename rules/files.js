@@ -1,5 +1,7 @@
 import { LIMITS } from "./limits.js";
 
+export const XLSX_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
+
 /** Pictures that can hold no script. An SVG can, so it is only ever downloaded. */
 export const isPreviewable = (mime) => /^image\/(jpeg|png|gif|webp)$/.test(mime);
 

@@ -27,7 +27,7 @@ export async function openServices(settings, { now = Date.now, logTo } = {}) {
 	const storage = await openStorage(settings);
 	const live = createLive();
 	const database = await openDatabase(settings, { now, log, onEvents: live.send });
-	database.shareEvents(live.io);
+	database.shareEvents?.(live);
 
 	// Kept in the database, so that every server signs and checks file links alike.
 	const signingSecret = await database.operator.value(sql`

@@ -7,6 +7,7 @@ export async function withSpool(spoolDir, work) {
 	try {
 		return await work(folder);
 	} finally {
-		await rm(folder, { recursive: true, force: true });
+		// Work that failed may still have a write or two on its way.
+		await rm(folder, { recursive: true, force: true, maxRetries: 5 });
 	}
 }

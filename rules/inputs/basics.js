@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { REASONS } from "../reasons.js";
+import { toIso } from "../time.js";
 
 export const id = z.guid().toLowerCase();
 
@@ -18,7 +19,10 @@ export const requiredText = (maximum) => text(maximum).min(1, "required");
 const inCalendarRange = (value) => value >= "1970" && value < "2200";
 const outOfRange = { error: "bad_value", params: { detail: "the year must be 1970 to 2199" } };
 
-export const instant = z.iso.datetime({ offset: true }).refine(inCalendarRange, outOfRange);
+export const instant = z.iso
+	.datetime({ offset: true })
+	.refine(inCalendarRange, outOfRange)
+	.transform(toIso);
 
 export const day = z.iso.date("not_a_date").refine(inCalendarRange, outOfRange);
 

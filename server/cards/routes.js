@@ -10,7 +10,7 @@ import { changeCard, createCard } from "./save-card.js";
 
 const listedCard = shapes.summary.extend({
 	closed_at: shapes.instant.nullable(),
-	archived: shapes.flag,
+
 	arrival: shapes.count.optional(),
 });
 

@@ -36,7 +36,7 @@ export async function connect(connectionString, log) {
 		withConnection: (work) =>
 			withClient((client) => work((statements) => send(client, statements))),
 		withScripts: (work) => withClient((client) => work((script) => client.query(script))),
-		shareEvents: (io) => shareEvents(io, pool, log),
+		shareEvents: (live) => shareEvents(live, pool, log),
 		close: () => pool.end(),
 	};
 }
@@ -71,9 +71,9 @@ function rethrow(error) {
 		: new Refusal("database_down", {}, { cause: error });
 }
 
-function shareEvents(io, pool, log) {
+function shareEvents(live, pool, log) {
 	const errorHandler = (error) => log.warn({ err: error }, "Could not share a live event");
-	io.adapter(createAdapter(pool, { errorHandler }));
+	live.shareThrough(createAdapter(pool, { errorHandler }));
 
 	// Other servers' events are missed while the adapter's connection is away. Once it listens again,
 	// the apps are made to reconnect, upon which they catch up.
@@ -84,7 +84,7 @@ function shareEvents(io, pool, log) {
 		setImmediate(() => {
 			if (client.listenerCount("notification") === 0) return;
 			lost = false;
-			for (const socket of io.sockets.sockets.values()) socket.conn.close();
+			live.reconnectAll();
 		});
 	});
 }

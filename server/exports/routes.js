@@ -1,4 +1,5 @@
 import contentDisposition from "content-disposition";
+import { XLSX_TYPE } from "../../rules/files.js";
 import { exportRangeInput } from "../../rules/inputs/workshops.js";
 import { toIso } from "../../rules/time.js";
 import { addDays, instantAt } from "../../rules/zones.js";
@@ -7,8 +8,6 @@ import * as shapes from "../http/shapes.js";
 import { hoursSheet } from "./hours.js";
 import { ordersSheet } from "./orders.js";
 import { writeWorkbook } from "./workbook.js";
-
-const XLSX_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
 const EXPORTS = {
 	hours: {

@@ -19,7 +19,14 @@ export function fileRoutes(route, services) {
 		{
 			summary:
 				"Upload a file of up to 25 MB, as the multipart part `file`. A repeated id stores it once",
-			query: z.object({ id, comment_id: id, field_id: id }).partial(),
+			query: z
+				.object({
+					id,
+					comment_id: id,
+					field_id: id,
+					filename: z.string().describe("In place of the part's own name"),
+				})
+				.partial(),
 			gives: shapes.attachment,
 		},
 		async (request) => {

@@ -50,7 +50,7 @@ async function spoolFile(request, destination) {
 		if (part.file.truncated) throw new Refusal("file_too_large");
 		if (output.bytesWritten === 0) throw new Refusal("empty_file");
 		return {
-			filename: cleanName(part.filename),
+			filename: cleanName(request.query.filename ?? part.filename),
 			mime: cleanName(part.mimetype),
 			size_bytes: output.bytesWritten,
 		};

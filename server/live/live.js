@@ -16,26 +16,42 @@ export function createLive() {
 		pingTimeout: 8_000,
 	});
 
-	function send(events) {
-		for (const [name, scopes, readers, payload] of events) {
-			const rooms = scopes.length
-				? scopes.flatMap((scopeId) => readers.map((userId) => scopeRoom(scopeId, userId)))
-				: readers.map(userRoom);
-			io.to(rooms).emit(name, payload);
-			if (name === "access.changed" && payload.removed) {
-				io.in(readers.map((userId) => scopeRoom(payload.workshop_id, userId))).disconnectSockets();
+	let isShared = false;
+
+	const actions = {
+		deliver(events) {
+			for (const [name, scopes, readers, payload] of events) {
+				const rooms = scopes.length
+					? scopes.flatMap((scopeId) => readers.map((userId) => scopeRoom(scopeId, userId)))
+					: readers.map(userRoom);
+				io.local.to(rooms).emit(name, payload);
+				if (name === "access.changed" && payload.removed) {
+					actions.disconnect(readers.map((userId) => scopeRoom(payload.workshop_id, userId)));
+				}
 			}
-		}
+		},
+		disconnect: (rooms) => io.local.in(rooms).disconnectSockets(),
+	};
+
+	// This server's own sockets come first, so that they wait for no database round trip.
+	function everywhere(action, list) {
+		if (list.length === 0) return;
+		actions[action](list);
+		if (isShared) io.serverSideEmit(action, list);
 	}
 
 	return {
 		io,
-		send,
-		endSessions(tokenHashes) {
-			if (tokenHashes.length) io.in(tokenHashes.map(sessionRoom)).disconnectSockets();
+		send: (events) => everywhere("deliver", events),
+		endSessions: (tokenHashes) => everywhere("disconnect", tokenHashes.map(sessionRoom)),
+		shareThrough(adapter) {
+			io.adapter(adapter);
+			for (const [name, action] of Object.entries(actions)) io.on(name, action);
+			isShared = true;
 		},
-		async close() {
-			await io.sockets.adapter.close();
+		reconnectAll() {
+			for (const socket of io.sockets.sockets.values()) socket.conn.close();
 		},
+		close: () => io.sockets.adapter.close(),
 	};
 }

@@ -58,16 +58,8 @@ begin
 	return json_build_object('card_id', c.id);
 end $$;
 
--- Spares a list the row policy on boards for each of its cards.
-create function app.is_archived(p_board uuid) returns boolean
-language plpgsql stable security definer as $$
-begin
-	return (select archived from boards where id = p_board);
-end $$;
-
 -- A card in a list that spans boards or reaches past the open ones.
 create function app.listed_card(c cards) returns jsonb language plpgsql stable as $$
 begin
-	return c.summary::jsonb || jsonb_build_object(
-		'closed_at', app.iso(c.closed_at), 'archived', app.is_archived(c.board_id));
+	return c.summary::jsonb || jsonb_build_object('closed_at', app.iso(c.closed_at));
 end $$;

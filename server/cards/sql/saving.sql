@@ -17,7 +17,6 @@ begin
 	for step in select * from jsonb_array_elements(steps) loop
 		select * into saved from stage_deadlines where card_id = c.id and stage_id = (step ->> 'stage_id')::uuid;
 		wanted := jsonb_populate_record(saved, step);
-		wanted.due_at := date_trunc('milliseconds', wanted.due_at);
 		perform app.require_stage(c.board_id, wanted.stage_id);
 		if wanted.holder_id is distinct from saved.holder_id then
 			perform app.require_members(c.workshop_id, array[wanted.holder_id]);

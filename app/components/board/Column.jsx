@@ -1,0 +1,87 @@
+import { FlashList } from "@shopify/flash-list";
+import { memo, useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
+import { useDeadlineCounts } from "../../hooks/useClock";
+import { themedStyles } from "../../hooks/useTheme";
+import StateCounts from "../deadlines/StateCounts";
+import { layout, Row } from "../ui/Layout";
+import Text, { Heading } from "../ui/Text";
+import { DragSource, DropZone } from "./Dragging";
+import OrderCard from "./OrderCard";
+
+const keyOf = (card) => card.id;
+// A more urgent card that arrives on top has to come into view.
+const NO_ANCHOR = { disabled: true };
+
+export default memo(function Column({ column, board, width, isNear, hasHead, isFiltered, onDrop }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const { stage, cards } = column;
+	const renderCard = useCallback(
+		({ item }) => (
+			<View style={styles.cell}>
+				<DragSource card={item} isOn={!board.archived}>
+					<OrderCard card={item} board={board} />
+				</DragSource>
+			</View>
+		),
+		[board, styles],
+	);
+
+	return (
+		<View
+			role="group"
+			aria-label={stage.name}
+			testID={`column-${stage.name}`}
+			style={[styles.column, hasHead && styles.framed, { width }]}
+		>
+			<DropZone stageId={stage.id} onDrop={onDrop}>
+				{hasHead && (
+					<Row gap="xs" style={styles.head}>
+						<Heading lines={2}>{stage.name}</Heading>
+						<Text tone="muted" style={styles.count}>
+							{cards.length}
+						</Text>
+						<ColumnCounts column={column} />
+					</Row>
+				)}
+				{cards.length === 0 && (
+					<Text centred tone="muted" style={layout.padded}>
+						{isFiltered ? t("Nothing matches") : t("No orders")}
+					</Text>
+				)}
+				{cards.length > 0 && isNear && (
+					<FlashList
+						data={cards}
+						keyExtractor={keyOf}
+						renderItem={renderCard}
+						maintainVisibleContentPosition={NO_ANCHOR}
+						keyboardShouldPersistTaps="handled"
+						contentContainerStyle={styles.list}
+					/>
+				)}
+			</DropZone>
+		</View>
+	);
+});
+
+export const ColumnCounts = ({ column }) => (
+	<StateCounts counts={useDeadlineCounts(column.deadlines)} />
+);
+
+const useStyles = themedStyles(({ colors, dark }) => ({
+	column: { scrollSnapAlign: "start" },
+	framed: {
+		borderRadius: RADIUS.xl,
+		borderWidth: 1,
+		borderColor: colors.line,
+		backgroundColor: dark ? colors.page : colors.raised,
+	},
+	head: { minHeight: TOUCH.other, paddingHorizontal: SPACE.md },
+	count: { flexGrow: 1, flexShrink: 0, paddingHorizontal: SPACE.xs },
+	cell: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm },
+	// The last card can scroll clear of the floating "+".
+	list: { paddingBottom: 88 },
+}));

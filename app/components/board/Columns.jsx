@@ -1,0 +1,112 @@
+import { useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { SPACE } from "../../constants/Theme";
+import { useIsWide, useTheme } from "../../hooks/useTheme";
+import Chip from "../ui/Chip";
+import { layout } from "../ui/Layout";
+import Text from "../ui/Text";
+import Column, { ColumnCounts } from "./Column";
+
+const PEEK = 44;
+const NARROWEST = 232;
+const WIDEST = 380;
+
+/** All columns side by side, or on a phone one at a time under a strip of their names. */
+export default function Columns({ columns, ...props }) {
+	const isWide = useIsWide();
+	const { scale } = useTheme();
+	const screen = useWindowDimensions().width;
+	const pager = useRef(null);
+	const [leftmost, setLeftmost] = useState(0);
+
+	const gap = isWide ? SPACE.sm : 0;
+	const share = (screen - 2 * SPACE.lg + gap) / columns.length - gap;
+	const width = isWide
+		? Math.floor(Math.min(WIDEST, Math.max(NARROWEST * scale, share)))
+		: screen - PEEK;
+	const inView = Math.ceil(screen / (width + gap));
+	const current = Math.min(leftmost, columns.length - 1);
+
+	return (
+		<>
+			{!isWide && (
+				<StageStrip
+					columns={columns}
+					current={current}
+					onPick={(index) => pager.current.scrollTo({ x: index * width, animated: false })}
+				/>
+			)}
+			<ScrollView
+				ref={pager}
+				horizontal
+				tabIndex={0}
+				snapToInterval={isWide ? undefined : width}
+				decelerationRate="fast"
+				showsHorizontalScrollIndicator={isWide}
+				keyboardShouldPersistTaps="handled"
+				scrollEventThrottle={32}
+				onScroll={({ nativeEvent }) =>
+					setLeftmost(Math.round(nativeEvent.contentOffset.x / (width + gap)))
+				}
+				style={[layout.grow, !isWide && styles.pager]}
+				contentContainerStyle={isWide ? styles.wide : styles.narrow}
+			>
+				{columns.map((column, index) => (
+					<Column
+						key={column.stage.id}
+						column={column}
+						width={width}
+						hasHead={isWide}
+						isNear={index >= current - 1 && index <= current + inView}
+						{...props}
+					/>
+				))}
+			</ScrollView>
+		</>
+	);
+}
+
+function StageStrip({ columns, current, onPick }) {
+	const { t } = useTranslation();
+	const strip = useRef(null);
+	const offsets = useRef([]);
+	useEffect(
+		() => strip.current.scrollTo({ x: Math.max(0, (offsets.current[current] ?? 0) - 2 * PEEK) }),
+		[current],
+	);
+
+	return (
+		<ScrollView
+			ref={strip}
+			horizontal
+			role="tablist"
+			aria-label={t("Stages")}
+			showsHorizontalScrollIndicator={false}
+			style={styles.strip}
+			contentContainerStyle={styles.chips}
+		>
+			{columns.map((column, index) => (
+				<Chip
+					key={column.stage.id}
+					role="tab"
+					label={column.stage.name}
+					isOn={index === current}
+					onPress={() => onPick(index)}
+					onLayout={({ nativeEvent }) => (offsets.current[index] = nativeEvent.layout.x)}
+				>
+					<Text tone="muted">{column.cards.length}</Text>
+					<ColumnCounts column={column} />
+				</Chip>
+			))}
+		</ScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	pager: { scrollSnapType: "x mandatory", scrollPaddingLeft: SPACE.sm },
+	wide: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+	narrow: { paddingLeft: SPACE.sm, paddingRight: PEEK - SPACE.sm },
+	strip: { flexGrow: 0, flexShrink: 0 },
+	chips: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,41 @@
+import moment from "moment";
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useAction } from "../../hooks/useAction";
+import Banner from "../ui/Banner";
+import Button from "../ui/Button";
+import Sheet from "../ui/Sheet";
+import Viewfinder from "./Viewfinder";
+
+export default function PhotoSheet({ onPhoto, onClose }) {
+	const { t } = useTranslation();
+	const camera = useRef(null);
+	const [isReady, setIsReady] = useState(false);
+	const [error, setError] = useState(null);
+	const [take, isBusy] = useAction(async () => {
+		const { uri } = await camera.current.takePictureAsync({ imageType: "jpg", quality: 0.95 });
+		onClose();
+		onPhoto({ uri, name: `${moment().format("YYYY-MM-DD HH.mm.ss")}.jpg`, mime: "image/jpeg" });
+	}, setError);
+	return (
+		<Sheet
+			title={t("Take a photo")}
+			onClose={onClose}
+			footer={
+				isReady && (
+					<Button
+						grow
+						kind="main"
+						icon="camera"
+						label={t("Capture")}
+						isBusy={isBusy}
+						onPress={take}
+					/>
+				)
+			}
+		>
+			<Viewfinder cameraRef={camera} onCameraReady={() => setIsReady(true)} />
+			<Banner look="error" text={error?.message} />
+		</Sheet>
+	);
+}

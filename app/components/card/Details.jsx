@@ -1,0 +1,113 @@
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+import { useAction } from "../../hooks/useAction";
+import { useAttach, useUploads } from "../../hooks/useFileActions";
+import { formatDay, formatNumber } from "../../locales/format";
+import { FileRow, UploadRow } from "../files/FileRows";
+import Banner from "../ui/Banner";
+import Button, { IconButton } from "../ui/Button";
+import Labelled from "../ui/Labelled";
+import { Panel, Row } from "../ui/Layout";
+import Text from "../ui/Text";
+
+const FORMATS = { number: formatNumber, date: formatDay };
+
+export default function Details({ card, files }) {
+	const { t } = useTranslation();
+	const [call] = useAction(() =>
+		Linking.openURL(`tel:${card.customer_phone.replace(/[^\d+]/g, "")}`),
+	);
+	return (
+		<Panel title={t("Details")}>
+			<Value label={t("Title")} text={card.title} />
+			<Value label={t("Customer")} text={card.customer} />
+			{card.customer_phone ? (
+				<Row>
+					<Value grow label={t("Customer phone")} text={card.customer_phone} />
+					<IconButton
+						icon="call-outline"
+						tone="brand"
+						label={t("Call the customer")}
+						onPress={call}
+					/>
+				</Row>
+			) : null}
+			{card.board.fields.map((field) => {
+				const value = card.values[field.id];
+				if (field.type === "file")
+					return (
+						<FileField
+							key={field.id}
+							card={card}
+							field={field}
+							file={files?.find(({ id }) => id === value)}
+						/>
+					);
+				// A type that has just been changed reaches the board a moment before its values.
+				const format =
+					(typeof value === "number") === (field.type === "number") && FORMATS[field.type];
+				return (
+					<Value
+						key={field.id}
+						label={field.label}
+						text={value !== undefined && (format ? format(value) : String(value))}
+					/>
+				);
+			})}
+		</Panel>
+	);
+}
+
+const Value = ({ text, ...props }) =>
+	text ? (
+		<Labelled {...props}>
+			<Text selectable>{text}</Text>
+		</Labelled>
+	) : null;
+
+function FileField({ card, field, file }) {
+	const { t } = useTranslation();
+	const { pickAndAttach, isBusy } = useAttach(card);
+	const uploads = useUploads(card).filter(({ input }) => input.field_id === field.id);
+	const label = file ? t("Replace the file") : t("Add a file");
+	return (
+		<Labelled label={field.label}>
+			{file ? <FileRow file={file} /> : null}
+			{uploads.map((item) => (
+				<UploadRow key={item.id} item={item} />
+			))}
+			{!card.board.archived && (
+				<Button
+					icon="attach"
+					label={label}
+					name={`${field.label}: ${label}`}
+					isBusy={isBusy}
+					onPress={() => pickAndAttach({ field_id: field.id })}
+				/>
+			)}
+		</Labelled>
+	);
+}
+
+/** A required file is asked for once the card exists, and blocks nothing. */
+export function MissingFiles({ card }) {
+	const { t } = useTranslation();
+	const { pickAndAttach } = useAttach(card);
+	const uploads = useUploads(card);
+	return card.board.fields
+		.filter(
+			({ id, type, required }) =>
+				type === "file" &&
+				required &&
+				!card.values[id] &&
+				!uploads.some(({ input }) => input.field_id === id),
+		)
+		.map(({ id, label }) => (
+			<Banner
+				key={id}
+				icon="attach"
+				text={t("This order still needs its {{label}}", { label })}
+				action={{ label: t("Pick a file"), onPress: () => pickAndAttach({ field_id: id }) }}
+			/>
+		));
+}

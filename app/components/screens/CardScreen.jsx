@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import { useCard } from "../../hooks/useCardData";
+import { useEntry } from "../../hooks/useEntry";
+import { attachments } from "../../stores/attachments";
+import { comments } from "../../stores/comments";
+import { timeLogs } from "../../stores/time";
+import InfoTab from "../card/InfoTab";
+import FilesTab from "../files/FilesTab";
+import Screen from "../shell/Screen";
+import ThreadTab from "../thread/ThreadTab";
+import TimeTab from "../time/TimeTab";
+import { IconButton } from "../ui/Button";
+import Loaded from "../ui/Loaded";
+import TabStrip from "../ui/TabStrip";
+
+export default function CardScreen({ navigation, route }) {
+	const { t } = useTranslation();
+	const { id, tab = "info" } = route.params;
+	const entry = useCard(id);
+	const card = entry.data;
+	// All tabs load with the card, so that each is there to read if the Wi-Fi then goes.
+	const thread = useEntry(comments, card?.id);
+	const files = useEntry(attachments, card?.id);
+	const time = useEntry(timeLogs, card?.id);
+
+	const counted = (label, list) =>
+		list?.items.length ? `${label} ${list.items.length}${list.next ? "+" : ""}` : label;
+	const tabs = [
+		{ value: "info", label: t("Info") },
+		{ value: "thread", label: counted(t("Thread"), thread.data) },
+		{ value: "files", label: counted(t("Files"), files.data) },
+		{ value: "time", label: t("Time") },
+	];
+	const actions = card && (
+		<>
+			<IconButton
+				icon="qr-code-outline"
+				label={t("Show QR")}
+				onPress={() => navigation.navigate("Label", { id })}
+			/>
+			{!card.board.archived && (
+				<IconButton
+					icon="create-outline"
+					label={t("Edit order")}
+					onPress={() => navigation.navigate("EditCard", { id })}
+				/>
+			)}
+		</>
+	);
+
+	return (
+		<Screen
+			entry={entry}
+			title={card ? `#${card.number} ${card.title}` : t("Order")}
+			subtitle={card?.board.name}
+			actions={actions}
+		>
+			<Loaded entry={entry}>
+				{() => (
+					<>
+						<TabStrip
+							tabs={tabs}
+							value={tab}
+							onChange={(value) => navigation.setParams({ tab: value })}
+						/>
+						{tab === "thread" && <ThreadTab card={card} entry={thread} files={files.data?.items} />}
+						{tab === "files" && <FilesTab card={card} entry={files} />}
+						{tab === "time" && <TimeTab card={card} entry={time} />}
+						{!["thread", "files", "time"].includes(tab) && (
+							<InfoTab card={card} files={files.data?.items} />
+						)}
+					</>
+				)}
+			</Loaded>
+		</Screen>
+	);
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from "react-i18next";
+import { useAction } from "../../hooks/useAction";
+import { useEntry } from "../../hooks/useEntry";
+import { openNotice } from "../../hooks/usePushes";
+import { useAccount } from "../../hooks/useWorkshop";
+import { describeNotice, formatInstant } from "../../locales/format";
+import { INBOX, markRead, notices } from "../../stores/notices";
+import Screen from "../shell/Screen";
+import Button from "../ui/Button";
+import EmptyState from "../ui/EmptyState";
+import List from "../ui/List";
+import ListRow from "../ui/ListRow";
+import Loaded from "../ui/Loaded";
+import Pill from "../ui/Pill";
+
+const ICONS = {
+	due_morning: "sunny-outline",
+	due_6h: "alarm-outline",
+	mention: "at",
+	stage_change: "arrow-forward-circle-outline",
+	dm: "chatbubble-outline",
+};
+
+export default function InboxScreen({ navigation }) {
+	const { t } = useTranslation();
+	const entry = useEntry(notices, INBOX);
+	const workshops = useAccount((me) => me.workshops);
+	const [markAll, isBusy] = useAction(() => markRead());
+	const hasUnread = useAccount((me) => me.unread_notices > 0);
+
+	function renderNotice(notice) {
+		const workshop = workshops.find(({ id }) => id === notice.workshop_id);
+		const when =
+			workshop &&
+			[formatInstant(notice.created_at, workshop.time_zone), workshops.length > 1 && workshop.name]
+				.filter(Boolean)
+				.join(" · ");
+		return (
+			<ListRow
+				isCard
+				testID={`notice-${notice.kind}`}
+				isQuiet={notice.read}
+				icon={ICONS[notice.kind]}
+				iconTone={notice.read ? "muted" : "brand"}
+				title={describeNotice(notice)}
+				detail={[notice.title, when].filter(Boolean).join("\n")}
+				trailing={notice.read ? null : <Pill look="brand" label={t("New")} />}
+				onPress={() => openNotice(navigation, notice)}
+			/>
+		);
+	}
+
+	const empty = (
+		<EmptyState
+			icon="notifications-outline"
+			title={t("Nothing yet")}
+			text={t("Reminders, mentions and orders that are handed to you arrive here.")}
+		/>
+	);
+	return (
+		<Screen
+			isHome
+			entry={entry}
+			title={t("Inbox")}
+			actions={
+				hasUnread && (
+					<Button kind="quiet" label={t("Mark all read")} isBusy={isBusy} onPress={markAll} />
+				)
+			}
+		>
+			<Loaded entry={entry}>
+				{({ items }) => (
+					<List items={items} renderItem={renderNotice} empty={empty} onMore={entry.loadMore} />
+				)}
+			</Loaded>
+		</Screen>
+	);
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { restartSchedule } from "../../../rules/schedule.js";
+import { formValuesOf, readCardForm } from "../../hooks/cardForm";
+import { useBoard } from "../../hooks/useBoardData";
+import { useCard } from "../../hooks/useCardData";
+import { useForm } from "../../hooks/useForm";
+import { useKept } from "../../hooks/useKept";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useWorkshop } from "../../hooks/useWorkshop";
+import { toBoard } from "../../navigation/targets";
+import { createCard } from "../../stores/cards";
+import { showToast } from "../../stores/useOverlays";
+import CardFields from "../card/CardFields";
+import Screen, { Page } from "../shell/Screen";
+import FormFooter from "../ui/FormFooter";
+import Loaded from "../ui/Loaded";
+import Select from "../ui/Select";
+
+export default function NewCardScreen({ route }) {
+	const { t } = useTranslation();
+	const { boardId, repeat, start } = route.params;
+	const board = useKept(useBoard(boardId));
+	const original = useKept(useCard(repeat));
+	return (
+		<Screen title={t("New order")} subtitle={board.data?.name}>
+			<Loaded entry={repeat && !original.data ? original : board}>
+				{() => <NewCardForm board={board.data} original={original.data} start={start} />}
+			</Loaded>
+		</Screen>
+	);
+}
+
+function NewCardForm({ board, original, start }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const { zone, worksIn, person } = useWorkshop();
+	const ownStages = board.stages.filter(({ id }) => worksIn(id));
+
+	const [initialValues] = useState(() => {
+		if (!original) return formValuesOf(board);
+		const schedule = (
+			start ? restartSchedule(original.schedule, start, zone) : original.schedule
+		).map((step) => ({
+			...step,
+			holder_id: person(step.holder_id)?.active ? step.holder_id : null,
+		}));
+		return formValuesOf(board, { ...original, schedule, status: null });
+	});
+	const [pickedId, setPickedId] = useState(null);
+	const stageId = (ownStages.find(({ id }) => id === pickedId) ?? ownStages[0])?.id;
+
+	const form = useForm({
+		initialValues,
+		read: (values) => readCardForm(board, formValuesOf(board), values),
+		async onSubmit(input, { id }) {
+			const card = await createCard(board.id, { ...input, id, stage_id: stageId });
+			const needsFile = board.fields.some(({ type, required }) => type === "file" && required);
+			leave(() =>
+				needsFile ? navigation.replace("Card", { id }) : navigation.navigate(...toBoard(board.id)),
+			);
+			showToast({
+				icon: "checkmark-circle",
+				text: t("Order #{{number}} was added", { number: card.number }),
+			});
+		},
+	});
+	const leave = useLeaveGuard(form.isDirty);
+
+	return (
+		<Page footer={<FormFooter form={form} label={t("Save order")} />}>
+			<CardFields isNew form={form} board={board} stageId={stageId}>
+				{ownStages.length > 1 && (
+					<Select
+						label={t("Starts in")}
+						options={ownStages.map(({ id, name }) => ({ value: id, label: name }))}
+						value={stageId}
+						onChange={setPickedId}
+					/>
+				)}
+			</CardFields>
+		</Page>
+	);
+}

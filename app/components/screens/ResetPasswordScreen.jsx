@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { resetPasswordInput } from "../../../rules/inputs/accounts.js";
+import { useForm } from "../../hooks/useForm";
+import { resetPassword } from "../../stores/security";
+import { showToast } from "../../stores/useOverlays";
+import Welcome from "../account/Welcome";
+import Button from "../ui/Button";
+import { PasswordField } from "../ui/Field";
+import FormFooter from "../ui/FormFooter";
+
+export default function ResetPasswordScreen({ navigation, route }) {
+	const { t } = useTranslation();
+	const form = useForm({
+		initialValues: { new_password: "" },
+		schema: resetPasswordInput.omit({ token: true }),
+		async onSubmit(input) {
+			await resetPassword({ ...input, token: route.params.token });
+			showToast({ icon: "checkmark-circle", text: t("Your password was changed") });
+			navigation.goBack();
+		},
+	});
+	return (
+		<Welcome title={t("Choose a new password")}>
+			<PasswordField
+				isNew
+				autoFocus
+				label={t("New password")}
+				onSubmit={form.submit}
+				{...form.field("new_password")}
+			/>
+			<FormFooter form={form} label={t("Save")} />
+			<Button kind="quiet" label={t("Back")} onPress={navigation.goBack} />
+		</Welcome>
+	);
+}

@@ -1,0 +1,92 @@
+import { useTranslation } from "react-i18next";
+import { NOTICE_KINDS } from "../../../rules/notices.js";
+import { useAction } from "../../hooks/useAction";
+import { useSignOut } from "../../hooks/useSignOut";
+import { useAccount, useWorkshop } from "../../hooks/useWorkshop";
+import { changeProfile } from "../../stores/account";
+import { refreshAlarms } from "../../stores/push";
+import { setPreferences, usePreferences } from "../../stores/usePreferences";
+import LanguageChoice from "../account/LanguageChoice";
+import ProfileSettings from "../settings/ProfileSettings";
+import WorkshopSettings from "../settings/WorkshopSettings";
+import Screen, { Page } from "../shell/Screen";
+import Button from "../ui/Button";
+import { ChipChoice } from "../ui/Chip";
+import { Panel } from "../ui/Layout";
+import Text from "../ui/Text";
+import Toggle from "../ui/Toggle";
+
+export default function SettingsScreen() {
+	const { t } = useTranslation();
+	const user = useAccount((me) => me.user);
+	const workshop = useWorkshop();
+	const [signOut, isSigningOut] = useSignOut();
+	return (
+		<Screen title={t("Settings")} subtitle={user.email}>
+			<Page>
+				<ProfileSettings user={user} />
+				<Appearance />
+				<Notifications muted={user.muted_kinds} />
+				<Button
+					icon="log-out-outline"
+					label={t("Sign out")}
+					isBusy={isSigningOut}
+					onPress={signOut}
+				/>
+				{workshop ? <WorkshopSettings /> : null}
+			</Page>
+		</Screen>
+	);
+}
+
+function Appearance() {
+	const { t } = useTranslation();
+	const preferences = usePreferences();
+	const choice = (key, labels) => ({
+		options: Object.entries(labels).map(([value, label]) => ({ value, label })),
+		value: preferences[key],
+		onChange: (value) => setPreferences({ [key]: value }),
+	});
+	return (
+		<Panel title={t("On this device")}>
+			<ChipChoice
+				label={t("Theme")}
+				{...choice("theme", { system: t("Automatic"), dark: t("Dark"), light: t("Light") })}
+			/>
+			<ChipChoice
+				label={t("Text size")}
+				{...choice("textSize", { normal: t("Normal"), large: t("Large") })}
+			/>
+			<LanguageChoice />
+		</Panel>
+	);
+}
+
+function Notifications({ muted }) {
+	const { t } = useTranslation();
+	const [set] = useAction((kind, isOn) =>
+		changeProfile({
+			muted_kinds: isOn ? muted.filter((other) => other !== kind) : [...muted, kind],
+		}).then(refreshAlarms),
+	);
+	const labels = {
+		due_morning: t("The morning of a deadline"),
+		due_6h: t("6 hours before a deadline"),
+		mention: t("Mentions"),
+		stage_change: t("Orders that reach my stage"),
+		dm: t("Private messages"),
+	};
+	return (
+		<Panel title={t("Notifications")} gap="xs">
+			<Text tone="muted">{t("The Inbox gets all of these either way.")}</Text>
+			{NOTICE_KINDS.map((kind) => (
+				<Toggle
+					key={kind}
+					label={labels[kind]}
+					value={!muted.includes(kind)}
+					onChange={(isOn) => set(kind, isOn)}
+				/>
+			))}
+		</Panel>
+	);
+}

@@ -1,0 +1,118 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { workshopInput } from "../../../rules/inputs/workshops.js";
+import { inviteToken } from "../../../rules/links.js";
+import { useForm } from "../../hooks/useForm";
+import { useAccount, useWorkshop } from "../../hooks/useWorkshop";
+import { describeRole } from "../../locales/format";
+import { toTab } from "../../navigation/targets";
+import { selectWorkshop } from "../../stores/account";
+import { createWorkshop } from "../../stores/team";
+import ZoneSelect from "../account/ZoneSelect";
+import Screen, { Page } from "../shell/Screen";
+import Button, { IconButton } from "../ui/Button";
+import Field, { VERBATIM } from "../ui/Field";
+import FormFooter from "../ui/FormFooter";
+import { Panel, Stack } from "../ui/Layout";
+import ListRow from "../ui/ListRow";
+import Text from "../ui/Text";
+
+export default function WorkshopsScreen({ navigation }) {
+	const { t } = useTranslation();
+	const current = useWorkshop();
+	const { user, workshops } = useAccount((me) => me);
+	const [isCreating, setIsCreating] = useState(!current);
+	// A first workshop opens by itself, with a navigator of its own.
+	const showBoards = () => current && navigation.navigate(...toTab("BoardsTab"));
+	const settings = !current && (
+		<IconButton
+			icon="settings-outline"
+			label={t("Settings")}
+			onPress={() => navigation.navigate("Settings")}
+		/>
+	);
+
+	return (
+		<Screen
+			isHome={!current}
+			overTabs={false}
+			title={t("Workshops")}
+			subtitle={user.email}
+			actions={settings}
+		>
+			<Page>
+				{current ? (
+					<Stack gap="sm">
+						{workshops.map(({ id, name, people }) => (
+							<ListRow
+								isCard
+								key={id}
+								icon={id === current.id ? "checkmark-circle" : "construct-outline"}
+								iconTone="brand"
+								title={name}
+								detail={describeRole(people.find((person) => person.user_id === user.id).role)}
+								onPress={() => selectWorkshop(id).then(showBoards)}
+							/>
+						))}
+					</Stack>
+				) : null}
+				{isCreating ? (
+					<NewWorkshop onCreated={showBoards} />
+				) : (
+					<Button icon="add" label={t("New workshop")} onPress={() => setIsCreating(true)} />
+				)}
+				<PastedInvite onToken={(token) => navigation.navigate("Invite", { token })} />
+			</Page>
+		</Screen>
+	);
+}
+
+function NewWorkshop({ onCreated }) {
+	const { t } = useTranslation();
+	const [initialValues] = useState(() => ({
+		name: "",
+		time_zone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+	}));
+	const form = useForm({
+		initialValues,
+		schema: workshopInput,
+		onSubmit: (input, { id }) => createWorkshop({ ...input, id }).then(onCreated),
+	});
+	return (
+		<Panel title={t("New workshop")}>
+			<Text tone="muted">{t("It starts with a free trial, and needs no payment card.")}</Text>
+			<Field
+				label={t("Workshop name")}
+				autoCapitalize="words"
+				onSubmit={form.submit}
+				{...form.field("name")}
+			/>
+			<ZoneSelect {...form.field("time_zone")} />
+			<FormFooter form={form} label={t("Create workshop")} />
+		</Panel>
+	);
+}
+
+function PastedInvite({ onToken }) {
+	const { t } = useTranslation();
+	const form = useForm({
+		initialValues: { link: "" },
+		read: ({ link }) =>
+			inviteToken(link)
+				? { value: inviteToken(link) }
+				: { problems: [{ field: "link", message: t("Paste the whole link that you were sent") }] },
+		onSubmit: onToken,
+	});
+	return (
+		<Panel title={t("Were you invited?")}>
+			<Field
+				label={t("Invite link")}
+				inputMode="url"
+				{...VERBATIM}
+				onSubmit={form.submit}
+				{...form.field("link")}
+			/>
+			<Button label={t("Open the invite")} onPress={form.submit} />
+		</Panel>
+	);
+}

@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { inviteInput } from "../../../../rules/inputs/workshops.js";
+import { useForm } from "../../../hooks/useForm";
+import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
+import { useWorkshop } from "../../../hooks/useWorkshop";
+import { invite } from "../../../stores/team";
+import AdminsOnly from "../../shell/AdminsOnly";
+import Screen, { Page } from "../../shell/Screen";
+import AccessFields from "../../team/AccessFields";
+import InviteLink from "../../team/InviteLink";
+import Button from "../../ui/Button";
+import Field, { EMAIL } from "../../ui/Field";
+import FormFooter from "../../ui/FormFooter";
+
+export default function NewInviteScreen({ navigation }) {
+	const { t } = useTranslation();
+	const { id } = useWorkshop();
+	const [made, setMade] = useState(null);
+	const form = useForm({
+		initialValues: { email: "", role: "member", stage_ids: [] },
+		schema: inviteInput,
+		onSubmit: (input) => invite(id, input).then(setMade),
+	});
+	useLeaveGuard(form.isDirty && !made);
+
+	return (
+		<Screen title={t("Invite someone")}>
+			<AdminsOnly>
+				{made ? (
+					<Page
+						key="link"
+						footer={<Button kind="main" label={t("Done")} onPress={navigation.goBack} />}
+					>
+						<InviteLink invite={made} />
+					</Page>
+				) : (
+					<Page footer={<FormFooter form={form} label={t("Create invite link")} />}>
+						<Field
+							autoFocus
+							label={t("Email")}
+							{...EMAIL}
+							autoComplete="off"
+							{...form.field("email")}
+						/>
+						<AccessFields form={form} />
+					</Page>
+				)}
+			</AdminsOnly>
+		</Screen>
+	);
+}

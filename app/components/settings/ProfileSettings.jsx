@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { changePasswordInput, profileInput } from "../../../rules/inputs/accounts.js";
+import { handleInput } from "../../../rules/inputs/workshops.js";
+import { useForm } from "../../hooks/useForm";
+import { useWorkshop } from "../../hooks/useWorkshop";
+import { changeProfile } from "../../stores/account";
+import { changePassword } from "../../stores/security";
+import { changeHandle } from "../../stores/team";
+import { showToast } from "../../stores/useOverlays";
+import { PasswordField } from "../ui/Field";
+import FormSheet from "../ui/FormSheet";
+import { Panel } from "../ui/Layout";
+import ListRow from "../ui/ListRow";
+import TextSetting from "./TextSetting";
+
+export default function ProfileSettings({ user }) {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const workshop = useWorkshop();
+	const [isChangingPassword, setIsChangingPassword] = useState(false);
+	return (
+		<Panel title={t("Profile")} gap="sm">
+			<TextSetting
+				label={t("Your name")}
+				name="display_name"
+				value={user.display_name}
+				schema={profileInput}
+				onSave={changeProfile}
+			/>
+			{workshop ? (
+				<TextSetting
+					label={t("Handle")}
+					name="handle"
+					value={`@${workshop.me.handle}`}
+					schema={handleInput}
+					onSave={(input) => changeHandle(workshop.id, input)}
+				/>
+			) : null}
+			<ListRow
+				title={t("Change password")}
+				detail={t("Signs you out on other devices")}
+				onPress={() => setIsChangingPassword(true)}
+			/>
+			<ListRow
+				title={t("Two-factor sign-in")}
+				detail={user.totp_enabled ? t("On") : t("Off")}
+				onPress={() => navigation.navigate("TwoFactor")}
+			/>
+			{isChangingPassword && <PasswordSheet onClose={() => setIsChangingPassword(false)} />}
+		</Panel>
+	);
+}
+
+function PasswordSheet({ onClose }) {
+	const { t } = useTranslation();
+	const form = useForm({
+		initialValues: { password: "", new_password: "" },
+		schema: changePasswordInput,
+		async onSubmit(input) {
+			await changePassword(input);
+			onClose();
+			showToast({ icon: "checkmark-circle", text: t("Your password was changed") });
+		},
+	});
+	return (
+		<FormSheet form={form} title={t("Change password")} onClose={onClose}>
+			<PasswordField autoFocus label={t("Current password")} {...form.field("password")} />
+			<PasswordField
+				isNew
+				label={t("New password")}
+				onSubmit={form.submit}
+				{...form.field("new_password")}
+			/>
+		</FormSheet>
+	);
+}

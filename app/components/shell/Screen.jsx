@@ -1,0 +1,122 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SPACE, TOUCH } from "../../constants/Theme";
+import { themedStyles, useIsWide } from "../../hooks/useTheme";
+import { useWorkshop } from "../../hooks/useWorkshop";
+import { IconButton } from "../ui/Button";
+import { layout, Reading, Row, Stack } from "../ui/Layout";
+import Text, { Heading } from "../ui/Text";
+import StatusLines from "./StatusLines";
+
+/**
+ * A screen's frame. `entry` is what it shows, whose age is told when offline. A tab's first screen
+ * `isHome` and has the menu in place of Back. `overTabs` says that the tab bar is below it.
+ */
+export default function Screen({
+	title,
+	subtitle,
+	actions,
+	entry,
+	isHome,
+	overTabs = isHome,
+	isFullWidth,
+	children,
+}) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const navigation = useNavigation();
+	const insets = useSafeAreaInsets();
+	const workshop = useWorkshop();
+	const hasTopBar = useIsWide() && Boolean(workshop);
+	const Width = isFullWidth ? Stack : Reading;
+	// A browser would let the keyboard wander into a tab that lies underneath.
+	const isCovered = !useIsFocused() && Platform.OS === "web";
+
+	useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+	const clearOfBars = {
+		paddingTop: hasTopBar ? 0 : insets.top,
+		paddingBottom: overTabs && !hasTopBar ? 0 : insets.bottom,
+		paddingLeft: insets.left,
+		paddingRight: insets.right,
+	};
+	return (
+		<KeyboardAvoidingView
+			behavior="padding"
+			keyboardVerticalOffset={hasTopBar ? insets.top + TOUCH.main + SPACE.lg : 0}
+			style={[layout.grow, isCovered && styles.covered]}
+		>
+			<View style={[layout.grow, clearOfBars]}>
+				<Width gap="none">
+					<Row gap="none" style={[styles.head, isHome && styles.homeHead]}>
+						{!isHome && (
+							<IconButton icon="arrow-back" label={t("Back")} onPress={navigation.goBack} />
+						)}
+						<Stack grow gap="none">
+							<Heading level={1} size={isHome ? "title" : "heading"} lines={2}>
+								{title || " "}
+							</Heading>
+							{subtitle ? (
+								<Text size="small" tone="muted" lines={1}>
+									{subtitle}
+								</Text>
+							) : null}
+						</Stack>
+						{actions}
+						{isHome && workshop && !hasTopBar ? (
+							<IconButton
+								icon="menu"
+								label={t("Menu")}
+								onPress={() => navigation.navigate("Menu")}
+							/>
+						) : null}
+					</Row>
+					<StatusLines entry={entry} />
+				</Width>
+				{children}
+			</View>
+		</KeyboardAvoidingView>
+	);
+}
+
+/** Content that scrolls, over a `footer` that stays in reach. */
+export function Page({ footer, children, ...props }) {
+	const styles = useStyles();
+	return (
+		<>
+			<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" {...props}>
+				<Reading gap="lg" style={styles.page}>
+					{children}
+				</Reading>
+			</ScrollView>
+			{footer ? <Footer>{footer}</Footer> : null}
+		</>
+	);
+}
+
+export function Footer({ children }) {
+	const styles = useStyles();
+	return (
+		<View style={styles.footer}>
+			<Reading gap="sm" style={styles.footerContent}>
+				{children}
+			</Reading>
+		</View>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	covered: { visibility: "hidden" },
+	head: {
+		minHeight: TOUCH.main + SPACE.sm,
+		paddingHorizontal: SPACE.xs,
+		paddingVertical: SPACE.xs,
+	},
+	homeHead: { paddingLeft: SPACE.lg },
+	page: { padding: SPACE.lg, paddingTop: SPACE.xs },
+	footer: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+	footerContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+}));

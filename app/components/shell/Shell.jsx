@@ -1,0 +1,33 @@
+import { View } from "react-native";
+import { usePushes } from "../../hooks/usePushes";
+import { useIsWide } from "../../hooks/useTheme";
+import { useWorkshop } from "../../hooks/useWorkshop";
+import LimitPrompt from "../plan/LimitPrompt";
+import { layout } from "../ui/Layout";
+import Question from "./Question";
+import { TopBar } from "./Tabs";
+import Toaster from "./Toaster";
+
+/** What surrounds every screen. */
+export default function Shell({ state, navigation, children }) {
+	const workshop = useWorkshop();
+	const isWide = useIsWide();
+	usePushes(navigation, Boolean(workshop));
+	const tabs = state.routes[0].state;
+	return (
+		<View style={layout.grow}>
+			{workshop && isWide ? (
+				<TopBar
+					navigation={navigation}
+					current={tabs?.routes[tabs.index ?? 0].name ?? "BoardsTab"}
+				/>
+			) : null}
+			<View role="main" style={layout.grow}>
+				{children}
+			</View>
+			<Toaster />
+			<Question />
+			{workshop ? <LimitPrompt navigation={navigation} /> : null}
+		</View>
+	);
+}

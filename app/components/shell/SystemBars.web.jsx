@@ -1,0 +1,17 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { useTheme } from "../../hooks/useTheme";
+
+/** What the browser draws itself: scroll bars, the page behind the app, and its language. */
+export default function SystemBars() {
+	const { dark, colors } = useTheme();
+	const { language } = useTranslation().i18n;
+	useEffect(() => {
+		Object.assign(document.documentElement.style, {
+			colorScheme: dark ? "dark" : "light",
+			background: colors.page,
+		});
+		document.documentElement.lang = language;
+	}, [dark, colors, language]);
+	return <meta name="theme-color" content={colors.page} />;
+}

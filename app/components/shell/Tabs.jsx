@@ -1,0 +1,114 @@
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
+import { useTabs } from "../../hooks/useTabs";
+import { themedStyles, useIsWide, useTheme } from "../../hooks/useTheme";
+import { useWorkshop } from "../../hooks/useWorkshop";
+import { toTab } from "../../navigation/targets";
+import { IconButton } from "../ui/Button";
+import Chip, { CountBadge } from "../ui/Chip";
+import Icon from "../ui/Icon";
+import { Row } from "../ui/Layout";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+
+const LABELS_FROM = 940;
+
+export function BottomTabs({ state, navigation, insets }) {
+	const styles = useStyles();
+	const tabs = useTabs();
+	if (useIsWide()) return null;
+	return (
+		<Row gap="none" role="tablist" style={[styles.bottom, { paddingBottom: insets.bottom }]}>
+			{tabs.map(({ name, icon, label, spoken, unread }) => {
+				const isOn = state.routes[state.index].name === name;
+				// From another tab, Boards returns to the board that was open.
+				const open = () => navigation.navigate(...(isOn ? toTab(name) : [name]));
+				return (
+					<Touchable
+						key={name}
+						role="tab"
+						label={spoken}
+						aria-selected={isOn}
+						style={styles.tab}
+						onPress={open}
+					>
+						<View style={[styles.tabIcon, isOn && styles.tabIconOn]}>
+							<Icon name={icon} size={22} tone={isOn ? "brand" : "muted"} />
+							<CountBadge count={unread} style={styles.badge} />
+						</View>
+						<Text size="tiny" lines={1} bold={isOn} tone={isOn ? "brand" : "muted"}>
+							{label}
+						</Text>
+					</Touchable>
+				);
+			})}
+		</Row>
+	);
+}
+
+export function TopBar({ navigation, current }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const { scale } = useTheme();
+	const hasRoom = useWindowDimensions().width >= LABELS_FROM * scale;
+	return (
+		<Row
+			gap="md"
+			role="banner"
+			style={[styles.top, { paddingTop: useSafeAreaInsets().top + SPACE.sm }]}
+		>
+			<Text grow bold size="heading" lines={1}>
+				{useWorkshop().name}
+			</Text>
+			<Row gap="xs" role="tablist" style={styles.pills}>
+				{useTabs().map(({ name, icon, label, spoken, unread }) => (
+					<Chip
+						key={name}
+						role="tab"
+						icon={icon}
+						label={hasRoom && label}
+						name={spoken}
+						isOn={current === name}
+						style={current !== name && styles.pillOff}
+						onPress={() => navigation.navigate(...toTab(name))}
+					>
+						<CountBadge count={unread} />
+					</Chip>
+				))}
+			</Row>
+			<Row grow style={styles.end}>
+				<IconButton
+					icon="menu"
+					label={t("Menu")}
+					onPress={() => navigation.navigate("Menu", undefined, { pop: true })}
+				/>
+			</Row>
+		</Row>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	bottom: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+	tab: {
+		flex: 1,
+		alignItems: "center",
+		justifyContent: "center",
+		gap: 2,
+		minHeight: TOUCH.main + SPACE.xs,
+	},
+	tabIcon: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs, borderRadius: RADIUS.lg },
+	tabIconOn: { backgroundColor: colors.brandTint },
+	badge: { position: "absolute", top: -2, left: "85%" },
+	top: {
+		paddingHorizontal: SPACE.lg,
+		paddingBottom: SPACE.sm,
+		borderBottomWidth: 1,
+		borderColor: colors.line,
+		backgroundColor: colors.card,
+	},
+	pills: { padding: SPACE.xs, borderRadius: RADIUS.xxl, backgroundColor: colors.raised },
+	pillOff: { borderColor: colors.raised },
+	end: { justifyContent: "flex-end", minWidth: TOUCH.other },
+}));

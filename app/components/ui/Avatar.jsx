@@ -1,0 +1,37 @@
+import { RADIUS } from "../../constants/Theme";
+import { themedStyles } from "../../hooks/useTheme";
+import Text from "./Text";
+
+function initialsOf(name) {
+	const words = name.split(/\s+/);
+	return [words[0], ...words.slice(1).slice(-1)].map((word) => [...word][0].toUpperCase()).join("");
+}
+
+export default function Avatar({ name, size = "small" }) {
+	const styles = useStyles();
+	return (
+		<Text
+			aria-hidden
+			bold
+			centred
+			tone="brand"
+			size={size === "small" ? "tiny" : "body"}
+			style={[styles.avatar, styles[size]]}
+		>
+			{initialsOf(name)}
+		</Text>
+	);
+}
+
+const circle = (size) => ({ width: size, height: size, lineHeight: size });
+
+const useStyles = themedStyles(({ colors, scale }) => ({
+	avatar: {
+		flexShrink: 0,
+		overflow: "hidden",
+		borderRadius: RADIUS.round,
+		backgroundColor: colors.brandTint,
+	},
+	small: circle(Math.round(28 * scale)),
+	large: circle(Math.round(40 * scale)),
+}));

@@ -1,0 +1,15 @@
+import { useTranslation } from "react-i18next";
+import Banner from "./Banner";
+import Button from "./Button";
+
+/** A form's main button, with why it did not work, as the marked field may be out of view. */
+export default function FormFooter({ form, label }) {
+	const { t } = useTranslation();
+	const hasErrors = Object.keys(form.errors).length > 0;
+	return (
+		<>
+			<Banner look="error" text={hasErrors ? t("Check the marked fields") : form.problem} />
+			<Button kind="main" label={label} isBusy={form.isBusy} onPress={form.submit} />
+		</>
+	);
+}

@@ -1,0 +1,14 @@
+import { StyleSheet, View } from "react-native";
+import { ProgressBar } from "react-native-paper";
+
+import { RADIUS } from "../../constants/Theme";
+
+export default function Meter({ label, share }) {
+	return (
+		<View style={styles.bar}>
+			<ProgressBar aria-label={label} animatedValue={Math.min(1, share || 0)} style={styles.bar} />
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({ bar: { height: 8, borderRadius: RADIUS.sm } });

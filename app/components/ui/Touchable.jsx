@@ -1,0 +1,26 @@
+import { Pressable, StyleSheet } from "react-native";
+
+/** Anything that is pressed, and shows it. */
+export default function Touchable({ role = "button", label, disabled, style, onPress, ...props }) {
+	return (
+		<Pressable
+			role={role}
+			aria-label={label}
+			disabled={disabled}
+			onPress={() => onPress()}
+			style={({ pressed, hovered }) => [
+				style,
+				hovered && styles.hovered,
+				pressed && styles.pressed,
+				disabled && styles.disabled,
+			]}
+			{...props}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	hovered: { opacity: 0.92 },
+	pressed: { opacity: 0.6 },
+	disabled: { opacity: 0.4 },
+});

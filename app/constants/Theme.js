@@ -1,0 +1,90 @@
+import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+
+// Amber and red are kept for deadlines, and red for errors too, so the brand colour is sky.
+const PALETTES = {
+	dark: {
+		page: "#0C0F17",
+		card: "#151923",
+		raised: "#1E2433",
+		line: "#2A3245",
+		edge: "#64748B",
+		text: "#F8FAFC",
+		muted: "#94A3B8",
+		brand: "#0EA5E9",
+		onBrand: "#0C0F17",
+		brandTint: "#0C2538",
+		good: "#34D399",
+		soon: "#F59E0B",
+		soonStrip: "#F59E0B",
+		soonTint: "#33270F",
+		late: "#F87171",
+		lateStrip: "#EF4444",
+		lateTint: "#3A161B",
+		onLate: "#0C0F17",
+		backdrop: "rgba(2, 6, 23, 0.75)",
+	},
+	light: {
+		page: "#F8FAFC",
+		card: "#FFFFFF",
+		raised: "#F1F5F9",
+		line: "#DDE3EC",
+		edge: "#7C8AA0",
+		text: "#0F172A",
+		muted: "#475569",
+		brand: "#0369A1",
+		onBrand: "#FFFFFF",
+		brandTint: "#E0F2FE",
+		good: "#047857",
+		soon: "#B45309",
+		soonStrip: "#F59E0B",
+		soonTint: "#FEF5D0",
+		late: "#B91C1C",
+		lateStrip: "#DC2626",
+		lateTint: "#FEE2E2",
+		onLate: "#FFFFFF",
+		backdrop: "rgba(15, 23, 42, 0.45)",
+	},
+};
+
+const TYPE = { tiny: 11, small: 13, body: 15, lead: 17, heading: 20, title: 24, display: 30 };
+
+export const TEXT_SCALES = { normal: 1, large: 1.25 };
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32 };
+export const RADIUS = { sm: 6, md: 10, lg: 14, xl: 18, xxl: 24, round: 999 };
+/** Sized for gloves. */
+export const TOUCH = { main: 56, other: 48 };
+export const WIDE_FROM = 600;
+export const READING_WIDTH = 760;
+/** A code scans only as dark on light, whatever the theme. */
+export const QR_COLORS = { ink: "#000000", paper: "#FFFFFF" };
+
+/** A react-native-paper theme that also carries the app's own colours and type sizes. */
+export function buildTheme(mode, textSize) {
+	const base = mode === "dark" ? MD3DarkTheme : MD3LightTheme;
+	const palette = PALETTES[mode];
+	const scale = TEXT_SCALES[textSize];
+	return {
+		...base,
+		scale,
+		type: Object.fromEntries(
+			Object.entries(TYPE).map(([name, size]) => [name, Math.round(size * scale)]),
+		),
+		colors: {
+			...base.colors,
+			...palette,
+			primary: palette.brand,
+			onPrimary: palette.onBrand,
+			primaryContainer: palette.brandTint,
+			onPrimaryContainer: palette.brand,
+			background: palette.page,
+			onBackground: palette.text,
+			surface: palette.card,
+			onSurface: palette.text,
+			surfaceVariant: palette.line,
+			onSurfaceVariant: palette.muted,
+			outline: palette.edge,
+			outlineVariant: palette.line,
+			error: palette.late,
+		},
+	};
+}

@@ -1,0 +1,3 @@
+import "moment/locale/vi";
+
+export { default } from "./vi.json";

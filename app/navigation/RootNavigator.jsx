@@ -1,0 +1,68 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { memo, useEffect, useMemo, useState } from "react";
+import Shell from "../components/shell/Shell";
+import Loaded from "../components/ui/Loaded";
+import { useEntry } from "../hooks/useEntry";
+import { useTheme } from "../hooks/useTheme";
+import { useSelectedWorkshop, WorkshopContext } from "../hooks/useWorkshop";
+import { account, ME } from "../stores/account";
+import { useSession } from "../stores/useSession";
+import { awaitedLink, awaitLink } from "./awaited";
+import { linkingFor, PHASES, stateFor } from "./links";
+import { screensOf, SCREEN_OPTIONS } from "./screensOf";
+import TabNavigator from "./TabNavigator";
+
+const Stack = createNativeStackNavigator();
+const TITLE = {
+	formatter: (options) => [options?.title, "Workshop Tracker"].filter(Boolean).join(" · "),
+};
+
+export default function RootNavigator() {
+	const userId = useSession((session) => session.userId);
+	const me = useEntry(account, userId && ME);
+	const workshop = useSelectedWorkshop();
+	const phase = userId ? (workshop ? "inWorkshop" : "noWorkshop") : "signedOut";
+	const [hasOpened, setHasOpened] = useState(false);
+
+	if (userId && !me.data) return <Loaded entry={me} />;
+	return (
+		<WorkshopContext value={workshop}>
+			<PhaseNavigator key={phase} phase={phase} followsAnother={hasOpened} onOpen={setHasOpened} />
+		</WorkshopContext>
+	);
+}
+
+/** The first navigator opens where the link or address points. A later one starts afresh. */
+const PhaseNavigator = memo(function PhaseNavigator({ phase, followsAnother, onOpen }) {
+	const { dark, colors } = useTheme();
+	const [start] = useState(() =>
+		followsAnother ? stateFor(phase, awaitedLink() ?? pickerIfNeeded()) : undefined,
+	);
+	const linking = useMemo(() => linkingFor(phase), [phase]);
+	const theme = useMemo(
+		() => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }),
+		[dark, colors],
+	);
+
+	useEffect(() => {
+		// Only an invite is carried from one person's sign-out to the next one's sign-in.
+		if (start)
+			awaitLink(
+				(phase === "signedOut" && start.routes.find(({ name }) => name === "Invite")) || null,
+			);
+		onOpen(true);
+	}, [phase, start, onOpen]);
+
+	const routes =
+		phase === "inWorkshop" ? { ...PHASES[phase], Tabs: [null, TabNavigator] } : PHASES[phase];
+	return (
+		<NavigationContainer linking={linking} initialState={start} theme={theme} documentTitle={TITLE}>
+			<Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={(props) => <Shell {...props} />}>
+				{screensOf(Stack, routes)}
+			</Stack.Navigator>
+		</NavigationContainer>
+	);
+});
+
+const pickerIfNeeded = () => (account.get(ME)?.workshops.length > 1 ? { name: "Workshops" } : null);

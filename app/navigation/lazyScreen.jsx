@@ -1,0 +1,26 @@
+import { useEffect, useState } from "react";
+import Loaded from "../components/ui/Loaded";
+import { environment } from "../services/device/environment";
+
+/** A screen whose code comes later. React.lazy would hold even a loaded one back for a moment. */
+export function lazyScreen(importScreen) {
+	let loaded = null;
+	const load = async () => (loaded = await importScreen());
+
+	// Fetched once somebody is there, so that presses are instant and survive a loss of Wi-Fi.
+	environment.onFirstTouch(() => load().catch(() => {}));
+
+	return function LazyScreen(props) {
+		const [entry, setEntry] = useState({ data: loaded });
+		useEffect(() => {
+			if (entry.data || entry.error) return;
+			load().then(
+				(data) => setEntry({ data }),
+				// A browser remembers a failed import, and after an upgrade the file is gone.
+				() =>
+					setEntry({ error: { reason: "offline", isPassing: true }, reload: environment.reload }),
+			);
+		}, [entry]);
+		return <Loaded entry={entry}>{({ default: Screen }) => <Screen {...props} />}</Loaded>;
+	};
+}

@@ -1,0 +1,9 @@
+export const SCREEN_OPTIONS = { headerShown: false };
+
+// Another card or board is another screen, and not the same one with other content.
+const idOf = ({ params }) => params?.id ?? params?.token;
+
+export const screensOf = ({ Screen }, routes) =>
+	Object.entries(routes).map(([name, [, component]]) => (
+		<Screen key={name} name={name} component={component} getId={idOf} />
+	));

@@ -1,0 +1,14 @@
+// Arguments for navigate() to the places that are more than a screen's name.
+
+const inTabs = (screen, params) => ["Tabs", { screen, params }, { pop: true }];
+
+export const toTab = (name) =>
+	name === "BoardsTab" ? inTabs(name, { screen: "Boards", pop: true }) : inTabs(name);
+
+export const toBoard = (id) =>
+	inTabs("BoardsTab", { screen: "Board", params: { id }, initial: false, pop: true });
+
+export function toNoticeTarget({ kind, card_id: cardId, thread_id: threadId }) {
+	if (threadId) return ["Conversation", { id: threadId }];
+	return ["Card", kind === "mention" ? { id: cardId, tab: "thread" } : { id: cardId }];
+}

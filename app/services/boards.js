@@ -1,0 +1,10 @@
+import { http, withQuery } from "./http";
+
+export const boardService = {
+	list: (workshopId) => http.get(`/workshops/${workshopId}/boards`, { include_archived: true }),
+	read: (id) => http.get(`/boards/${id}`),
+	create: (workshopId, input) => http.post(`/workshops/${workshopId}/boards`, input),
+	change: (id, input) => http.patch(`/boards/${id}`, input),
+	finished: (id, cursor) => http.get(`/boards/${id}/finished`, { cursor }),
+	export: (id, kind, range) => http.download(withQuery(`/boards/${id}/exports/${kind}`, range)),
+};

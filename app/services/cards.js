@@ -1,0 +1,16 @@
+import { http } from "./http";
+
+export const cardService = {
+	read: (id) => http.get(`/cards/${id}`),
+	create: (boardId, input) => http.post(`/boards/${boardId}/cards`, input),
+	change: (id, input) => http.patch(`/cards/${id}`, input),
+	move: (id, input) => http.post(`/cards/${id}/moves`, input),
+	undo: (id, moveId) => http.post(`/cards/${id}/moves/${moveId}/undo`),
+	cancel: (id) => http.post(`/cards/${id}/cancel`),
+	reopen: (id, stageId) => http.post(`/cards/${id}/reopen`, { stage_id: stageId }),
+	listOpen: (workshopId) => http.get(`/workshops/${workshopId}/open-cards`),
+	search: (workshopId, q, cursor) => http.get(`/workshops/${workshopId}/search`, { q, cursor }),
+	findByCode: (token) => http.get(`/qr/${encodeURIComponent(token)}`),
+	findByNumber: (workshopId, number) => http.get(`/workshops/${workshopId}/numbered`, { number }),
+	stillVisible: (ids) => http.post("/me/visible-cards", { ids }),
+};

@@ -1,0 +1,21 @@
+import Constants from "expo-constants";
+import * as Haptics from "expo-haptics";
+import { AppState, Linking } from "react-native";
+
+export const environment = {
+	defaultServerUrl: Constants.expoConfig.extra.serverUrl,
+	canChooseServer: true,
+	canUseCamera: true,
+	openSettings: () => Linking.openSettings(),
+	/** A buzz that gloves can feel. A phone without one is no fault. */
+	confirmByTouch: () =>
+		Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(() => {}),
+	onWake: (listener) =>
+		AppState.addEventListener("change", (state) => state === "active" && listener()),
+	onSleep: (listener) =>
+		AppState.addEventListener("change", (state) => state === "background" && listener()),
+	// A phone has all its screens on board, and no page to leave.
+	onFirstTouch() {},
+	warnBeforeUnload() {},
+	linkedBoardId: () => undefined,
+};

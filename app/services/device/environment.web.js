@@ -1,0 +1,30 @@
+const onVisibility = (state, listener) =>
+	document.addEventListener(
+		"visibilitychange",
+		() => document.visibilityState === state && listener(),
+	);
+
+export const environment = {
+	defaultServerUrl: location.origin,
+	canChooseServer: false,
+	canUseCamera: isSecureContext,
+	openSettings: null,
+	confirmByTouch() {},
+	reload: () => location.reload(),
+	onWake(listener) {
+		onVisibility("visible", listener);
+		for (const name of ["online", "offline"]) addEventListener(name, listener);
+	},
+	onSleep: (listener) => onVisibility("hidden", listener),
+	onFirstTouch(listener) {
+		for (const name of ["pointermove", "pointerdown", "keydown"])
+			addEventListener(name, listener, { once: true, capture: true });
+	},
+	/** Gives a function that takes the warning away. */
+	warnBeforeUnload() {
+		const warn = (event) => event.preventDefault();
+		addEventListener("beforeunload", warn);
+		return () => removeEventListener("beforeunload", warn);
+	},
+	linkedBoardId: () => /^\/app\/boards\/([\w-]{36})$/.exec(location.pathname)?.[1],
+};

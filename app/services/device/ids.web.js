@@ -1,0 +1,2 @@
+// crypto.randomUUID is missing over plain HTTP.
+export { v4 as newId } from "uuid";

@@ -1,0 +1,2 @@
+// A phone's camera module reads codes itself.
+export function prepareQrDecoder() {}

@@ -1,0 +1,79 @@
+import { noteServerTime } from "./clock";
+
+const TIME_LIMIT = 15_000;
+
+/** Where requests go and as whom, and who is told of what they find. The session store sets these. */
+export const link = { serverUrl: "", token: null, onReachable() {}, onSignedOut() {} };
+
+export class ApiError extends Error {
+	constructor(status, body) {
+		super(body.message);
+		Object.assign(this, body, { status });
+	}
+
+	/** Whether the same request could succeed later. */
+	get isPassing() {
+		return this.status === 0 || this.status === 429 || this.status >= 500;
+	}
+}
+
+export function unreachable() {
+	link.onReachable(false);
+	return new ApiError(0, { reason: "offline", message: "The server cannot be reached" });
+}
+
+export const authorization = () => (link.token ? { authorization: `Bearer ${link.token}` } : {});
+
+export function withQuery(path, query) {
+	const given = Object.entries(query).filter(([, value]) => value != null);
+	return given.length ? `${path}?${new URLSearchParams(given)}` : path;
+}
+
+/** The body of a reply, or the error that it stands for. */
+export function settle(status, text, token = link.token) {
+	let body;
+	try {
+		body = JSON.parse(text);
+	} catch {
+		// A proxy or a Wi-Fi sign-in page answered in the server's place.
+		throw unreachable();
+	}
+	link.onReachable(true);
+	if (status === 200) return body;
+	if (body.reason === "signed_out" && token === link.token) link.onSignedOut();
+	throw new ApiError(status, body);
+}
+
+async function send(method, path, body, { timeLimit = TIME_LIMIT, asBytes = false } = {}) {
+	const { token } = link;
+	const abort = new AbortController();
+	const timer = setTimeout(() => abort.abort(), timeLimit);
+	const sentAt = Date.now();
+	let response;
+	let text;
+	try {
+		response = await fetch(link.serverUrl + path, {
+			method,
+			headers: { ...authorization(), ...(body && { "content-type": "application/json" }) },
+			body: body && JSON.stringify(body),
+			signal: abort.signal,
+		});
+		noteServerTime(Number(response.headers.get("x-server-time")), sentAt, Date.now());
+		if (asBytes && response.ok) return new Uint8Array(await response.arrayBuffer());
+		text = await response.text();
+	} catch {
+		throw unreachable();
+	} finally {
+		clearTimeout(timer);
+	}
+	return settle(response.status, text, token);
+}
+
+export const http = {
+	get: (path, query = {}) => send("GET", withQuery(path, query)),
+	post: (path, body = {}) => send("POST", path, body),
+	put: (path, body) => send("PUT", path, body),
+	patch: (path, body) => send("PATCH", path, body),
+	delete: (path, body) => send("DELETE", path, body),
+	download: (path) => send("GET", path, undefined, { timeLimit: 20 * TIME_LIMIT, asBytes: true }),
+};

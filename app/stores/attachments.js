@@ -1,0 +1,19 @@
+import { attachmentService } from "../services/attachments";
+import { onLive } from "../services/socket";
+import { onCardEvent } from "./card-events";
+import { withItem } from "./pages";
+import { createSubject } from "./subject";
+
+/** By card. */
+export const attachments = createSubject({ cacheAs: "attachments", fetch: attachmentService.list });
+
+export const addressOf = attachmentService.addressOf;
+
+export async function uploadFile(cardId, input, onProgress) {
+	const attachment = await attachmentService.upload(cardId, input, onProgress);
+	attachments.update(cardId, (list) => withItem(list, attachment));
+}
+
+// The event has no link, as each reader's is signed for them.
+onLive("attachment.new", ({ card_id: cardId }) => attachments.invalidate(cardId));
+onCardEvent((id, card) => card && !attachments.get(id) && attachments.invalidate(id));

@@ -1,0 +1,50 @@
+import { boardService } from "../services/boards";
+import { onLive } from "../services/socket";
+import { onCardEvent, reusing, withCard } from "./card-events";
+import { createSubject } from "./subject";
+import { throttled } from "./throttled";
+
+/** By workshop: its boards with their counts. */
+export const boardLists = createSubject({ cacheAs: "board-lists", fetch: boardService.list });
+
+/** By id: a board with its open cards. */
+export const boards = createSubject({
+	cacheAs: "boards",
+	async fetch(id, shown) {
+		const board = await boardService.read(id);
+		const sameLayout = shown?.version === board.version ? shown : board;
+		return { ...sameLayout, cards: reusing(shown?.cards, board.cards) };
+	},
+});
+
+function applyBoard(board) {
+	boards.set(board.id, board);
+	boardLists.invalidate(board.workshop_id);
+	return board;
+}
+
+export const createBoard = (workshopId, input) =>
+	boardService.create(workshopId, input).then(applyBoard);
+
+export const changeBoard = (id, input) => boardService.change(id, input).then(applyBoard);
+
+const recount = throttled(boardLists.invalidateAll, 250);
+
+onCardEvent((id, card) => {
+	recount();
+	if (card && !boards.get(card.board_id)) boards.invalidate(card.board_id);
+	boards.updateAll((board) => {
+		const cards =
+			card && card.board_id !== board.id ? board.cards : withCard(board.cards, id, card);
+		return cards === board.cards ? board : { ...board, cards };
+	});
+});
+
+onLive("board.changed", (layout) => {
+	boards.update(layout.id, (board) =>
+		board.version > layout.version ? board : { ...board, ...layout },
+	);
+	// Its cards may have changed with it: their later stages, or their holder.
+	boards.invalidate(layout.id);
+	boardLists.invalidate(layout.workshop_id);
+});

@@ -1,0 +1,73 @@
+import { cardService } from "../services/cards";
+import { onLive } from "../services/socket";
+import { applyCardEvent, onCardEvent } from "./card-events";
+import { createSubject } from "./subject";
+
+/** By id: a card in full. */
+export const cards = createSubject({ cacheAs: "cards", fetch: cardService.read });
+
+function applySaved(card) {
+	if (card.hidden) {
+		applyCardEvent({ card_id: card.id });
+		return card;
+	}
+	const {
+		id,
+		board_id,
+		number,
+		title,
+		customer,
+		stage_id,
+		holder_id,
+		due_at,
+		later,
+		status,
+		version,
+	} = card;
+	if (!(cards.get(id)?.version > version)) cards.set(id, card);
+	applyCardEvent({
+		card_id: id,
+		card: {
+			id,
+			board_id,
+			number,
+			title,
+			customer,
+			stage_id,
+			holder_id,
+			due_at,
+			later,
+			status,
+			version,
+		},
+	});
+	return card;
+}
+
+export const createCard = (boardId, input) => cardService.create(boardId, input).then(applySaved);
+
+export const changeCard = (card, change) =>
+	cardService.change(card.id, { version: card.version, ...change }).then(applySaved, (error) => {
+		if (error.code === "stale") cards.invalidate(card.id);
+		throw error;
+	});
+
+onCardEvent((id, summary) => {
+	if (!summary || cards.get(id)?.version >= summary.version) return;
+	// The stage and holder show at once. The version waits for the rest, or a form opened meanwhile
+	// could save over changes that it has not seen.
+	cards.update(id, (card) =>
+		card.version >= summary.version ? card : { ...card, ...summary, version: card.version },
+	);
+	cards.invalidate(id);
+});
+
+onLive("board.changed", (board) => {
+	for (const id of cards.keys().filter((key) => cards.get(key)?.board_id === board.id)) {
+		cards.update(id, (card) => ({ ...card, board }));
+		cards.invalidate(id);
+	}
+});
+
+// Who can read a card, and who gets it next, follow from the team.
+onLive("member.changed", cards.invalidateAll);

@@ -1,0 +1,19 @@
+import { commentService } from "../services/comments";
+import { onLive } from "../services/socket";
+import { onCardEvent } from "./card-events";
+import { createPagedSubject, withItem } from "./pages";
+
+/** By card. */
+export const comments = createPagedSubject({ cacheAs: "comments", fetchPage: commentService.list });
+
+const applyComment = (comment) =>
+	comments.update(comment.card_id, (thread) => withItem(thread, comment));
+
+export const postComment = (cardId, input) => commentService.post(cardId, input).then(applyComment);
+
+export const editComment = (comment, input) =>
+	commentService.edit(comment.card_id, comment.id, input).then(applyComment);
+
+onLive("comment.new", applyComment);
+onLive("comment.changed", applyComment);
+onCardEvent((id, card) => card && !comments.get(id) && comments.invalidate(id));

@@ -1,0 +1,85 @@
+// Starting, signing in and signing out.
+import { accountService } from "../services/accounts";
+import { checkClock, restoreClock, serverNow } from "../services/clock";
+import { alarms } from "../services/device/alarms";
+import { environment } from "../services/device/environment";
+import { sessionVault } from "../services/device/session-vault";
+import { link } from "../services/http";
+import { closeSocket, onLive, openSocket } from "../services/socket";
+import { cache, chooseAccount, draftShelf, flushCache } from "../services/storage";
+import { account, ME } from "./account";
+import { boards } from "./boards";
+import { eachSubject } from "./subject";
+import { wake } from "./sync";
+import { discardOutbox, restoreOutbox, useOutbox } from "./useOutbox";
+import { hideToast } from "./useOverlays";
+import { restorePreferences } from "./usePreferences";
+import { useConnection, useSession } from "./useSession";
+
+export async function startApp() {
+	const [session] = await Promise.all([
+		sessionVault.read().catch(() => null),
+		restorePreferences(),
+		restoreClock(),
+	]);
+	if (session) begin(session);
+	useSession.setState({ started: true });
+}
+
+function begin({ token, userId }) {
+	link.token = token;
+	chooseAccount(userId);
+	account.load(ME);
+	// A page that opens on a board asks for it now, and not after its first drawing.
+	const boardId = environment.linkedBoardId();
+	if (boardId) boards.load(boardId);
+	restoreOutbox();
+	openSocket();
+	useSession.setState({ userId });
+}
+
+async function enter(reply) {
+	if (reply.totp_required) return reply;
+	const session = { token: reply.token, userId: reply.user.id };
+	await sessionVault.write(session);
+
+	begin(session);
+	return reply;
+}
+
+export const signUp = (input) => accountService.signUp(input).then(enter);
+export const signIn = (input) => accountService.signIn(input).then(enter);
+export const answerChallenge = (input) => accountService.answerChallenge(input).then(enter);
+
+/** With no connection the device forgets the session all the same, as the next person may be waiting. */
+export async function signOut() {
+	await Promise.all([discardOutbox(), draftShelf.clear()]);
+	closeSocket();
+	await accountService.signOut().catch(() => {});
+	await end();
+}
+
+/** A session that the server ended keeps what is unsent, for when its user signs in again. */
+async function end() {
+	if (!link.token) return;
+	link.token = null;
+	closeSocket();
+	useSession.setState({ userId: null });
+	useOutbox.setState({ items: [] });
+	hideToast();
+	eachSubject((subject) => subject.drop(() => true));
+	await Promise.all([sessionVault.clear(), cache.clear(), alarms.clear()]);
+}
+
+link.onSignedOut = end;
+link.onReachable = (isReachable) => {
+	const { lostAt } = useConnection.getState();
+	if (isReachable !== (lostAt === null))
+		useConnection.setState({ lostAt: isReachable ? null : serverNow() });
+};
+onLive("disconnect", () => link.onReachable(false));
+environment.onSleep(flushCache);
+environment.onWake(() => {
+	checkClock();
+	if (link.token) wake();
+});

@@ -1,0 +1,50 @@
+import { boardService } from "../services/boards";
+import { cardService } from "../services/cards";
+import { onLive } from "../services/socket";
+import { onCardEvent, reusing, withCard } from "./card-events";
+import { createPagedSubject } from "./pages";
+import { createSubject } from "./subject";
+import { throttled } from "./throttled";
+
+/** By workshop: the open cards of all its live boards. */
+export const openCards = createSubject({
+	fetch: async (workshopId, shown) =>
+		reusing(shown, (await cardService.listOpen(workshopId)).items),
+});
+
+/** By board. */
+export const finishedCards = createPagedSubject({ fetchPage: boardService.finished });
+
+export const searchKey = (workshopId, query) => JSON.stringify([workshopId, query]);
+
+export const searches = createPagedSubject({
+	fetchPage: (key, cursor) => cardService.search(...JSON.parse(key), cursor),
+});
+
+export const findByCode = cardService.findByCode;
+export const findByNumber = cardService.findByNumber;
+
+const lookAgain = throttled(
+	() => [finishedCards, searches].forEach((subject) => subject.invalidateAll()),
+	1_000,
+);
+
+onCardEvent((id, card) => {
+	// A card of another workshop may land in this list too. The workload reads it by board.
+	openCards.updateAll((cards) => withCard(cards, id, card));
+	if (card && card.status !== "open") finishedCards.invalidate(card.board_id);
+	for (const subject of [finishedCards, searches]) {
+		subject.updateAll((page) => {
+			if (!page.items.some((item) => item.id === id)) return page;
+			return {
+				...page,
+				items: page.items.flatMap((item) =>
+					item.id !== id ? item : card ? { ...item, ...card } : [],
+				),
+			};
+		});
+	}
+	lookAgain();
+});
+
+onLive("board.changed", ({ workshop_id: workshopId }) => openCards.invalidate(workshopId));

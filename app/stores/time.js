@@ -1,0 +1,30 @@
+import { onLive } from "../services/socket";
+import { timeService } from "../services/time";
+import { applyTimer } from "./account";
+import { onCardEvent } from "./card-events";
+import { createPagedSubject, withItem } from "./pages";
+import { createSubject } from "./subject";
+
+/** By card. */
+export const timeLogs = createSubject({ cacheAs: "time", fetch: timeService.list });
+
+/** By workshop. */
+export const ownTimeLogs = createPagedSubject({ fetchPage: timeService.listOwn });
+
+function applyEntry(entry) {
+	if (!entry) return;
+	applyTimer(entry);
+	timeLogs.update(entry.card_id, (list) => withItem(list, entry));
+	ownTimeLogs.invalidate(entry.workshop_id);
+}
+
+export const startTimer = (cardId) => timeService.start(cardId).then(applyEntry);
+export const endTimer = (cardId, stop) => timeService.stop(cardId, stop).then(applyEntry);
+export const logTime = (cardId, input) => timeService.log(cardId, input).then(applyEntry);
+export const correctTime = (id, minutes) => timeService.correct(id, minutes).then(applyEntry);
+
+onLive("time.changed", applyEntry);
+onCardEvent((id, card) => {
+	if (!card) ownTimeLogs.invalidateAll();
+	else if (!timeLogs.get(id)) timeLogs.invalidate(id);
+});

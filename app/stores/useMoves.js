@@ -1,0 +1,51 @@
+import { create } from "zustand";
+import { cardService } from "../services/cards";
+import { environment } from "../services/device/environment";
+import { newId } from "../services/device/ids";
+import { boards } from "./boards";
+import { applyCardEvent } from "./card-events";
+import { eachSubject } from "./subject";
+
+/** The user's last move that took a card out of their sight, which they could not otherwise undo. */
+export const useMoves = create(() => ({ handedOn: null }));
+
+export const dismissHandedOn = () => useMoves.setState({ handedOn: null });
+
+// A move whose reply was lost is tried again under the same id, so that it happens once.
+let unanswered = null;
+
+function applyMove(move) {
+	environment.confirmByTouch();
+	applyCardEvent(move);
+	return move;
+}
+
+export async function moveCard(card, stageId) {
+	const route = [card.id, card.version, card.stage_id, stageId].join();
+	if (unanswered?.route !== route) unanswered = { route, id: newId() };
+	try {
+		const move = await cardService.move(card.id, {
+			id: unanswered.id,
+			from_stage_id: card.stage_id,
+			to_stage_id: stageId,
+		});
+		unanswered = null;
+		return applyMove(move);
+	} catch (error) {
+		if (error.code === "stale") {
+			boards.invalidate(card.board_id);
+			eachSubject((subject) => subject.invalidate(card.id));
+		}
+		throw error;
+	}
+}
+
+export async function undoMove(move) {
+	const undone = await cardService.undo(move.card_id, move.id);
+	dismissHandedOn();
+	return applyMove(undone);
+}
+
+export const cancelCard = (card) => cardService.cancel(card.id).then(applyMove);
+
+export const reopenCard = (card, stageId) => cardService.reopen(card.id, stageId).then(applyMove);

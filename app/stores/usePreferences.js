@@ -1,0 +1,35 @@
+import { create } from "zustand";
+import { LANGUAGES, loadLanguage } from "../locales/i18n";
+import { environment } from "../services/device/environment";
+import { link } from "../services/http";
+import { devicePreferences } from "../services/storage";
+
+const deviceLanguage = new Intl.DateTimeFormat().resolvedOptions().locale.split("-")[0];
+
+/** What belongs to this device and not to an account. */
+export const usePreferences = create(() => ({
+	theme: "system",
+	textSize: "normal",
+	language: deviceLanguage in LANGUAGES ? deviceLanguage : "en",
+	serverUrl: environment.defaultServerUrl,
+	workshopId: null,
+	pushToken: null,
+}));
+
+let chosen = {};
+
+export async function restorePreferences() {
+	chosen = (await devicePreferences.read()) ?? {};
+	usePreferences.setState(chosen);
+	link.serverUrl = usePreferences.getState().serverUrl;
+	// A language that cannot be fetched leaves the app in English, which is better than no app.
+	await loadLanguage(usePreferences.getState().language).catch(() => {});
+}
+
+export async function setPreferences(change) {
+	if (change.language) await loadLanguage(change.language);
+	usePreferences.setState(change);
+	link.serverUrl = usePreferences.getState().serverUrl;
+	chosen = { ...chosen, ...change };
+	await devicePreferences.write(chosen);
+}
