@@ -1,0 +1,124 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import {
+	activeDeadline,
+	byDeadline,
+	countStates,
+	deadlineState,
+	distance,
+	lastCrossing,
+	nextCrossing,
+	stageOutcome,
+} from "../deadlines.js";
+import { DAY } from "../time.js";
+
+const DUE = "2026-03-10T15:00:00.000Z";
+const at = Date.parse;
+
+for (const [now, state] of [
+	["2026-03-09T14:59:59.999Z", "normal"],
+	["2026-03-09T15:00:00.000Z", "soon"],
+	["2026-03-10T15:00:00.000Z", "soon"],
+	["2026-03-10T15:00:00.001Z", "late"],
+]) {
+	test(`a deadline of 10 March 15:00 is ${state} at ${now}`, () =>
+		assert.equal(deadlineState(DUE, at(now)), state));
+}
+
+test("only an open card's deadline on a live board has a colour", () => {
+	const colour = (status, dueAt, archived) =>
+		deadlineState(activeDeadline({ status, due_at: dueAt }, { archived }), at("2026-04-01"));
+	assert.equal(colour("open", DUE, false), "late");
+	assert.equal(colour("open", null, false), "normal");
+	assert.equal(colour("done", DUE, false), "normal");
+	assert.equal(colour("cancelled", DUE, false), "normal");
+	assert.equal(colour("open", DUE, true), "normal");
+});
+
+test("the colour holds from the last crossing to the next, and changes at both", () => {
+	const nearAnEdge = fc
+		.tuple(fc.constantFrom(-DAY, 0), fc.integer({ min: -2, max: 2 }))
+		.map(([edge, step]) => edge + step);
+	const offset = fc.oneof(nearAnEdge, fc.integer({ min: -3 * DAY, max: 3 * DAY }));
+	const property = fc.property(fc.integer({ min: 0, max: 4e12 }), offset, (due, fromDue) => {
+		const now = due + fromDue;
+		const stateAt = (instant) => deadlineState(new Date(due).toISOString(), instant);
+		const [last, next] = [lastCrossing(due, now), nextCrossing(due, now)];
+		assert.ok(last <= now && now < next);
+		assert.equal(stateAt(last), stateAt(now));
+		assert.equal(stateAt(next - 1), stateAt(now));
+		if (stateAt(now) === "normal") assert.equal(last, -Infinity);
+		else assert.notEqual(stateAt(last - 1), stateAt(now));
+		if (stateAt(now) === "late") assert.equal(next, Infinity);
+		else assert.notEqual(stateAt(next), stateAt(now));
+	});
+	fc.assert(property, { seed: 20260310, numRuns: 2_000 });
+});
+
+test("no deadline has no crossings", () => {
+	assert.equal(nextCrossing(null, at(DUE)), Infinity);
+	assert.equal(lastCrossing(null, at(DUE)), -Infinity);
+});
+
+test("counts follow the colours", () => {
+	const deadlines = [null, DUE, "2026-03-10T14:00:00.000Z", "2026-03-12T15:00:00.000Z"];
+	assert.deepEqual(countStates(deadlines, at(DUE)), { normal: 2, soon: 1, late: 1 });
+});
+
+test("a distance is said in minutes, hours or days", () => {
+	for (const [from, amount, unit] of [
+		["2026-03-10T15:00:00.001Z", 1, "min"],
+		["2026-03-10T14:01:00Z", 59, "min"],
+		["2026-03-10T14:00:20Z", 1, "h"],
+		["2026-03-10T10:00:00Z", 5, "h"],
+		["2026-03-10T17:00:00Z", 2, "h"],
+		["2026-03-08T16:00:00Z", 47, "h"],
+		["2026-03-08T15:00:00Z", 2, "d"],
+	])
+		assert.deepEqual(distance(from, DUE), { amount, unit }, from);
+});
+
+test("a column sorts by deadline, undated cards last, then by number", () => {
+	const cards = [
+		{ number: 10, due_at: null },
+		{ number: 4, due_at: DUE },
+		{ number: 2, due_at: null },
+		{ number: 3, due_at: DUE },
+		{ number: 9, due_at: "2026-03-09T23:00:00.000Z" },
+	];
+	assert.deepEqual(
+		cards.sort(byDeadline).map(({ number }) => number),
+		[9, 3, 4, 2, 10],
+	);
+});
+
+const move = (from, to, instant, kind = "move") => ({
+	from_stage_id: from,
+	to_stage_id: to,
+	at: instant,
+	kind,
+});
+const LATE = "2026-03-10T15:00:00.001Z";
+
+test("a stage is met if the card last left it by its deadline", () => {
+	assert.equal(stageOutcome("cut", DUE, [move("cut", "weld", DUE)]), "met");
+	assert.equal(stageOutcome("cut", DUE, [move("cut", null, LATE)]), "missed");
+	const reworked = [move("cut", "weld", DUE), move("weld", "cut", DUE), move("cut", "weld", LATE)];
+	assert.equal(stageOutcome("cut", DUE, reworked), "missed");
+	const undone = [
+		move("cut", "weld", DUE),
+		move("weld", "cut", LATE),
+		move("cut", "weld", LATE, "undo"),
+	];
+	assert.equal(stageOutcome("cut", DUE, undone), "met");
+});
+
+test("a stage that is undated, skipped, returned to or cancelled in has no outcome", () => {
+	const left = move("cut", "paint", DUE);
+	assert.equal(stageOutcome("cut", null, [left]), null);
+	assert.equal(stageOutcome("weld", DUE, [left]), null);
+	assert.equal(stageOutcome("cut", DUE, [left, move("paint", "cut", DUE)]), null);
+	assert.equal(stageOutcome("cut", DUE, [left, move("paint", "cut", DUE, "undo")]), null);
+	assert.equal(stageOutcome("cut", DUE, [move("cut", null, DUE, "cancel")]), null);
+});

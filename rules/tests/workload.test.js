@@ -1,0 +1,32 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import "moment-timezone";
+import { agenda, countBy } from "../workload.js";
+
+// Noon in Berlin, on the day before one of 23 hours.
+const NOW = Date.parse("2026-03-28T11:00:00Z");
+const CARDS = [
+	["2026-03-29T22:00:00.000Z", "an"],
+	["2026-03-29T21:59:59.999Z", "an"],
+	["2026-03-28T23:00:00.000Z", "an"],
+	["2026-03-28T22:59:59.999Z", "bao"],
+	["2026-03-28T10:00:00.000Z", "bao"],
+	["2026-03-20T10:00:00.000Z", null],
+	[null, null],
+].map(([dueAt, holder], index) => ({ number: index + 1, due_at: dueAt, holder_id: holder }));
+
+test("the agenda's days end at the workshop's midnight", () => {
+	const { late, today, tomorrow } = agenda(CARDS, NOW, "2026-03-28", "Europe/Berlin");
+	const numbers = (cards) => cards.map(({ number }) => number);
+	assert.deepEqual([late, today, tomorrow].map(numbers), [[6, 5], [4], [3, 2]]);
+});
+
+test("each holder's cards are counted by colour, and those that nobody holds too", () =>
+	assert.deepEqual(
+		[...countBy(CARDS, "holder_id", NOW)],
+		[
+			["an", { normal: 2, soon: 1, late: 0, all: 3 }],
+			["bao", { normal: 0, soon: 1, late: 1, all: 2 }],
+			[null, { normal: 1, soon: 0, late: 1, all: 2 }],
+		],
+	));
