@@ -37,8 +37,15 @@ export default defineConfig([
 		files: ["{server,scripts,bin,bench,e2e}/**", "rules/tests/**", "app/web/**", "**/*.config.*"],
 		languageOptions: { globals: globals.node },
 	},
-	// The server's `use…` functions are not React hooks.
-	{ files: ["{server,e2e,bench}/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+	// Outside the app, a `use…` function is no React hook, and no bundler rewrites process.env.
+	{
+		files: ["{server,e2e,bench,scripts}/**"],
+		rules: {
+			"react-hooks/rules-of-hooks": "off",
+			"expo/no-env-var-destructuring": "off",
+			"expo/no-dynamic-env-var": "off",
+		},
+	},
 	{ files: ["app/tests/**"], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 	mayNotImport("rules/**", "**/app/**", SERVER, "node:*", "react*"),
 	mayNotImport("server/**", "**/app/**"),

@@ -59,7 +59,7 @@ export function useForm({
 	const [submit, isBusy] = useAction(formik.submitForm);
 
 	function set(key, value) {
-		formik.setValues((values) => ({ ...values, [key]: value }));
+		formik.setFieldValue(key, value);
 		const others = Object.entries(formik.errors).filter(
 			([field]) => field !== key && !field.startsWith(`${key}.`),
 		);

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { neighbours } from "../../../rules/stages.js";
 import { useAction } from "../../hooks/useAction";
@@ -19,14 +19,15 @@ export default function MoveBar({ card }) {
 	const { nameOf } = useWorkshop();
 	const moveTo = useMove(card.board);
 	const [isPicking, setIsPicking] = useState(false);
-	const [pressedAt, setPressedAt] = useState(0);
+	const isResting = useRef(false);
 	const [move, isBusy] = useAction(async (stageId) => {
 		if (!(await moveTo(card, stageId)).card) navigation.goBack();
 	}, showMoveProblem);
 
 	function press(stage) {
-		if (Math.abs(Date.now() - pressedAt) < DOUBLE_TAP) return;
-		setPressedAt(Date.now());
+		if (isResting.current) return;
+		isResting.current = true;
+		setTimeout(() => (isResting.current = false), DOUBLE_TAP);
 		move(stage?.id ?? null);
 	}
 

@@ -100,7 +100,7 @@ const useStyles = themedStyles(({ colors }) => ({
 	},
 	tabIcon: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs, borderRadius: RADIUS.lg },
 	tabIconOn: { backgroundColor: colors.brandTint },
-	badge: { position: "absolute", top: -2, left: "85%" },
+	badge: { position: "absolute", top: -2, left: 30 },
 	top: {
 		paddingHorizontal: SPACE.lg,
 		paddingBottom: SPACE.sm,

@@ -6,7 +6,14 @@ import Field from "../ui/Field";
 
 const MOST_LINES = 4;
 
-export default function Composer({ composer, label, extra, ...props }) {
+export default function Composer({
+	composer,
+	label,
+	extra,
+	inputRef,
+	onEnter = composer.send,
+	onSelectionChange,
+}) {
 	const { t } = useTranslation();
 	const hasKeyboard = useIsWide() && Platform.OS === "web";
 
@@ -15,7 +22,7 @@ export default function Composer({ composer, label, extra, ...props }) {
 		const { key, shiftKey, isComposing } = event.nativeEvent;
 		if (key !== "Enter" || shiftKey || isComposing) return;
 		event.preventDefault();
-		(props.onEnter ?? composer.send)();
+		onEnter();
 	}
 
 	// A phone's input grows by itself, and a browser's by this.
@@ -38,8 +45,8 @@ export default function Composer({ composer, label, extra, ...props }) {
 			error={composer.error}
 			onChange={composer.change}
 			onKeyPress={hasKeyboard ? sendOnEnter : undefined}
-			onSelectionChange={props.onSelectionChange}
-			ref={props.inputRef}
+			onSelectionChange={onSelectionChange}
+			ref={inputRef}
 			beside={
 				<>
 					{extra}

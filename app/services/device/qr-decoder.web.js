@@ -1,3 +1,4 @@
+// eslint-disable-next-line import/named -- the rule cannot follow this package's minified re-exports
 import { prepareZXingModule } from "barcode-detector/ponyfill";
 import decoderUrl from "zxing-wasm/reader/zxing_reader.wasm?url";
 

@@ -1,0 +1,41 @@
+import { HOUR, toIso } from "../../rules/time.js";
+
+/** 09:00 on a Tuesday in Berlin, where the test shops are. */
+export const MORNING = "2031-03-11T08:00:00Z";
+
+export const dueIn = (server, stage, hours, holder) => ({
+	stage_id: stage.id,
+	due_at: toIso(server.now() + hours * HOUR),
+	holder_id: holder?.id,
+});
+
+export async function signIn(user, { email }, password) {
+	await user.type("Email", email);
+	await user.type("Password", password);
+	await user.press("Sign in");
+}
+
+export async function signUp(user, name, email, password) {
+	await user.type("Your name", name);
+	if (email) await user.type("Email", email);
+	await user.type("Password", password);
+	await user.press("Sign up");
+}
+
+/** In an order's form. */
+export async function setDeadline(user, stage, day, hour) {
+	await user.press(new RegExp(`^${stage} deadline`));
+	await user.press(day);
+	if (hour) await user.press(hour);
+	await user.press(/^Set deadline/);
+}
+
+export async function openMenu(user, entry) {
+	await user.press("Menu");
+	await user.press(entry);
+}
+
+export async function comment(user, text) {
+	await user.type("Write a comment", text);
+	await user.press("Send");
+}
