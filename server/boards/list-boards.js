@@ -5,10 +5,11 @@ import { sql } from "../database/sql.js";
 export async function listBoards(db, workshopId, includeArchived, now) {
 	const boards = await db.value(sql`
 		select to_json(array(
-			select json_build_object('layout', app.board_json(b), 'deadlines', array(
+			select json_build_object('layout', layout, 'deadlines', array(
 				select (date_part('epoch', due_at) * 1000)::bigint from cards
 				where board_id = b.id and status = 'open' and not b.archived))
-			from boards b where workshop_id = w and (${includeArchived} or not archived) order by position))
+			from boards b, app.board_layout(b) layout
+			where workshop_id = w and (${includeArchived} or not archived) order by position))
 		from app.require_role(${workshopId}, 'member') w`);
 
 	const items = boards.map(({ layout, deadlines }) => {

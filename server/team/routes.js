@@ -22,10 +22,10 @@ function memberRoutes(route) {
 			wholeList(
 				await db.json(sql`
 					select to_json(array(
-						select app.member_json(m) || jsonb_build_object(
+						select member || jsonb_build_object(
 							'email', (select email from users where id = m.user_id and w = any (request.admin_workshop_ids())),
 							'held_count', coalesce(held.count, 0))
-						from memberships m left join (
+						from memberships m cross join app.member_json(m) member left join (
 							select c.holder_id, count(*) from boards b join cards c on c.board_id = b.id
 							where b.workshop_id = w and c.status = 'open' group by c.holder_id
 						) held on held.holder_id = m.user_id

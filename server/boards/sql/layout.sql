@@ -2,32 +2,33 @@ create function app.field_json(f field_defs) returns json language sql stable
 return json_build_object(
 	'id', f.id, 'label', f.label, 'type', f.type, 'options', f.options, 'required', f.required);
 
--- A board without its cards.
-create function app.board_json(b boards) returns json language plpgsql stable as $$
-declare
-	live_stages json;
-	deleted_stages json;
-	live_fields json;
-	deleted_fields json;
-begin
-	select
-		json_agg(json_build_object('id', id, 'name', name, 'assignee_ids',
-			array(select user_id from stage_assignees where stage_id = s.id)) order by position)
-			filter (where deleted_at is null),
-		json_agg(json_build_object('id', id, 'name', name)) filter (where deleted_at is not null)
-	into live_stages, deleted_stages from stages s where board_id = b.id;
-
-	select
-		json_agg(app.field_json(f) order by position) filter (where deleted_at is null),
-		json_agg(app.field_json(f) order by deleted_at)
-			filter (where deleted_at > request.now() - app.deleted_field_lifetime())
-	into live_fields, deleted_fields from field_defs f where board_id = b.id;
-
-	return json_build_object(
+-- A board without its cards, as one row. As a set it is inlined, so that a list of boards costs one
+-- reading of each policy's lists.
+create function app.board_layout(b boards) returns setof json language sql stable as $$
+	select json_build_object(
 		'id', b.id, 'workshop_id', b.workshop_id, 'name', b.name, 'version', b.version,
 		'archived', b.archived, 'position', b.position,
-		'stages', live_stages, 'deleted_stages', coalesce(deleted_stages, '[]'),
-		'fields', coalesce(live_fields, '[]'), 'deleted_fields', coalesce(deleted_fields, '[]'));
+		'stages', stages.live, 'deleted_stages', coalesce(stages.deleted, '[]'),
+		'fields', coalesce(fields.live, '[]'), 'deleted_fields', coalesce(fields.deleted, '[]'))
+	from (
+		select
+			json_agg(json_build_object('id', id, 'name', name, 'assignee_ids',
+				array(select user_id from stage_assignees where stage_id = s.id)) order by position)
+				filter (where deleted_at is null) as live,
+			json_agg(json_build_object('id', id, 'name', name)) filter (where deleted_at is not null) as deleted
+		from stages s where board_id = b.id
+	) stages, (
+		select
+			json_agg(app.field_json(f) order by position) filter (where deleted_at is null) as live,
+			json_agg(app.field_json(f) order by deleted_at)
+				filter (where deleted_at > request.now() - app.deleted_field_lifetime()) as deleted
+		from field_defs f where board_id = b.id
+	) fields
+$$;
+
+create function app.board_json(b boards) returns json language plpgsql stable as $$
+begin
+	return (select layout from app.board_layout(b) layout);
 end $$;
 
 -- Adds members to a JSON object as text, which spares the parsing of a large board.

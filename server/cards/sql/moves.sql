@@ -54,7 +54,7 @@ declare
 	readers uuid[];
 begin
 	select * into earlier from stage_moves
-	where id = p_move and card_id = p_card and by_user_id = request.user_id();
+	where id = p_move and (card_id, by_user_id) is not distinct from (p_card, request.user_id());
 	if found then
 		perform app.require_role(c.workshop_id, 'member');
 		return app.move_result(earlier, c, app.card_readers(c));

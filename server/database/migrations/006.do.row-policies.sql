@@ -74,7 +74,10 @@ begin
 		('direct_messages', '(select true from direct_threads t where t.id = thread_id)'),
 		('notices', format('%s and user_id = %s', mine, me))
 	loop
-		execute format('create policy readers on %I for select using (%s)', readable.column1, readable.column2);
+		-- coalesce keeps a policy a filter. As an index condition, "my workshop" looks narrow to the
+		-- planner, which would then read a workshop's every order to find one board's open ones.
+		execute format('create policy readers on %I for select using (coalesce(%s, false))',
+			readable.column1, readable.column2);
 		execute format('grant select on %I to pg_database_owner', readable.column1);
 	end loop;
 end $$;

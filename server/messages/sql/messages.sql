@@ -48,7 +48,8 @@ declare
 begin
 	perform app.share_workshop(t.workshop_id);
 	perform from direct_threads where id = p_thread for no key update;
-	select * into m from direct_messages where id = p_id and thread_id = p_thread and sender_id = request.user_id();
+	select * into m from direct_messages
+	where id = p_id and (thread_id, sender_id) is not distinct from (p_thread, request.user_id());
 	if found then return app.message_json(m); end if;
 
 	perform app.require_members(t.workshop_id, people);

@@ -13,14 +13,14 @@ begin
 	end if;
 end $$;
 
-create function app.member_json(m memberships) returns jsonb language plpgsql stable as $$
-begin
-	return jsonb_build_object(
+-- One row. As a set it is inlined, so that a whole team costs one reading of each policy's lists.
+create function app.member_json(m memberships) returns setof jsonb language sql stable as $$
+	select jsonb_build_object(
 		'id', m.id, 'workshop_id', m.workshop_id, 'user_id', m.user_id, 'role', m.role,
 		'handle', m.handle, 'active', m.active, 'joined_at', app.iso(m.joined_at),
 		'display_name', (select display_name from users where id = m.user_id),
-		'stage_ids', array(select stage_id from stage_access where membership_id = m.id));
-end $$;
+		'stage_ids', array(select stage_id from stage_access where membership_id = m.id))
+$$;
 
 create function app.announce_member(p_membership uuid) returns jsonb language plpgsql as $$
 declare
@@ -28,7 +28,7 @@ declare
 	member jsonb;
 begin
 	select * into m from memberships where id = p_membership;
-	member := app.member_json(m);
+	select * into member from app.member_json(m);
 	perform app.emit('member.changed', array[m.workshop_id], app.member_ids(m.workshop_id), member::json);
 	return member;
 end $$;

@@ -80,7 +80,8 @@ begin
 	if (request.user_id() = any (readers) or app.left_my_hands(c, p_stage)) is not true then
 		perform app.refuse('card_hidden');
 	end if;
-	select * into t from time_logs where id = p_id and card_id = p_card and user_id = request.user_id();
+	select * into t from time_logs
+	where id = p_id and (card_id, user_id) is not distinct from (p_card, request.user_id());
 	if found then return app.time_log_json(t); end if;
 
 	perform app.require_live_board(c.board_id);

@@ -1,6 +1,7 @@
--- Gives the workshop's id back if the user has at least the role `needed` there.
+-- Gives the workshop's id back if the user has at least the role `needed` there. It always runs
+-- as its owner, since a statement is planned anew each time that its role changes.
 create function app.require_role(p_workshop uuid, needed member_role) returns uuid
-language plpgsql as $$
+language plpgsql security definer as $$
 declare
 	held member_role;
 begin
@@ -30,8 +31,8 @@ begin
 			'trial_ends_at', app.iso(w.trial_ends_at), 'pro_expires_at', app.iso(w.pro_expires_at),
 			'plan', plan -> 'plan', 'max_boards', plan -> 'boards' -> 'max', 'max_seats', plan -> 'seats' -> 'max',
 			'plan_status', plan,
-			'people', (select json_agg(app.member_json(m) order by m.joined_at, m.handle)
-				from memberships m where m.workshop_id = w.id))
+			'people', (select json_agg(member order by m.joined_at, m.handle)
+				from memberships m, app.member_json(m) member where m.workshop_id = w.id))
 		from workshops w, app.read_plan(w.id) plan where w.id = p_workshop);
 end $$;
 
