@@ -3,7 +3,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import ErrorBoundary from "./components/shell/ErrorBoundary";
 import SystemBars from "./components/shell/SystemBars";
 import { PaperIcon } from "./components/ui/Icon";
-import { useAppTheme } from "./hooks/useTheme";
+import { ThemeContext, useAppTheme } from "./hooks/useTheme";
 import RootNavigator from "./navigation/RootNavigator";
 import { useSession } from "./stores/useSession";
 import { startApp } from "./stores/lifecycle";
@@ -18,8 +18,10 @@ export default function App() {
 	return (
 		<SafeAreaProvider style={{ backgroundColor: theme.colors.page }}>
 			<PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-				<SystemBars />
-				<ErrorBoundary>{started && <RootNavigator />}</ErrorBoundary>
+				<ThemeContext value={theme}>
+					<SystemBars />
+					<ErrorBoundary>{started && <RootNavigator />}</ErrorBoundary>
+				</ThemeContext>
 			</PaperProvider>
 		</SafeAreaProvider>
 	);

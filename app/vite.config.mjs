@@ -4,6 +4,7 @@ import { defineConfig } from "vite";
 import { VitePWA } from "vite-plugin-pwa";
 import { iconSubset } from "./web/icon-subset.mjs";
 import { precompress } from "./web/precompress.mjs";
+import { dropUnusedModules } from "./web/unused-modules.mjs";
 
 const EXTENSIONS = [".jsx", ".js", ".mjs", ".tsx", ".ts"];
 
@@ -30,6 +31,7 @@ export default defineConfig({
 	},
 	plugins: [
 		iconSubset(),
+		dropUnusedModules(),
 		VitePWA({
 			injectRegister: false,
 			manifest: false,

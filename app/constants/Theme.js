@@ -85,6 +85,9 @@ export function buildTheme(mode, textSize) {
 			outline: palette.edge,
 			outlineVariant: palette.line,
 			error: palette.late,
+			elevation: Object.fromEntries(
+				Object.keys(base.colors.elevation).map((level) => [level, palette.card]),
+			),
 		},
 	};
 }

@@ -1,10 +1,13 @@
-import { useMemo } from "react";
+import { createContext, use, useMemo } from "react";
 import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
-import { useTheme } from "react-native-paper";
+
 import { buildTheme, WIDE_FROM } from "../constants/Theme";
 import { usePreferences } from "../stores/usePreferences";
 
-export { useTheme };
+// Paper's own hook merges overrides at every call, which a board of cards makes hundreds of.
+export const ThemeContext = createContext(null);
+
+export const useTheme = () => use(ThemeContext);
 
 /** The theme that the device and the user's settings ask for. Components read it by useTheme. */
 export function useAppTheme() {

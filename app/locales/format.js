@@ -4,6 +4,7 @@ import { NOTICE_TEXTS } from "../../rules/notices.js";
 import { REASONS } from "../../rules/reasons.js";
 import { DAY, toMillis } from "../../rules/time.js";
 import { inZone } from "../../rules/zones.js";
+import { serverNow } from "../services/clock";
 import { t } from "./i18n";
 
 export const decimalSeparator = () => (1.5).toLocaleString()[1];
@@ -20,7 +21,7 @@ export const formatDate = (instant, zone) => inZone(instant, zone).format(t("D M
 /** An instant on the workshop's clock, which is named where the device's shows another time. */
 export function formatInstant(instant, zone) {
 	const local = inZone(instant, zone);
-	const isDistant = Math.abs(local - Date.now()) > 300 * DAY;
+	const isDistant = Math.abs(local - serverNow()) > 300 * DAY;
 	const text = local.format(isDistant ? t("D MMM YYYY, HH:mm") : t("ddd D MMM, HH:mm"));
 	if (local.utcOffset() === -new Date(toMillis(instant)).getTimezoneOffset()) return text;
 	return `${text} ${local.format(/^[+-]/.test(local.zoneAbbr()) ? "[UTC]Z" : "z")}`;

@@ -10,7 +10,8 @@ import { account, ME } from "../stores/account";
 import { useSession } from "../stores/useSession";
 import { awaitedLink, awaitLink } from "./awaited";
 import { linkingFor, PHASES, stateFor } from "./links";
-import { screensOf, SCREEN_OPTIONS } from "./screensOf";
+import { SCENE_PROPS } from "./Scene";
+import { screensOf } from "./screensOf";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
@@ -58,7 +59,7 @@ const PhaseNavigator = memo(function PhaseNavigator({ phase, followsAnother, onO
 		phase === "inWorkshop" ? { ...PHASES[phase], Tabs: [null, TabNavigator] } : PHASES[phase];
 	return (
 		<NavigationContainer linking={linking} initialState={start} theme={theme} documentTitle={TITLE}>
-			<Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={(props) => <Shell {...props} />}>
+			<Stack.Navigator {...SCENE_PROPS} layout={(props) => <Shell {...props} />}>
 				{screensOf(Stack, routes)}
 			</Stack.Navigator>
 		</NavigationContainer>

@@ -14,15 +14,8 @@ export function iconSubset() {
 	return {
 		name: "icon-subset",
 		enforce: "pre",
-		// Paper asks for the Material icon font, which the app never draws.
-		resolveId: (id) =>
-			id === "virtual:icons" || id.endsWith("/MaterialCommunityIcons") ? `\0${id}` : null,
-		async load(id) {
-			if (id === "\0virtual:icons") return describeIcons();
-			return id.startsWith("\0") && id.endsWith("/MaterialCommunityIcons")
-				? "export default null;"
-				: null;
-		},
+		resolveId: (id) => (id === "virtual:icons" ? `\0${id}` : null),
+		load: (id) => (id === "\0virtual:icons" ? describeIcons() : null),
 	};
 }
 

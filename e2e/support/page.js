@@ -5,6 +5,8 @@ import { eventually } from "../../server/tests/support/eventually.js";
 export function personAt(page, origin) {
 	// The app registers for push last of all, once it has connected and caught up.
 	let isLive = false;
+	// Playwright starts to catch file choosers a moment after the first listener is added.
+	page.on("filechooser", () => {});
 	page.on("request", (request) => (isLive ||= request.url().endsWith("/me/push-token")));
 	// Only the topmost dialog can be used while one is open.
 	const scope = async () =>

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { memo, useCallback } from "react";
+import { memo, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
@@ -11,6 +11,9 @@ import Text, { Heading } from "../ui/Text";
 import { DragSource, DropZone } from "./Dragging";
 import OrderCard from "./OrderCard";
 
+const FIRST_PAINT = 400;
+const DRAW_DISTANCE = 250;
+
 const keyOf = (card) => card.id;
 // A more urgent card that arrives on top has to come into view.
 const NO_ANCHOR = { disabled: true };
@@ -19,6 +22,12 @@ export default memo(function Column({ column, board, width, isNear, hasHead, isF
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { stage, cards } = column;
+	// What is in view is drawn first, and the rows just beyond it once the browser has painted that.
+	const [drawDistance, setDrawDistance] = useState(0);
+	useEffect(() => {
+		const timer = setTimeout(setDrawDistance, FIRST_PAINT, DRAW_DISTANCE);
+		return () => clearTimeout(timer);
+	}, []);
 	const renderCard = useCallback(
 		({ item }) => (
 			<View style={styles.cell}>
@@ -55,6 +64,7 @@ export default memo(function Column({ column, board, width, isNear, hasHead, isF
 				{cards.length > 0 && isNear && (
 					<FlashList
 						data={cards}
+						drawDistance={drawDistance}
 						keyExtractor={keyOf}
 						renderItem={renderCard}
 						maintainVisibleContentPosition={NO_ANCHOR}

@@ -99,7 +99,7 @@ function DeadlineSheet({ title, start, canClear, onPick, onClose }) {
 				<Chip
 					icon="calendar-outline"
 					label={formatDay(day)}
-					name={t("Pick a day")}
+					name={`${t("Pick a day")}: ${formatDay(day)}`}
 					isOn={showsMonth}
 					onPress={() => setShowsMonth(!showsMonth)}
 				/>

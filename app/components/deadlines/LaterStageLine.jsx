@@ -1,12 +1,11 @@
-import { useTranslation } from "react-i18next";
 import { deadlineState } from "../../../rules/deadlines.js";
 import { useAtCrossings } from "../../hooks/useClock";
 import { formatSpan } from "../../locales/format";
+import { t } from "../../locales/i18n";
 import Text from "../ui/Text";
 
 /** A later stage never colours a card. One that is in trouble gets this neutral line. */
 export default function LaterStageLine({ stage, dueAt }) {
-	const { t } = useTranslation();
 	const line = useAtCrossings(dueAt, (now) => {
 		const state = deadlineState(dueAt, now);
 		if (state === "normal") return null;

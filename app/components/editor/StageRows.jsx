@@ -41,6 +41,7 @@ export default function StageRows({ form, cards = [] }) {
 	function renderRow(stage, index) {
 		const label = t("Stage {{number}}", { number: index + 1 });
 		const name = stage.name || label;
+		const assignees = stage.assignee_ids.map(nameOf).join(", ") || t("Assignees");
 		return {
 			name,
 			head: (
@@ -60,8 +61,8 @@ export default function StageRows({ form, cards = [] }) {
 				<Row>
 					<Chip
 						icon="people-outline"
-						label={stage.assignee_ids.map(nameOf).join(", ") || t("Assignees")}
-						name={t("Default assignees of {{name}}", { name })}
+						label={assignees}
+						name={`${t("Default assignees of {{name}}", { name })}: ${assignees}`}
 						style={{ flexShrink: 1 }}
 						onPress={() => setAssigning(stage.key)}
 					/>

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { PLAN_LIMITS } from "../../../rules/plans.js";
+import { useFreshPlan } from "../../hooks/useFreshPlan";
 import { usePlanWords, whatToFreeUp } from "../../hooks/usePlanWords";
 import { useWorkshop } from "../../hooks/useWorkshop";
 import { describeProblem } from "../../locales/format";
@@ -11,6 +12,7 @@ import Text from "../ui/Text";
 /** The one prompt for every limit. */
 export default function LimitPrompt({ navigation }) {
 	const limit = useOverlays((overlays) => overlays.limit);
+	useFreshPlan();
 	return limit ? <Prompt limit={limit} navigation={navigation} /> : null;
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { changedKeys } from "../../../rules/rebase.js";
 import { restartSchedule } from "../../../rules/schedule.js";
 import { formValuesOf, readCardForm } from "../../hooks/cardForm";
 import { useBoard } from "../../hooks/useBoardData";
@@ -10,7 +11,7 @@ import { useKept } from "../../hooks/useKept";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useWorkshop } from "../../hooks/useWorkshop";
 import { toBoard } from "../../navigation/targets";
-import { createCard } from "../../stores/cards";
+import { changeCard, createCard } from "../../stores/cards";
 import { showToast } from "../../stores/useOverlays";
 import CardFields from "../card/CardFields";
 import Screen, { Page } from "../shell/Screen";
@@ -48,14 +49,19 @@ function NewCardForm({ board, original, start }) {
 		}));
 		return formValuesOf(board, { ...original, schedule, status: null });
 	});
+	const firstTry = useRef(null);
 	const [pickedId, setPickedId] = useState(null);
 	const stageId = (ownStages.find(({ id }) => id === pickedId) ?? ownStages[0])?.id;
 
 	const form = useForm({
 		initialValues,
 		read: (values) => readCardForm(board, formValuesOf(board), values),
-		async onSubmit(input, { id }) {
+		async onSubmit(input, { id, values }) {
+			const first = (firstTry.current ??= values);
 			const card = await createCard(board.id, { ...input, id, stage_id: stageId });
+			// The first try may be the one that made the card, with only its reply lost.
+			if (changedKeys(first, values).length > 0)
+				await changeCard(card, readCardForm(board, first, values, card).value);
 			const needsFile = board.fields.some(({ type, required }) => type === "file" && required);
 			leave(() =>
 				needsFile ? navigation.replace("Card", { id }) : navigation.navigate(...toBoard(board.id)),

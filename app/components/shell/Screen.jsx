@@ -1,7 +1,7 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE, TOUCH } from "../../constants/Theme";
 import { themedStyles, useIsWide } from "../../hooks/useTheme";
@@ -32,8 +32,6 @@ export default function Screen({
 	const workshop = useWorkshop();
 	const hasTopBar = useIsWide() && Boolean(workshop);
 	const Width = isFullWidth ? Stack : Reading;
-	// A browser would let the keyboard wander into a tab that lies underneath.
-	const isCovered = !useIsFocused() && Platform.OS === "web";
 
 	useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -47,7 +45,7 @@ export default function Screen({
 		<KeyboardAvoidingView
 			behavior="padding"
 			keyboardVerticalOffset={hasTopBar ? insets.top + TOUCH.main + SPACE.lg : 0}
-			style={[layout.grow, isCovered && styles.covered]}
+			style={layout.grow}
 		>
 			<View style={[layout.grow, clearOfBars]}>
 				<Width gap="none">
@@ -109,7 +107,6 @@ export function Footer({ children }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-	covered: { visibility: "hidden" },
 	head: {
 		minHeight: TOUCH.main + SPACE.sm,
 		paddingHorizontal: SPACE.xs,

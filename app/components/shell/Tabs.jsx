@@ -36,11 +36,11 @@ export function BottomTabs({ state, navigation, insets }) {
 					>
 						<View style={[styles.tabIcon, isOn && styles.tabIconOn]}>
 							<Icon name={icon} size={22} tone={isOn ? "brand" : "muted"} />
-							<CountBadge count={unread} style={styles.badge} />
 						</View>
 						<Text size="tiny" lines={1} bold={isOn} tone={isOn ? "brand" : "muted"}>
 							{label}
 						</Text>
+						<CountBadge count={unread} style={styles.badge} />
 					</Touchable>
 				);
 			})}
@@ -100,7 +100,7 @@ const useStyles = themedStyles(({ colors }) => ({
 	},
 	tabIcon: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs, borderRadius: RADIUS.lg },
 	tabIconOn: { backgroundColor: colors.brandTint },
-	badge: { position: "absolute", top: -2, left: 30 },
+	badge: { position: "absolute", top: 2, left: "55%" },
 	top: {
 		paddingHorizontal: SPACE.lg,
 		paddingBottom: SPACE.sm,

@@ -3,6 +3,7 @@ import { useEntry } from "../../hooks/useEntry";
 import { useWorkshop } from "../../hooks/useWorkshop";
 import { describeRole } from "../../locales/format";
 import { boardLists } from "../../stores/boards";
+import Banner from "../ui/Banner";
 import { ChipChoice } from "../ui/Chip";
 import { Panel } from "../ui/Layout";
 import Loaded from "../ui/Loaded";
@@ -68,6 +69,7 @@ export default function AccessFields({ form, isAdminAlready }) {
 						: t("A member sees the stages ticked below, and any order that they hold.")}
 				</Text>
 			</Panel>
+			<Banner look="error" text={form.errors.stage_ids} />
 			{role === "member" && <Loaded entry={entry}>{({ items }) => items.map(renderBoard)}</Loaded>}
 		</>
 	);

@@ -7,8 +7,11 @@ export const Stack = ({ gap = "md", grow, style, ...props }) => (
 	<View style={[gaps[gap], grow && layout.grow, style]} {...props} />
 );
 
-export const Row = ({ gap = "sm", wrap, style, ...props }) => (
-	<Stack gap={gap} style={[layout.row, wrap && layout.wrap, style]} {...props} />
+export const Row = ({ gap = "sm", wrap, grow, style, ...props }) => (
+	<View
+		style={[gaps[gap], layout.row, wrap && layout.wrap, grow && layout.grow, style]}
+		{...props}
+	/>
 );
 
 /** Keeps lines readable on a desktop. */

@@ -1,0 +1,203 @@
+import assert from "node:assert/strict";
+import { openShop } from "../server/tests/support/shop.js";
+import { useStage } from "./support/stage.js";
+
+const { server, open, story, atBothSizes } = useStage();
+const stageNames = async ({ owner, board }) =>
+	(await owner.call(`GET /boards/${board.id}`)).stages.map(({ name }) => name);
+
+atBothSizes(
+	"the editor offers starting sets, marks bad input beside it, and asks before losing text",
+	async (openAt) => {
+		const { owner, path } = await openShop(server);
+		const user = await openAt(owner, "new-board");
+		await user.press("Car repair");
+		await user.type("Stage 2", " REPAIR");
+		await user.press("Add a field");
+		await user.press("Save board");
+		await user.sees("This name is already in the list");
+		await user.sees("This is required");
+		await user.press("Back");
+		await user.press("Keep editing");
+
+		await user.type("Stage 2", "Estimate");
+		await user.type("Field 1", "Fuel");
+		await user.press(/^Type of Fuel/);
+		await user.press("Choice");
+		await user.type("Options, one a line", "Petrol\n\n Diesel ");
+		await user.tick("Fuel (required)");
+		await user.press("Move Estimate up");
+		await user.press(/^Default assignees of Estimate/);
+		await user.tick("Olga Owner");
+		await user.press("Done");
+		await user.press("Save board");
+		await user.byId("column-Estimate").waitFor();
+
+		const { name, stages, fields } = (await owner.list(`${path}/boards`))[1];
+		assert.deepEqual(
+			[name, stages[0].name, stages[0].assignee_ids],
+			["Car repair", "Estimate", [owner.id]],
+		);
+		assert.deepEqual([fields[0].options, fields[0].required], [["Petrol", "Diesel"], true]);
+	},
+);
+
+story(
+	"stages are dragged into order, and a colleague's save meanwhile loses nobody's work",
+	async () => {
+		const shop = await openShop(server);
+		await shop.addCard();
+		const user = await open(shop.owner, `boards/${shop.board.id}/edit`);
+		await user.press("Delete Cut");
+		await user.sees("Cut cannot be deleted while it holds open orders (1)");
+
+		const [from, to] = [
+			await user.byId("drag-Paint").boundingBox(),
+			await user.byId("drag-Cut").boundingBox(),
+		];
+		await user.page.mouse.move(from.x + 20, from.y + 20);
+		await user.page.mouse.down();
+		await user.page.mouse.move(to.x + 20, to.y + 20, { steps: 12 });
+		await user.page.mouse.up();
+		await user.type("Board name", "Mine");
+		await shop.owner.editBoard(shop.board, { stages: [...shop.board.stages, { name: "Deliver" }] });
+		await user.press("Save board");
+		await user.sees("Stages: Cut → Weld → Paint → Deliver");
+		assert.equal(await user.input("Board name").inputValue(), "Mine");
+		await user.press("Save board");
+		await user.card(1).waitFor();
+		assert.deepEqual(await stageNames(shop), ["Paint", "Cut", "Weld", "Deliver"]);
+	},
+);
+
+story(
+	"retyping warns with a count, a deleted field is restored, and a board is archived and brought back",
+	async () => {
+		const { owner, board, addCard } = await openShop(server, {
+			fields: [{ label: "Size", type: "text" }],
+		});
+		const cards = await Promise.all(
+			["12", "big"].map((size) => addCard({ values: { [board.fields[0].id]: size } })),
+		);
+		await owner.editBoard(board, { fields: [] });
+		const user = await open(owner, `boards/${board.id}/edit`);
+		await user.press("Restore Size");
+		await user.press(/^Type of Size/);
+		await user.press("Number");
+		await user.press("Save board");
+		await user.sees("would be cleared: 1");
+		await user.press("Clear them and save");
+		await user.press("Edit board");
+		assert.deepEqual(Object.values((await owner.call(`GET /cards/${cards[0].id}`)).values), [12]);
+
+		await user.press("Archive board");
+		await user.press("Archive");
+		await user.sees("Archived boards");
+		await user.press(/^Orders/);
+		await user.press("Edit board");
+		await user.press("Unarchive");
+		await user.press("New order");
+		await user.input("Title").waitFor();
+	},
+);
+
+atBothSizes(
+	"an order's form reads numbers as the device writes them, and asks for a required file afterwards",
+	async (openAt) => {
+		const fields = [
+			{ label: "Length", type: "number", required: true },
+			{ label: "Drawing", type: "file", required: true },
+		];
+		const { owner, board } = await openShop(server, { fields });
+		const user = await openAt(owner, `boards/${board.id}/new-order`, { locale: "de-DE" });
+		await user.type("Title", "<b>Gate</b>");
+		await user.type("Length (required)", "1.234");
+		await user.press("Save order");
+		await user.sees("This reads two ways");
+		await user.type("Length (required)", "1,234");
+		await user.press("Save order");
+		await user.sees("#1 <b>Gate</b>");
+		await user.pick(() => user.press("Pick a file"), {
+			name: "Bản vẽ.pdf",
+			mimeType: "application/pdf",
+			buffer: Buffer.from("%PDF"),
+		});
+		await user.sees("Replace the file");
+		const { cards } = await owner.call(`GET /boards/${board.id}`);
+		assert.equal((await owner.call(`GET /cards/${cards[0].id}`)).values[board.fields[0].id], 1.234);
+	},
+);
+
+atBothSizes(
+	"a colleague's change never wipes a half-typed order, and a stale save says what changed",
+	async (openAt) => {
+		const { owner, addCard } = await openShop(server);
+		const card = await addCard();
+		const user = await openAt(owner, `cards/${card.id}/edit`);
+		await user.type("Title", "Half-typed");
+		await owner.edit(card, { title: "Theirs", customer: "Müller" });
+		await user.press("Save order");
+		await user.sees(/Title: Theirs\s+Customer: Müller/);
+		assert.deepEqual(
+			[await user.input("Title").inputValue(), await user.input("Customer").inputValue()],
+			["Half-typed", "Müller"],
+		);
+		await user.press("Save order");
+		await user.reads("card-1", /Half-typed[^]*Müller/);
+	},
+);
+
+story("on a desktop a card is dragged to another stage, and opened by keyboard", async () => {
+	const { owner, board, addCard } = await openShop(server);
+	await addCard();
+	const user = await open(owner, `boards/${board.id}`);
+	await user.card(1).dragTo(user.byId("column-Paint"));
+	await user.reads("column-Paint", /#1 Gate/);
+	await user.press("Undo");
+	await user.reads("column-Cut", /#1 Gate/);
+	await user.card(1).focus();
+	await user.page.keyboard.press("Enter");
+	await user.sees("Undone, back to Cut");
+});
+
+atBothSizes(
+	"a double tap moves once; a card goes anywhere, changes holder, is cancelled and reopened",
+	async (openAt) => {
+		const { owner, addCard, hire } = await openShop(server);
+		await hire("An");
+		const user = await openAt(owner, `cards/${(await addCard()).id}`);
+		await user.page.getByRole("button", { name: /^Move to Weld/ }).dblclick({ delay: 40 });
+		await user.reads("standing", /^Weld/);
+		await user.move("Move back to Cut");
+		await user.press("Move to another stage");
+		await user.press(/^Paint/);
+		await user.reads("standing", /^Paint/);
+		await user.press("Change holder");
+		await user.press(/^An\b/);
+		await user.reads("standing", /\bAn\b/);
+		await user.press("Dismiss");
+		await user.press("Add note");
+		await user.type("Status note", "Ready on Friday");
+		await user.press("Save");
+		await user.sees(/is at Paint, step 3 of 3.\s+Ready on Friday/);
+		await user.press("Cancel order");
+		await user.press("Cancel the order");
+		await user.press("Reopen");
+		await user.press("Weld");
+		await user.sees("Reopened into Weld");
+		assert.equal(await user.page.getByText("Weld → Paint").count(), 0);
+	},
+);
+
+atBothSizes("a worker can undo a move that took the card out of their sight", async (openAt) => {
+	const { board, cut, addCard, hire } = await openShop(server);
+	await addCard();
+	const user = await openAt(await hire("An", { stages: [cut] }), `boards/${board.id}`);
+	await user.card(1).click();
+	await user.move("Move to Weld");
+	await user.sees("No orders");
+	await user.byId("toast").getByRole("button", { name: "Dismiss" }).click();
+	await user.press("Undo");
+	await user.card(1).click();
+	await user.reads("standing", /^Cut/);
+});
