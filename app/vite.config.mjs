@@ -13,7 +13,11 @@ export default defineConfig({
 	logLevel: "error",
 	define: { __DEV__: "false", global: "globalThis", "process.env.EXPO_OS": '"web"' },
 	resolve: {
-		alias: [{ find: /^react-native$/, replacement: "react-native-web" }],
+		alias: [
+			{ find: /^react-native$/, replacement: "react-native-web" },
+			// Its build is CommonJS, which would bring all of react-native-web along.
+			{ find: /^@shopify\/flash-list$/, replacement: "@shopify/flash-list/src/FlashList.ts" },
+		],
 		extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS, ".json"],
 		mainFields: ["browser", "module", "main"],
 	},
@@ -26,7 +30,6 @@ export default defineConfig({
 			// React Native's libraries ship JSX in .js files, and re-export types as if they were values.
 			moduleTypes: { ".js": "jsx" },
 			shimMissingExports: true,
-			output: { codeSplitting: { groups: [{ name: "board", tags: ["$initial"] }] } },
 		},
 	},
 	plugins: [

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { memo, useCallback, useEffect, useState } from "react";
+import { memo, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
@@ -11,23 +11,24 @@ import Text, { Heading } from "../ui/Text";
 import { DragSource, DropZone } from "./Dragging";
 import OrderCard from "./OrderCard";
 
-const FIRST_PAINT = 400;
-const DRAW_DISTANCE = 250;
-
 const keyOf = (card) => card.id;
 // A more urgent card that arrives on top has to come into view.
 const NO_ANCHOR = { disabled: true };
 
-export default memo(function Column({ column, board, width, isNear, hasHead, isFiltered, onDrop }) {
+export default memo(function Column({
+	column,
+	board,
+	width,
+	isNear,
+	drawDistance,
+	hasHead,
+	isFiltered,
+	onDrop,
+}) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { stage, cards } = column;
-	// What is in view is drawn first, and the rows just beyond it once the browser has painted that.
-	const [drawDistance, setDrawDistance] = useState(0);
-	useEffect(() => {
-		const timer = setTimeout(setDrawDistance, FIRST_PAINT, DRAW_DISTANCE);
-		return () => clearTimeout(timer);
-	}, []);
+
 	const renderCard = useCallback(
 		({ item }) => (
 			<View style={styles.cell}>

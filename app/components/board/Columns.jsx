@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { startTransition, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { SPACE } from "../../constants/Theme";
@@ -9,8 +9,13 @@ import Text from "../ui/Text";
 import Column, { ColumnCounts } from "./Column";
 
 const PEEK = 44;
-const NARROWEST = 232;
+const NARROWEST = 200;
 const WIDEST = 380;
+
+// What is in view is drawn first, and the rows and columns around it once that has been painted.
+const IN_VIEW = { pixels: 0, columns: 0 };
+const AROUND = { pixels: 250, columns: 5 };
+const FIRST_PAINT = 500;
 
 /** All columns side by side, or on a phone one at a time under a strip of their names. */
 export default function Columns({ columns, ...props }) {
@@ -19,6 +24,11 @@ export default function Columns({ columns, ...props }) {
 	const screen = useWindowDimensions().width;
 	const pager = useRef(null);
 	const [leftmost, setLeftmost] = useState(0);
+	const [reach, setReach] = useState(IN_VIEW);
+	useEffect(() => {
+		const timer = setTimeout(() => startTransition(() => setReach(AROUND)), FIRST_PAINT);
+		return () => clearTimeout(timer);
+	}, []);
 
 	const gap = isWide ? SPACE.sm : 0;
 	const share = (screen - 2 * SPACE.lg + gap) / columns.length - gap;
@@ -58,7 +68,8 @@ export default function Columns({ columns, ...props }) {
 						column={column}
 						width={width}
 						hasHead={isWide}
-						isNear={index >= current - 1 && index <= current + inView}
+						isNear={index >= current - reach.columns && index < current + inView + reach.columns}
+						drawDistance={reach.pixels}
 						{...props}
 					/>
 				))}
@@ -92,10 +103,13 @@ function StageStrip({ columns, current, onPick }) {
 					role="tab"
 					label={column.stage.name}
 					isOn={index === current}
+					style={styles.chip}
 					onPress={() => onPick(index)}
 					onLayout={({ nativeEvent }) => (offsets.current[index] = nativeEvent.layout.x)}
 				>
-					<Text tone="muted">{column.cards.length}</Text>
+					<Text tone="muted" style={styles.count}>
+						{column.cards.length}
+					</Text>
 					<ColumnCounts column={column} />
 				</Chip>
 			))}
@@ -108,5 +122,7 @@ const styles = StyleSheet.create({
 	wide: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
 	narrow: { paddingLeft: SPACE.sm, paddingRight: PEEK - SPACE.sm },
 	strip: { flexGrow: 0, flexShrink: 0 },
+	chip: { maxWidth: 280 },
+	count: { flexShrink: 0 },
 	chips: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
 });

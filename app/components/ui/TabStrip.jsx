@@ -6,7 +6,7 @@ import { layout, Reading, Row } from "./Layout";
 export default function TabStrip({ tabs, value, onChange }) {
 	return (
 		<Reading style={layout.inset}>
-			<Row gap="xs" role="tablist">
+			<Row wrap gap="xs" role="tablist">
 				{tabs.map((tab) => (
 					<Chip
 						key={tab.value}
@@ -23,5 +23,5 @@ export default function TabStrip({ tabs, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-	tab: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.xs },
+	tab: { flexGrow: 1, paddingHorizontal: SPACE.xs },
 });
