@@ -48,7 +48,7 @@ const PALETTES = {
 
 const TYPE = { tiny: 11, small: 13, body: 15, lead: 17, heading: 20, title: 24, display: 30 };
 
-export const TEXT_SCALES = { normal: 1, large: 1.25 };
+const TEXT_SCALES = { normal: 1, large: 1.25 };
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32 };
 export const RADIUS = { sm: 6, md: 10, lg: 14, xl: 18, xxl: 24, round: 999 };
 /** Sized for gloves. */

@@ -6,40 +6,30 @@ import { createSubject } from "./subject";
 /** By id: a card in full. */
 export const cards = createSubject({ cacheAs: "cards", fetch: cardService.read });
 
+/** What a board lists of a card. */
+const SUMMARY = [
+	"id",
+	"board_id",
+	"number",
+	"title",
+	"customer",
+	"stage_id",
+	"holder_id",
+	"due_at",
+	"later",
+	"status",
+	"version",
+];
+
 function applySaved(card) {
 	if (card.hidden) {
 		applyCardEvent({ card_id: card.id });
 		return card;
 	}
-	const {
-		id,
-		board_id,
-		number,
-		title,
-		customer,
-		stage_id,
-		holder_id,
-		due_at,
-		later,
-		status,
-		version,
-	} = card;
-	if (!(cards.get(id)?.version > version)) cards.set(id, card);
+	if (!(cards.get(card.id)?.version > card.version)) cards.set(card.id, card);
 	applyCardEvent({
-		card_id: id,
-		card: {
-			id,
-			board_id,
-			number,
-			title,
-			customer,
-			stage_id,
-			holder_id,
-			due_at,
-			later,
-			status,
-			version,
-		},
+		card_id: card.id,
+		card: Object.fromEntries(SUMMARY.map((key) => [key, card[key]])),
 	});
 	return card;
 }

@@ -43,7 +43,7 @@ export default function MoveBar({ card }) {
 			{previous && (
 				<IconButton
 					kind="other"
-					icon="arrow-back"
+					icon="play-skip-back-outline"
 					label={t("Move back to {{stage}}", { stage: previous.name })}
 					onPress={() => press(previous)}
 				/>

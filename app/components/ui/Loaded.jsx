@@ -24,7 +24,7 @@ export default function Loaded({ entry, children }) {
 	);
 }
 
-export function Skeleton() {
+function Skeleton() {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	return (

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput } from "react-native";
 import { LIMITS } from "../../../rules/limits.js";
@@ -11,8 +12,9 @@ export default function SearchBox({ label, value, onChange, style, ...props }) {
 	const { t } = useTranslation();
 	const { colors } = useTheme();
 	const styles = useStyles();
+	const [isFocused, setIsFocused] = useState(false);
 	return (
-		<Row style={[styles.box, style]}>
+		<Row style={[styles.box, isFocused && styles.focused, style]}>
 			<Icon name="search" />
 			<TextInput
 				aria-label={label}
@@ -20,6 +22,8 @@ export default function SearchBox({ label, value, onChange, style, ...props }) {
 				placeholderTextColor={colors.muted}
 				value={value}
 				onChangeText={onChange}
+				onFocus={() => setIsFocused(true)}
+				onBlur={() => setIsFocused(false)}
 				maxLength={LIMITS.title}
 				autoCorrect={false}
 				enterKeyHint="search"
@@ -41,12 +45,13 @@ const useStyles = themedStyles(({ colors, type }) => ({
 		borderColor: colors.line,
 		backgroundColor: colors.card,
 	},
+	focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
 	input: {
 		flex: 1,
 		minWidth: 0,
 		height: TOUCH.other,
-		paddingHorizontal: SPACE.xs,
-		borderRadius: RADIUS.xl,
+		outlineStyle: "solid",
+		outlineWidth: 0,
 		fontSize: type.lead,
 		color: colors.text,
 	},

@@ -38,7 +38,7 @@ const useStyles = themedStyles(({ colors, type }) => ({
 	...Object.fromEntries(
 		Object.entries(type).map(([name, fontSize]) => [
 			name,
-			{ fontSize, lineHeight: Math.round(fontSize * 1.35), flexShrink: 1 },
+			{ fontSize, lineHeight: Math.round(fontSize * 1.35), flexShrink: 1, minWidth: 0 },
 		]),
 	),
 	...Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
