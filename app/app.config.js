@@ -13,13 +13,21 @@ module.exports = {
 		bundleIdentifier: ID,
 		supportsTablet: true,
 		infoPlist: {
-			NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+			NSAppTransportSecurity: {
+				NSAllowsLocalNetworking: true,
+				// Many routers name their machines *.lan, which iOS does not count as local.
+				NSExceptionDomains: {
+					lan: { NSIncludesSubdomains: true, NSExceptionAllowsInsecureHTTPLoads: true },
+				},
+			},
 			NSLocalNetworkUsageDescription:
 				"The app reaches your workshop's server over the shop's network.",
 		},
 	},
 	android: {
 		package: ID,
+		// Without it, Android may ring a reminder up to an hour late.
+		permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
 		adaptiveIcon: { foregroundImage: "./assets/icon.png", backgroundColor: "#0C0F17" },
 	},
 	plugins: [

@@ -1,0 +1,69 @@
+// What can be checked of the phone apps without Xcode or the Android SDK: that both bundles build,
+// and that app.config.js reaches the native projects.
+import assert from "node:assert/strict";
+import { spawnSync } from "node:child_process";
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { createRequire } from "node:module";
+import os from "node:os";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+
+const ROOT = fileURLToPath(new URL("..", import.meta.url));
+const APP = path.join(ROOT, "app");
+const EXPO = createRequire(path.join(APP, "package.json")).resolve("expo/bin/cli");
+const PLATFORMS = ["ios", "android"];
+
+const scratch = mkdtempSync(path.join(os.tmpdir(), "workshop-tracker-phones-"));
+try {
+	checkNativeProjects(path.join(scratch, "app"));
+	checkBundles(path.join(scratch, "bundles"));
+	console.log("Both phone apps bundle, and their native projects carry the app's settings.");
+} finally {
+	rmSync(scratch, { recursive: true, force: true });
+}
+
+// Prebuild rewrites package.json, so it works on a copy of the little that it reads.
+function checkNativeProjects(copy) {
+	for (const name of ["package.json", "app/package.json", "app/app.config.js", "app/assets"])
+		cpSync(path.join(ROOT, name), path.join(copy, "..", name), { recursive: true });
+	symlinkSync(path.join(ROOT, "node_modules"), path.join(copy, "../node_modules"), "junction");
+	expo(copy, "prebuild", "--no-install", "--platform", "all");
+
+	const plist = readFileSync(path.join(copy, "ios/WorkshopTracker/Info.plist"), "utf8");
+	assert.match(plist, /<key>CFBundleURLSchemes<\/key>\s*<array>\s*<string>workshoptracker</);
+	assert.match(plist, /<key>NSCameraUsageDescription<\/key>\s*<string>The camera scans order/);
+	assert.match(plist, /<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/);
+	assert.doesNotMatch(plist, /NSMicrophoneUsageDescription/);
+
+	const manifest = readFileSync(
+		path.join(copy, "android/app/src/main/AndroidManifest.xml"),
+		"utf8",
+	);
+	assert.match(manifest, /android:scheme="workshoptracker"/);
+	assert.match(manifest, /android:name="android\.permission\.CAMERA"\/>/);
+	assert.match(manifest, /android:usesCleartextTraffic="true"/);
+	assert.doesNotMatch(manifest, /android:name="android\.permission\.RECORD_AUDIO"\/>/);
+}
+
+function checkBundles(output) {
+	const platforms = PLATFORMS.flatMap((platform) => ["--platform", platform]);
+	// The Hermes compiler has no build for Linux on Arm.
+	expo(APP, "export", ...platforms, "--no-bytecode", "--max-workers", "2", "--output-dir", output);
+
+	const { fileMetadata } = JSON.parse(readFileSync(path.join(output, "metadata.json"), "utf8"));
+	for (const platform of PLATFORMS) {
+		const { bundle, assets } = fileMetadata[platform];
+		assert.match(readFileSync(path.join(output, bundle), "utf8"), /Allow the camera/);
+		const fonts = assets.filter(({ ext }) => ext === "ttf");
+		assert.equal(fonts.length, 1, `Ionicons should be the only font in the ${platform} app`);
+	}
+}
+
+function expo(cwd, ...args) {
+	const { status } = spawnSync(process.execPath, [EXPO, ...args], {
+		cwd,
+		stdio: "inherit",
+		env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+	});
+	assert.equal(status, 0, `expo ${args[0]} failed`);
+}
