@@ -1,6 +1,11 @@
 import * as Notifications from "expo-notifications";
+import { AppState } from "react-native";
 
 const CHANNEL = "deadlines";
+// iOS drops an instant's milliseconds, and throws where it then lies in the past.
+const SHORTEST_LEAD = 2_000;
+
+let hasAsked = false;
 
 // An open app gets the server's own notice as a banner, so the alarm would be its double.
 Notifications.setNotificationHandler({
@@ -25,17 +30,14 @@ export const alarms = {
 			name: channelName,
 			importance: Notifications.AndroidImportance.HIGH,
 		});
-		const current = await Notifications.getPermissionsAsync();
-		const { granted } =
-			current.status === "undetermined" ? await Notifications.requestPermissionsAsync() : current;
-		if (!granted) return;
+		if (!(await isPermitted())) return;
 		for (const { id, at, title, body, cardId } of wanted) {
 			await Notifications.scheduleNotificationAsync({
 				identifier: id,
 				content: { title, body, sound: true, data: { cardId } },
 				trigger: {
 					type: Notifications.SchedulableTriggerInputTypes.DATE,
-					date: at,
+					date: Math.max(at, Date.now() + SHORTEST_LEAD),
 					channelId: CHANNEL,
 				},
 			});
@@ -59,3 +61,11 @@ export const alarms = {
 		return () => subscription.remove();
 	},
 };
+
+// Android calls a permission "denied" before it was ever asked for, so only `canAskAgain` tells.
+async function isPermitted() {
+	const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+	if (granted || !canAskAgain || hasAsked || AppState.currentState !== "active") return granted;
+	hasAsked = true;
+	return (await Notifications.requestPermissionsAsync()).granted;
+}

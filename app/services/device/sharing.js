@@ -18,7 +18,8 @@ export async function saveFile(name, bytes, mimeType) {
 	const folder = new Directory(Paths.cache, "downloads");
 	if (folder.exists) folder.delete();
 	folder.create();
-	const file = new File(folder, name.replace(/[/\\:*?"<>|%#]/g, "-"));
+	// Android reads the path as a URI, and throws on the brackets that Expo leaves unescaped.
+	const file = new File(folder, name.replace(/[/\\:*?"<>|%#[\]^]/g, "-"));
 	file.write(bytes);
 	await shareAsync(file.uri, { mimeType });
 }
