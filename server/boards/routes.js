@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import * as z from "zod";
 import { boardChangeInput, boardInput } from "../../rules/inputs/boards.js";
-import { sql } from "../database/sql.js";
+import { relayed, sql } from "../database/sql.js";
 import { wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
 import { changeBoard } from "./change-board.js";
@@ -45,7 +45,7 @@ export function boardRoutes(route, { now }) {
 	route(
 		"GET /boards/:id",
 		{ summary: "A board with its visible open cards", gives: shapes.board },
-		({ db, params }) => db.json(sql`select app.read_board(${params.id})`),
+		({ db, params }) => db.json(relayed(sql`select app.read_board(${params.id})`)),
 	);
 
 	route(

@@ -10,6 +10,9 @@ export function sql(strings, ...values) {
 	return { text: texts.get(strings), values };
 }
 
+/** Marks a large result that goes into a reply unread, which a driver may then give as bytes. */
+export const relayed = (statement) => ({ ...statement, isRelayed: true });
+
 const names = new Map();
 
 /** The name under which every connection keeps a statement prepared. */

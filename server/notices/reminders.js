@@ -39,7 +39,7 @@ export async function listComingReminders(db, now) {
 			'muted', (select muted_kinds from users where id = request.user_id()),
 			'deadlines', array(
 				select r.deadline from boards b join app.reminding_deadlines r on r.board_id = b.id
-				where b.workshop_id = any (request.workshop_ids()) and r.due_at > request.now()
+				where b.workshop_id = any ((select request.workshop_ids())::uuid[]) and r.due_at > request.now()
 					and (r.holder_id = request.user_id()
 						or r.holder_id is null and request.user_id() = any (app.reminder_recipients(r.card)))
 				order by r.due_at limit ${MOST_SCHEDULED}))`);
