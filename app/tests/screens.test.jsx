@@ -1,0 +1,92 @@
+import { screen } from "@testing-library/react-native";
+import * as routes from "../navigation/routes";
+import { signOut } from "../stores/lifecycle";
+import { chooseServer, looseText, openApp, signInAs } from "./support/app";
+import { callerFor, DEMO_OWNER, openShop } from "./support/server";
+
+const ROUTES = Object.assign({}, ...Object.values(routes));
+const demo = {};
+
+// A route, what it has to show, the values in its path, and its query.
+const SIGNED_OUT = [
+	["SignIn", "Server address"],
+	["SignUp", "Your name"],
+	["Invite", "Join Test Works", () => demo.invite.token],
+	["ResetPassword", "New password", () => "a-token"],
+];
+const SIGNED_IN = [
+	["Boards", "Machining"],
+	["Board", /Garden gate/, () => demo.board.id],
+	["Workload", "Inspect"],
+	["Scan", "Order number"],
+	["Messages", "Priya Shah"],
+	["Inbox", /New message from Priya Shah/],
+	["Card", "Riverside School", () => demo.card.id],
+	["Card", /Drawing revision B/, () => demo.card.id, () => "?tab=thread"],
+	["Card", "No files yet", () => demo.card.id, () => "?tab=files"],
+	["Card", /An Trần/, () => demo.card.id, () => "?tab=time"],
+	["NewCard", /Quantity/, () => demo.board.id],
+	["EditCard", /Quantity/, () => demo.card.id],
+	["Label", "Bike rack for 12", () => demo.card.id],
+	["Code", "#5 Bike rack for 12", () => demo.card.qr_token],
+	["Finished", /Cattle grid panel/, () => demo.board.id],
+	["Search", /Find an order/],
+	["Jobs", /Bike rack for 12/, null, () => `?holder=${demo.card.holder_id}`],
+	["Conversation", /last tin of black primer/, () => demo.thread.id],
+	["Menu", "My hours"],
+	["MyHours", "No time logged yet"],
+	["Plan", /\d+ days left/],
+	["NewBoard", "Board name"],
+	["EditBoard", "Archive board", () => demo.board.id],
+	["Team", /Tomasz Wójcik/],
+	["Member", "Remove from the workshop", () => demo.member.id],
+	["NewInvite", "Create invite link"],
+	["Export", "Export to Excel"],
+	["Workshops", "Keller Metalworks"],
+	["Settings", "Text size"],
+	["TwoFactor", "Set it up"],
+	["Unsent", "Everything has been sent"],
+];
+
+beforeAll(async () => {
+	const marta = await callerFor(DEMO_OWNER);
+	const workshop = `/workshops/${(await marta.call("GET /me")).workshops[0].id}`;
+	const { card_id: cardId } = await marta.call(`GET ${workshop}/numbered?number=5`);
+	demo.card = await marta.call(`GET /cards/${cardId}`);
+	demo.board = demo.card.board;
+	[demo.thread] = await marta.list(`${workshop}/threads`);
+	demo.member = (await marta.list(`${workshop}/members`)).find(({ handle }) => handle === "bao");
+	demo.invite = await (await openShop()).invite("new@example.com");
+});
+
+async function expectShown(content) {
+	await screen.findAllByText(content);
+	expect(looseText()).toEqual([]);
+}
+
+function testScreens(cases) {
+	for (const [name, content, parameter, query] of cases) {
+		test(`${name} shows ${content}`, async () => {
+			openApp(ROUTES[name][0].replace(/:\w+/, parameter) + (query?.() ?? ""));
+			await expectShown(content);
+		});
+	}
+}
+
+test("every route is opened here", () => {
+	const opened = new Set([...SIGNED_OUT, ...SIGNED_IN].map(([name]) => name));
+	expect([...opened].sort()).toEqual(Object.keys(ROUTES).sort());
+});
+
+describe("signed out", () => {
+	beforeAll(chooseServer);
+
+	testScreens(SIGNED_OUT);
+});
+
+describe("as the owner", () => {
+	beforeAll(() => signInAs(DEMO_OWNER));
+	afterAll(signOut);
+
+	testScreens(SIGNED_IN);
+});
