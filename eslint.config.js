@@ -42,6 +42,7 @@ export default defineConfig([
 		files: ["{server,e2e,bench,scripts}/**"],
 		rules: {
 			"react-hooks/rules-of-hooks": "off",
+			"react-hooks/immutability": "off",
 			"expo/no-env-var-destructuring": "off",
 			"expo/no-dynamic-env-var": "off",
 		},

@@ -19,20 +19,20 @@ export default function InviteScreen({ navigation, route }) {
 	const entry = useEntry(invitePreviews, route.params.token);
 	const email = useAccount((me) => me.user.email);
 	const invite = entry.data;
+	// A newly installed phone app reaches no server until this form has its address.
+	const isIdentifying = !email && Boolean(invite || entry.error?.isPassing);
 	return (
 		<Welcome
 			title={invite ? t("Join {{name}}", { name: invite.workshop_name }) : t("Invite")}
 			text={invite && `${invite.email} · ${describeRole(invite.role)}`}
 		>
-			<Loaded entry={entry}>
-				{() =>
-					email ? (
-						<Accept route={route} invite={invite} email={email} navigation={navigation} />
-					) : (
-						<Identify email={invite.email} />
-					)
-				}
-			</Loaded>
+			{isIdentifying ? (
+				<Identify email={invite?.email} />
+			) : (
+				<Loaded entry={entry}>
+					{() => <Accept route={route} invite={invite} email={email} navigation={navigation} />}
+				</Loaded>
+			)}
 			<Button kind="quiet" label={t("Not now")} onPress={navigation.goBack} />
 		</Welcome>
 	);

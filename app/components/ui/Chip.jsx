@@ -1,10 +1,17 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/useTheme";
 import Icon from "./Icon";
 import { Row, Stack } from "./Layout";
 import Text from "./Text";
 import Touchable from "./Touchable";
+
+// A phone's screen reader knows no "pressed".
+const STATE_OF = {
+	button: Platform.OS === "web" ? "aria-pressed" : "aria-selected",
+	tab: "aria-selected",
+	radio: "aria-checked",
+};
 
 /** A pill that is on or off. */
 export default function Chip({
@@ -19,9 +26,7 @@ export default function Chip({
 	...props
 }) {
 	const styles = useStyles();
-	const state = { button: { "aria-pressed": isOn }, tab: { "aria-selected": isOn } }[role] ?? {
-		"aria-checked": isOn,
-	};
+	const state = { [STATE_OF[role]]: isOn };
 	return (
 		<Touchable
 			role={role}
