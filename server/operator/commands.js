@@ -13,9 +13,8 @@ import { randomToken } from "../tokens.js";
 export const COMMANDS = {
 	async workshops({ database }) {
 		const workshops = await listWorkshops(database);
-		return workshops
-			.map(({ id, name, plan }) => `${id}  ${name}  (${describePlan(plan)})`)
-			.join("\n");
+		const lines = workshops.map(({ id, name, plan }) => `${id}  ${name}  (${describePlan(plan)})`);
+		return lines.join("\n") || "There is no workshop yet.";
 	},
 
 	async backup(services, { workshop, out }) {
