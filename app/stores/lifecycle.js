@@ -16,6 +16,8 @@ import { hideToast } from "./useOverlays";
 import { restorePreferences } from "./usePreferences";
 import { useConnection, useSession } from "./useSession";
 
+const FIRST_DRAWING = 150;
+
 export async function startApp() {
 	const [session] = await Promise.all([
 		sessionVault.read().catch(() => null),
@@ -34,7 +36,8 @@ function begin({ token, userId }) {
 	const boardId = environment.linkedBoardId();
 	if (boardId) boards.load(boardId);
 	restoreOutbox();
-	openSocket();
+	// The first screen is drawn first. Whatever happens meanwhile is caught up with on connecting.
+	setTimeout(() => link.token === token && openSocket(), FIRST_DRAWING);
 	useSession.setState({ userId });
 }
 

@@ -9,6 +9,7 @@ import { useDeadlineState } from "../../hooks/useClock";
 import { themedStyles } from "../../hooks/useTheme";
 import { useWorkshop } from "../../hooks/useWorkshop";
 import { formatDate, formatInstant } from "../../locales/format";
+import { cards } from "../../stores/cards";
 import DeadlinePill from "../deadlines/DeadlinePill";
 import LaterStageLine from "../deadlines/LaterStageLine";
 import Avatar from "../ui/Avatar";
@@ -28,11 +29,17 @@ export default memo(function OrderCard({ card, board, showsPlace }) {
 	const state = useDeadlineState(dueAt);
 	const holder = nameOf(card.holder_id);
 
+	function open() {
+		// The reply travels while the screen is being built.
+		if (!cards.get(card.id)) cards.load(card.id);
+		navigation.navigate("Card", { id: card.id });
+	}
+
 	return (
 		<Touchable
 			testID={`${showsPlace ? "order" : "card"}-${card.number}`}
 			style={[styles.card, styles[state]]}
-			onPress={() => navigation.navigate("Card", { id: card.id })}
+			onPress={open}
 		>
 			<Text bold size="lead" lines={2}>
 				<Text bold size="lead" tone="muted">

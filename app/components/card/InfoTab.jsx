@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { Page } from "../shell/Screen";
 import Banner from "../ui/Banner";
@@ -9,8 +10,21 @@ import MoveBar from "./MoveBar";
 import Standing from "./Standing";
 import StageLine from "./StageLine";
 
+const LowerPanels = memo(function LowerPanels({ card, files }) {
+	return (
+		<>
+			<Details card={card} files={files} />
+			<CustomerStatus card={card} />
+			{!card.board.archived && <MoreActions card={card} />}
+			<History card={card} />
+		</>
+	);
+});
+
 export default function InfoTab({ card, files }) {
 	const { t } = useTranslation();
+	// What lies below the first screenful follows a moment later, so that a press shows sooner.
+	const deferred = useDeferredValue(card, null);
 	const isLive = card.status === "open" && !card.board.archived;
 	return (
 		<Page footer={isLive && <MoveBar card={card} />}>
@@ -18,10 +32,7 @@ export default function InfoTab({ card, files }) {
 			{isLive && <MissingFiles card={card} />}
 			<Standing card={card} isLive={isLive} />
 			<StageLine card={card} isLive={isLive} />
-			<Details card={card} files={files} />
-			<CustomerStatus card={card} />
-			{!card.board.archived && <MoreActions card={card} />}
-			<History card={card} />
+			{deferred ? <LowerPanels card={deferred} files={files} /> : null}
 		</Page>
 	);
 }

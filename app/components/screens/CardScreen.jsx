@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { useCard } from "../../hooks/useCardData";
 import { useEntry } from "../../hooks/useEntry";
@@ -18,10 +19,11 @@ export default function CardScreen({ navigation, route }) {
 	const { id, tab = "info" } = route.params;
 	const entry = useCard(id);
 	const card = entry.data;
-	// All tabs load with the card, so that each is there to read if the Wi-Fi then goes.
-	const thread = useEntry(comments, card?.id);
-	const files = useEntry(attachments, card?.id);
-	const time = useEntry(timeLogs, card?.id);
+	// All tabs load once the card is drawn, so that each is there to read if the Wi-Fi then goes.
+	const drawnId = useDeferredValue(card?.id, null);
+	const thread = useEntry(comments, drawnId);
+	const files = useEntry(attachments, drawnId);
+	const time = useEntry(timeLogs, drawnId);
 
 	const counted = (label, list) =>
 		list?.items.length ? `${label} ${list.items.length}${list.next ? "+" : ""}` : label;
