@@ -1,0 +1,98 @@
+// What earlier releases stored has to open for good. Mend the server, and never a fixture.
+import assert from "node:assert/strict";
+import { readFile } from "node:fs/promises";
+import { test } from "node:test";
+import { fileURLToPath } from "node:url";
+import { start } from "../../database/embedded.js";
+import { client, PASSWORD } from "../support/client.js";
+import { emptyInstallation, onCluster } from "../support/databases.js";
+import { runCommand } from "../support/process.js";
+import { startTestServer } from "../support/server.js";
+
+const fixture = (name) => fileURLToPath(new URL(`../fixtures/${name}`, import.meta.url));
+
+async function loadDump({ DATABASE_URL, DATA_DIR }, dump) {
+	if (DATABASE_URL) return onCluster(dump, DATABASE_URL);
+	const driver = await start(DATA_DIR, console);
+	await driver.withScripts((runScript) => runScript(dump)).finally(() => driver.close());
+}
+
+async function serve(t, options) {
+	const server = await startTestServer(options);
+	t.after(() => server.close());
+	server.setTime("2027-01-05T09:00:00Z");
+	return server;
+}
+
+async function signIn(server, name) {
+	const input = { email: `${name}@example.com`, password: PASSWORD };
+	return client(server, (await client(server).call("POST /auth/login", input)).token);
+}
+
+/** Reads the shop of 1.0.0 back, works on in it, and gives the gate's attachment. */
+async function assertFirstShop(server) {
+	const [owner, an, bao] = await Promise.all(
+		["owner", "an", "bao"].map((name) => signIn(server, name)),
+	);
+	const [shop] = await owner.list("/workshops");
+	const path = `/workshops/${shop.id}`;
+	assert.deepEqual([shop.name, shop.time_zone], ["Test Works", "Europe/Berlin"]);
+	const { plan, ends_at: endsAt, seats } = await owner.call(`GET ${path}/plan`);
+	assert.deepEqual(
+		[plan, endsAt, seats],
+		["pro", "2028-04-04T09:00:00.000Z", { used: 4, invited: 1, max: 20 }],
+	);
+
+	const [{ id: boardId }] = await owner.list(`${path}/boards`);
+	const { stages, fields, cards } = await owner.call(`GET /boards/${boardId}`);
+	const stageOf = (thing) => stages.find(({ id }) => id === thing.stage_id).name;
+	cards.sort((a, b) => a.number - b.number);
+	assert.deepEqual(
+		cards.map((card) => [card.number, card.title, stageOf(card), card.due_at]),
+		[
+			[1, "Classified gate\n\u2028\\", "Cut", "2020-01-01T00:00:00.000Z"],
+			[2, "Railing", "Paint", null],
+		],
+	);
+	const titles = (list) => list.map(({ title }) => title);
+	assert.deepEqual(titles(await owner.list(`/boards/${boardId}/finished`)), ["Bracket"]);
+	assert.deepEqual(titles(await owner.list(`${path}/search?q=muller`)), ["Railing"]);
+	assert.deepEqual(titles((await bao.call(`GET /boards/${boardId}`)).cards), ["Railing"]);
+
+	const gate = `/cards/${cards[0].id}`;
+	const bodies = (list) => list.map(({ body }) => body);
+	assert.equal((await an.call(`GET ${gate}`)).values[fields[0].id], 2.5);
+	assert.deepEqual(bodies(await an.list(`${gate}/comments`)), ["Classified remark for @ada"]);
+	assert.deepEqual(
+		(await an.list(`${gate}/time-logs`)).map((entry) => [stageOf(entry), entry.minutes]),
+		[["Cut", 30]],
+	);
+	const [thread] = await an.list(`${path}/threads`);
+	assert.deepEqual(bodies(await an.list(`/threads/${thread.id}/messages`)), ["Private word"]);
+	const [file] = await an.list(`${gate}/attachments`);
+	assert.equal(file.filename, "Classified 図.pdf");
+
+	await an.comment(cards[0], "Still here");
+	assert.equal((await an.list(`${gate}/comments`))[0].body, "Still here");
+	assert.equal((await owner.call(`POST /boards/${boardId}/cards`, { title: "Next" })).number, 4);
+	return file;
+}
+
+test("a database of 1.0.0 opens", async (t) => {
+	const installation = await emptyInstallation();
+	await loadDump(installation.environment, await readFile(fixture("1.0.0/database.sql"), "utf8"));
+	// A dump has no files, which the weekly backup would report.
+	await assertFirstShop(await serve(t, { installation, environment: { LOG_LEVEL: "silent" } }));
+});
+
+test("a backup of 1.0.0 restores, with its files", async (t) => {
+	const installation = await emptyInstallation();
+	const { stdout, stderr } = await runCommand(
+		installation.environment,
+		"restore",
+		fixture("1.0.0/backup.tar.gz"),
+	);
+	assert.equal(stdout, "Restored Test Works as it was at 2027-01-04T09:00:00.000Z.", stderr);
+	const { url } = await assertFirstShop(await serve(t, { installation }));
+	assert.equal(await (await fetch(url)).text(), "drawing \0 bytes");
+});
