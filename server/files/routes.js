@@ -71,7 +71,8 @@ export function fileRoutes(route, services) {
 				"content-disposition": contentDisposition(file.filename),
 				"content-length": file.size_bytes,
 				"content-security-policy": "sandbox; default-src 'none'",
-				"cache-control": "private, max-age=900",
+				// Compression would take a file that is gzip already for its own work, and change its bytes.
+				"cache-control": "private, max-age=900, no-transform",
 			});
 			return stream;
 		},

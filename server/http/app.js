@@ -83,6 +83,7 @@ export async function buildApp(services) {
 			encodings: ["br", "gzip"],
 			customTypes: /^application\/json/,
 			globalDecompression: false,
+			respectNoTransform: true,
 			zlibOptions: { level: 1 },
 			brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
 		});

@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { readdir, rename, rm, writeFile } from "node:fs/promises";
 import http from "node:http";
 import { test } from "node:test";
+import { gzipSync } from "node:zlib";
 import { MINUTE } from "../../rules/time.js";
 import { fileForm } from "./support/client.js";
 import { eventually } from "./support/eventually.js";
@@ -22,7 +23,7 @@ const spooled = () => readdir(server.services.spoolDir);
 
 test("a file keeps its bytes and its name, in any script", async () => {
 	const { owner, upload } = await shopWithCard();
-	const bytes = randomBytes(70_000);
+	const bytes = gzipSync(randomBytes(70_000));
 	const name = 'Bản vẽ 図面 "1".dxf';
 	const { filename, url } = await owner.call(upload, fileForm(name, bytes));
 	const response = await fetch(url);
