@@ -18,12 +18,11 @@ export const openSession = async (tx) => ({
 	user: await tx.value(sql`select app.user_json()`),
 });
 
-/** A session lasts while it is used. Renewing it once a day at most keeps reads free of writes. */
+/** A session lasts while it is used. */
 export const renewSession = (tx, tokenHash) =>
-	tx.json(sql`
-		update sessions set expires_at = request.now() + make_interval(secs => ${LIFETIMES.session / 1000})
-		where token_hash = ${tokenHash}
-			and expires_at < request.now() + make_interval(secs => ${(LIFETIMES.session - DAY) / 1000})`);
+	tx.json(
+		sql`select app.renew_session(${tokenHash}, make_interval(secs => ${LIFETIMES.session / 1000}))`,
+	);
 
 export const endSession = (db, tokenHash) =>
 	db.json(sql`delete from sessions where token_hash = ${tokenHash}`);

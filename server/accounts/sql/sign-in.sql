@@ -27,3 +27,12 @@ begin
 			'push_tokens', array(select distinct token from push_tokens where user_id = u.id))
 		from users u where u.id = request.user_id());
 end $$;
+
+-- Writes once a day at most, and not at all to a full disk, so that the app still opens then.
+create function app.renew_session(p_token_hash text, lifetime interval) returns void
+language plpgsql as $$
+begin
+	if current_setting('transaction_read_only')::boolean then return; end if;
+	update sessions set expires_at = request.now() + lifetime
+	where token_hash = p_token_hash and expires_at < request.now() + lifetime - interval '24 hours';
+end $$;
