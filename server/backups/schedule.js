@@ -1,17 +1,23 @@
+import { inZone } from "../../rules/zones.js";
 import { sql } from "../database/sql.js";
 import { randomToken } from "../tokens.js";
 import { storagePrefix } from "../workshops/workshops.js";
 import { backUp } from "./back-up.js";
 
 const KEPT = 8;
+// A backup holds the embedded database while it reads, so it is taken when nobody is working.
+const QUIET_HOUR = 3;
 
 export async function backUpDueWorkshops(services) {
 	const { operator } = services.database;
 	const due = await operator.value(
-		sql`select to_json(array(select id from workshops where app.backup_is_due(id)))`,
+		sql`select to_json(array(
+			select json_build_array(id, time_zone) from workshops where app.backup_is_due(id, true)))`,
 	);
-	for (const workshopId of due) {
-		if (!(await operator.value(sql`select to_json(app.claim_backup(${workshopId}))`))) continue;
+	for (const [workshopId, zone] of due) {
+		const isNight = inZone(services.now(), zone).hour() === QUIET_HOUR;
+		if (!(await operator.value(sql`select to_json(app.claim_backup(${workshopId}, ${isNight}))`)))
+			continue;
 		await storeBackup(services, workshopId).catch((error) =>
 			services.log.error(
 				{ err: error, workshop: workshopId },

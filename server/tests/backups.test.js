@@ -3,7 +3,7 @@ import { mkdir, readdir, readFile, rename, rm, writeFile } from "node:fs/promise
 import path from "node:path";
 import { test } from "node:test";
 import * as tar from "tar";
-import { DAY } from "../../rules/time.js";
+import { DAY, HOUR } from "../../rules/time.js";
 import { backUpDueWorkshops } from "../backups/schedule.js";
 import { LEFT_OUT, TABLES } from "../backups/tables.js";
 import { COMMANDS } from "../operator/commands.js";
@@ -102,7 +102,7 @@ test("a restore overwrites only when asked, and refuses a damaged archive or a n
 test("backups are weekly, 8 are kept, a failure is retried daily and pushes none out, and a missed week is made up", async (t) => {
 	const own = await startTestServer({ environment: { LOG_LEVEL: "silent" } });
 	t.after(() => own.close());
-	own.setTime("2026-01-01T03:00:00Z");
+	own.setTime("2026-01-01T12:00:00Z");
 	const shop = await openShop(own);
 	const runAfter = async (millis) => {
 		own.advance(millis);
@@ -118,6 +118,14 @@ test("backups are weekly, 8 are kept, a failure is retried daily and pushes none
 	assert.equal(await count("ok"), 1);
 	await runAfter(1);
 	assert.equal(await count("ok"), 2);
+	// Given the chance, it moves to 03:00 on the workshop's clock, and stays weekly there.
+	const nightly = [];
+	for (let night = 0; night < 14; night++) {
+		await runAfter(night === 0 ? 14 * HOUR : DAY);
+		nightly.push(await count("ok"));
+	}
+	assert.deepEqual(nightly, [2, 2, 2, 2, 2, 2, 3, 3, 3, 3, 3, 3, 3, 4]);
+	own.advance(10 * HOUR);
 	for (let week = 0; week < 8; week++) await runAfter(7 * DAY);
 	const kept = await readdir(folder);
 	assert.deepEqual([await count("ok"), kept.length], [8, 8]);
