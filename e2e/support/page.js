@@ -9,10 +9,9 @@ export function personAt(page, origin) {
 	page.on("filechooser", () => {});
 	page.on("request", (request) => (isLive ||= request.url().endsWith("/me/push-token")));
 	// Only the topmost dialog can be used while one is open.
-	const scope = async () =>
-		(await page.getByRole("dialog").count()) ? page.getByRole("dialog").last() : page;
-	const named = (role) => async (name) =>
-		(await scope())
+	const scope = page.getByRole("dialog").last().or(page.locator("body:not(:has([role=dialog]))"));
+	const named = (role) => (name) =>
+		scope
 			.getByRole(role, { name, exact: typeof name === "string" })
 			.first()
 			.click();
