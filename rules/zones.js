@@ -11,6 +11,8 @@ export const isKnownZone = (zone) => moment.tz.zone(zone) !== null;
 
 export const inZone = (instant, zone) => moment.tz(toMillis(instant), zone);
 
+export const minutesBehindUtc = (millis, zone) => moment.tz.zone(zone).utcOffset(millis);
+
 export const dayOf = (instant, zone) => inZone(instant, zone).format(DAY_FORMAT);
 
 /** An hour that the clocks skip becomes the next; one that happens twice is the first. */

@@ -15,11 +15,14 @@ export async function hoursSheet(db, { board, range }) {
 	}
 
 	const deleted = board.deleted_stages.filter(({ id }) => minutes.has(id));
+	const rows = [...board.stages, ...deleted].map(({ id, name }) => [
+		name,
+		(minutes.get(id) ?? 0) / 60,
+	]);
 	return {
 		name: "Hours",
 		columns: [{ title: "Stage" }, { title: "Hours", kind: "hours" }],
-		pages: [
-			[...board.stages, ...deleted].map(({ id, name }) => [name, (minutes.get(id) ?? 0) / 60]),
-		],
+		rowCount: rows.length,
+		pages: [rows],
 	};
 }

@@ -1,9 +1,10 @@
-import { sql } from "../database/sql.js";
 import { numberRanges } from "../cards/number-ranges.js";
+import { sql } from "../database/sql.js";
+import { withZoneData } from "../workshops/zones.js";
 
 const STATUS = { open: "Open", done: "Done", cancelled: "Cancelled" };
 
-export function ordersSheet(db, { board, workshop, range }) {
+export async function ordersSheet(db, { board, workshop, range }) {
 	const stageNames = new Map(
 		[...board.stages, ...board.deleted_stages].map(({ id, name }) => [id, name]),
 	);
@@ -32,19 +33,37 @@ export function ordersSheet(db, { board, workshop, range }) {
 		})),
 	];
 
+	const slices = [];
+	for await (const { after, upTo } of numberRanges(db, workshop.id)) {
+		const numbers = await db.value(sql`
+			select app.orders_created(${board.id}, ${after}, ${upTo}, ${range.start}, ${range.end})`);
+		if (numbers.length > 0) slices.push(numbers);
+	}
+
 	async function* pages() {
 		const withFiles = board.fields.some(({ type }) => type === "file");
-		for await (const { after, upTo } of numberRanges(db, workshop.id)) {
-			const cards = await db.value(sql`
-				select app.export_orders(${board.id}, ${after}, ${upTo}, ${range.start}, ${range.end}, ${withFiles})`);
-			yield cards.map((card) => columns.map((column) => column.of(card)));
+		for (const numbers of slices) {
+			const properties = await db.value(
+				sql`select app.export_orders(${workshop.id}, ${numbers}, ${withFiles})`,
+			);
+			yield cardsFrom(properties).map((card) => columns.map((column) => column.of(card)));
 		}
 	}
 
 	return {
 		name: "Orders",
+		zoneData: withZoneData(workshop).zone_data,
 		zone: workshop.time_zone,
 		columns: columns.map(({ title, kind, width }) => ({ title, kind, width })),
+		rowCount: slices.flat().length,
 		pages: pages(),
 	};
+}
+
+function cardsFrom(properties) {
+	const cards = properties.number.map(() => ({}));
+	for (const [name, values] of Object.entries(properties)) {
+		cards.forEach((card, n) => (card[name] = values[n]));
+	}
+	return cards;
 }

@@ -32,7 +32,7 @@ export function exportRoutes(route) {
 					start: from ? midnight(from) : "-infinity",
 					end: to ? midnight(addDays(to, 1)) : "infinity",
 				};
-				const workbook = await writeWorkbook(await sheet(db, { board, workshop, range }));
+				const workbook = await writeWorkbook(() => sheet(db, { board, workshop, range }));
 				const name = [board.name.replace(/[\\/:*?"<>|\p{Cc}]/gu, "-"), kind, from, to].filter(
 					Boolean,
 				);

@@ -1,50 +1,47 @@
-import { parentPort, workerData } from "node:worker_threads";
-import moment from "moment-timezone";
-import XLSX from "xlsx";
-import { DAY, MINUTE } from "../../rules/time.js";
+import { parentPort, receiveMessageOnPort, workerData as sent } from "node:worker_threads";
+import { deflateRawSync } from "node:zlib";
+// This build leaves out the code pages of old formats, which take longer to load than a shop's export.
+import * as XLSX from "xlsx/xlsx.mjs";
+import { addZone } from "../../rules/zones.js";
+import { cellOf } from "./cells.js";
 
-const { name, zone, columns } = workerData;
-const SERIAL_OF_1970 = 25_569;
-
-// Cells are built here, since xlsx would shift dates by the process's zone. Text is typed as text,
-// so that it is never a formula, and a literal _x000A_ is kept from being read as an escape.
-const serial = (millis) => millis / DAY + SERIAL_OF_1970;
-const text = (value) => ({
-	t: "s",
-	v: String(value)
-		.replace(/_(?=x[\da-f]{4}_)/gi, "_x005F_")
-		.replace(/[\ufffe\uffff]/g, ""),
+// Node's deflate is faster than xlsx's own, and halves the file. xlsx accepts it only beside an
+// inflater with a property that Node has dropped, and the server inflates nothing.
+XLSX.CFB.utils.use_zlib({
+	deflateRawSync: (bytes) => deflateRawSync(bytes, { level: 1 }),
+	InflateRaw: class {
+		bytesRead = 1;
+		_processChunk() {}
+	},
 });
-const CELLS = {
-	number: (value) => ({ t: "n", v: value }),
-	hours: (value) => ({ t: "n", v: value, z: "0.00" }),
-	date: (day) => ({ t: "n", v: serial(Date.parse(day)), z: "yyyy-mm-dd" }),
-	instant(iso) {
-		const millis = Date.parse(iso);
-		const wallClock = millis - moment.tz.zone(zone).utcOffset(millis) * MINUTE;
-		return { t: "n", v: serial(wallClock), z: "yyyy-mm-dd hh:mm" };
+
+let received = 0;
+
+function awaitMessage() {
+	while (Atomics.load(sent, 0) === received) Atomics.wait(sent, 0, received);
+	received++;
+	return receiveMessageOnPort(parentPort).message;
+}
+
+const { name, zone, zoneData, columns, rowCount } = awaitMessage();
+if (zoneData) addZone(zoneData);
+
+const sheet = [columns.map(({ title }) => cellOf(title, "text"))];
+sheet["!ref"] = XLSX.utils.encode_range({ r: 0, c: 0 }, { r: rowCount, c: columns.length - 1 });
+sheet["!cols"] = columns.map(({ width = 18 }) => ({ wch: width }));
+
+// xlsx takes only a whole sheet. Asking this one for a row that has yet to come waits for it.
+const waitForRow = {
+	get(array, key) {
+		if (key !== String(sheet.length)) return array[key];
+		for (const row of awaitMessage()) {
+			sheet.push(row.map((value, index) => cellOf(value, columns[index].kind, zone)));
+		}
+		return sheet[key];
 	},
 };
+Object.setPrototypeOf(sheet, new Proxy([], waitForRow));
 
-const makers = columns.map(({ kind }) => CELLS[kind] ?? text);
-const sheet = [columns.map(({ title }) => text(title))];
-
-parentPort.on("message", (rows) => {
-	if (rows === null) return parentPort.postMessage(finish());
-	for (const row of rows) {
-		sheet.push(
-			row.map((value, index) => (value == null || value === "" ? undefined : makers[index](value))),
-		);
-	}
-});
-
-function finish() {
-	sheet["!ref"] = XLSX.utils.encode_range(
-		{ r: 0, c: 0 },
-		{ r: sheet.length - 1, c: columns.length - 1 },
-	);
-	sheet["!cols"] = columns.map(({ width = 18 }) => ({ wch: width }));
-	const workbook = XLSX.utils.book_new();
-	XLSX.utils.book_append_sheet(workbook, sheet, name);
-	return XLSX.write(workbook, { type: "buffer", compression: true, bookSST: true });
-}
+const workbook = XLSX.utils.book_new();
+XLSX.utils.book_append_sheet(workbook, sheet, name);
+parentPort.postMessage(XLSX.write(workbook, { type: "buffer", compression: true, bookSST: true }));

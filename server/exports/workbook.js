@@ -5,16 +5,25 @@ import { Semaphore } from "async-mutex";
 // A large workbook takes a few hundred MB while it is written.
 const writers = new Semaphore(2);
 
-/** Writes one sheet as .xlsx on a thread of its own, as xlsx blocks for seconds on a large one. */
-export const writeWorkbook = ({ pages, ...sheet }) =>
+/**
+ * Writes one sheet as .xlsx on a thread of its own, as xlsx blocks for seconds on a large one.
+ * `describeSheet` gives its columns, its `rowCount`, and `pages` of rows, which are written as they come.
+ */
+export const writeWorkbook = (describeSheet) =>
 	writers.runExclusive(async () => {
-		const worker = new Worker(new URL("workbook-worker.js", import.meta.url), {
-			workerData: sheet,
-		});
-		const feed = async () => {
-			for await (const rows of pages) worker.postMessage(rows);
-			worker.postMessage(null);
-		};
+		const sent = new Int32Array(new SharedArrayBuffer(4));
+		const worker = new Worker(new URL("workbook-worker.js", import.meta.url), { workerData: sent });
+		function send(message) {
+			worker.postMessage(message);
+			Atomics.add(sent, 0, 1);
+			Atomics.notify(sent, 0);
+		}
+		async function feed() {
+			const { pages, ...sheet } = await describeSheet();
+			send(sheet);
+			for await (const rows of pages) send(rows);
+			send(null);
+		}
 		try {
 			const [[bytes]] = await Promise.all([once(worker, "message"), feed()]);
 			return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import { sql } from "../database/sql.js";
 import { fileForm } from "./support/client.js";
 import { useServer } from "./support/server.js";
 import { openShop } from "./support/shop.js";
@@ -96,5 +97,25 @@ test("orders: numbers and dates are real cells in workshop time, and text is nev
 		(await readRows(await owner.call(`GET /boards/${board.id}/exports/orders?from=2026-03-11`)))
 			.length,
 		1,
+	);
+});
+
+test("orders: a board's orders from many slices of numbers come out whole and in order", async () => {
+	const { id, owner, board, addCard, addBoard } = await openShop(server);
+	const other = await addBoard();
+	const numbers = [];
+	for (const last of [0, 998, 999, 1_000, 4_000, 4_001]) {
+		await server.services.database.operator.json(
+			sql`update workshops set last_card_number = ${last} where id = ${id}`,
+		);
+		numbers.push((await addCard()).number);
+	}
+	await owner.call(`POST /boards/${other.id}/cards`, { title: "Elsewhere" });
+
+	const [, ...rows] = await readRows(await owner.call(`GET /boards/${board.id}/exports/orders`));
+	assert.deepEqual(numbers, [1, 999, 1_000, 1_001, 4_001, 4_002]);
+	assert.deepEqual(
+		rows.map(([number]) => number),
+		numbers,
 	);
 });
