@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE, toMillis } from "./time.js";
 
-export const DUE_SOON_WINDOW = 24 * HOUR;
+const DUE_SOON_WINDOW = 24 * HOUR;
 
 /** The colour of a deadline: "normal", "soon" (amber) or "late" (red). */
 export function deadlineState(dueAt, now) {

@@ -1,4 +1,4 @@
-import { byDeadline, deadlineState } from "./deadlines.js";
+import { byDeadline, countStates, deadlineState } from "./deadlines.js";
 import { toMillis } from "./time.js";
 import { addDays, instantAt } from "./zones.js";
 
@@ -19,11 +19,12 @@ export function agenda(cards, now, today, zone) {
 
 /** For each value of a card's `key`, how many cards are normal, due soon and late. */
 export function countBy(cards, key, now) {
-	const counts = new Map();
-	for (const card of cards) {
-		if (!counts.has(card[key])) counts.set(card[key], { normal: 0, soon: 0, late: 0, all: 0 });
-		counts.get(card[key])[deadlineState(card.due_at, now)] += 1;
-		counts.get(card[key]).all += 1;
-	}
-	return counts;
+	const groups = new Map(cards.map((card) => [card[key], []]));
+	for (const card of cards) groups.get(card[key]).push(card.due_at);
+	return new Map(
+		[...groups].map(([value, deadlines]) => [
+			value,
+			{ ...countStates(deadlines, now), all: deadlines.length },
+		]),
+	);
 }

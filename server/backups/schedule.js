@@ -12,10 +12,11 @@ export async function backUpDueWorkshops(services) {
 	const { operator } = services.database;
 	const due = await operator.value(
 		sql`select to_json(array(
-			select json_build_array(id, time_zone) from workshops where app.backup_is_due(id, true)))`,
+			select json_build_array(id, time_zone, app.backup_is_due(id, false)) from workshops where app.backup_is_due(id, true)))`,
 	);
-	for (const [workshopId, zone] of due) {
+	for (const [workshopId, zone, cannotWait] of due) {
 		const isNight = inZone(services.now(), zone).hour() === QUIET_HOUR;
+		if (!isNight && !cannotWait) continue;
 		if (!(await operator.value(sql`select to_json(app.claim_backup(${workshopId}, ${isNight}))`)))
 			continue;
 		await storeBackup(services, workshopId).catch((error) =>

@@ -4,12 +4,23 @@ import { page, PAGE_SIZE } from "../http/lists.js";
 
 const LARGEST_NUMBER = 2 ** 31 - 1;
 
+/** Only the user's own stages and cards are read, however many orders others have finished since. */
 export async function listFinished(db, boardId, cursor) {
 	const cards = await db.value(sql`
 		select to_json(array(
-			select app.listed_card(c) || jsonb_build_object('arrival', closed_order) from cards c
-			where board_id = b.id and status <> 'open' and closed_order < ${cursor}
-			order by closed_order desc limit ${PAGE_SIZE + 1}))
+			select (select app.listed_card(c) from cards c where id = latest.id) || jsonb_build_object('arrival', closed_order)
+			from (
+				select in_stage.* from stages s, lateral (
+					select id, closed_order from cards
+					where board_id = b.id and stage_id = s.id and status <> 'open' and closed_order < ${cursor}
+					order by closed_order desc limit ${PAGE_SIZE + 1}) in_stage
+				where s.board_id = b.id and app.works_in_stage(b.workshop_id, s.id)
+				union (
+					select id, closed_order from cards
+					where holder_id = request.user_id() and board_id = b.id and closed_order < ${cursor}
+					order by closed_order desc limit ${PAGE_SIZE + 1})
+				order by closed_order desc limit ${PAGE_SIZE + 1}) latest
+			order by closed_order desc))
 		from app.visible_board(${boardId}) b`);
 	return page(cards);
 }
@@ -18,7 +29,7 @@ export async function listFinished(db, boardId, cursor) {
 export async function searchCards(db, workshopId, query, cursor) {
 	const words = searchWords(query);
 	const number = words.length === 1 && /^\d{1,9}$/.test(words[0]) ? Number(words[0]) : 0;
-	const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`);
+
 	const { exact, matches } = await db.value(sql`
 		select json_build_object(
 			'exact', array(
@@ -26,7 +37,7 @@ export async function searchCards(db, workshopId, query, cursor) {
 				where workshop_id = w and number = ${cursor > LARGEST_NUMBER ? number : 0}),
 			'matches', array(
 				select (select app.listed_card(c) from cards c where c.id = found)
-				from unnest(app.search_cards(w, ${patterns}, ${Math.min(cursor, LARGEST_NUMBER)}, ${PAGE_SIZE + 1})) found))
+				from unnest(app.search_cards(w, ${words}, ${Math.min(cursor, LARGEST_NUMBER)}, ${PAGE_SIZE + 1})) found))
 		from app.require_role(${workshopId}, 'member') w`);
 	const { items, next } = page(matches.filter(Boolean), "number");
 	return { items: [...exact, ...items.filter((card) => card.number !== number)], next };

@@ -10,7 +10,6 @@ import { changeCard, createCard } from "./save-card.js";
 
 const listedCard = shapes.summary.extend({
 	closed_at: shapes.instant.nullable(),
-
 	arrival: shapes.count.optional(),
 });
 

@@ -2,14 +2,13 @@ import { toIso } from "../../rules/time.js";
 import { Refusal } from "../errors.js";
 import { explainFailure } from "./failures.js";
 import { sql } from "./sql.js";
+import { BEGIN, COMMIT, rolledBackOnFailure } from "./transactions.js";
 
-const BEGIN = sql`begin`;
 const BEGIN_SNAPSHOT = sql`begin isolation level repeatable read`;
 const TAKE_EVENTS = sql`select current_setting('request.events', true)`;
-const COMMIT = sql`commit`;
-const ROLLBACK = sql`rollback`;
 
 const parse = (text) => (text ? JSON.parse(text) : null);
+const explain = (error) => Promise.reject(explainFailure(error));
 
 /**
  * The ways into the database, over either driver. Each gives a scope with `json` (one statement,
@@ -17,40 +16,32 @@ const parse = (text) => (text ? JSON.parse(text) : null);
  * queued go to `onEvents` once it has committed.
  */
 export function createDatabase(driver, { now, onEvents }) {
+	const announce = (events) => events && onEvents(JSON.parse(`[${events.slice(1)}]`));
+
 	function scope(enter) {
-		async function inTransaction(work) {
-			const [result, events] = await driver
-				.withConnection((send) =>
-					work(send).catch(async (error) => {
-						// A dead connection has rolled back already, and the first error says more.
-						await send([ROLLBACK]).catch(() => {});
-						throw error;
-					}),
-				)
-				.catch((error) => {
-					throw explainFailure(error);
-				});
-			if (events) onEvents(JSON.parse(`[${events.slice(1)}]`));
+		async function json(statement) {
+			const [, result, events] = await driver
+				.sendAsOne([enter(), statement, TAKE_EVENTS])
+				.catch(explain);
+			announce(events);
 			return result;
 		}
 
-		const json = (statement) =>
-			inTransaction(async (send) => {
-				const [, , result, events] = await send([BEGIN, enter(), statement, TAKE_EVENTS, COMMIT]);
-				return [result, events];
-			});
-
-		const transaction = (work, { snapshot = false } = {}) =>
-			inTransaction(async (send) => {
-				await send([snapshot ? BEGIN_SNAPSHOT : BEGIN, enter()]);
-				const step = async (statement) => (await send([statement]))[0];
-				const result = await work({
-					json: step,
-					value: (statement) => step(statement).then(parse),
-				});
-				const [events] = await send([TAKE_EVENTS, COMMIT]);
-				return [result, events];
-			});
+		async function transaction(work, { snapshot = false } = {}) {
+			const [result, events] = await driver
+				.withConnection((send) =>
+					rolledBackOnFailure(send, async () => {
+						await send([snapshot ? BEGIN_SNAPSHOT : BEGIN, enter()]);
+						const step = async (statement) => (await send([statement]))[0];
+						const value = (statement) => step(statement).then(parse);
+						const outcome = await work({ json: step, value });
+						return [outcome, ...(await send([TAKE_EVENTS, COMMIT]))];
+					}),
+				)
+				.catch(explain);
+			announce(events);
+			return result;
+		}
 
 		return { json, value: (statement) => json(statement).then(parse), transaction };
 	}

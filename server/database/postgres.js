@@ -2,6 +2,7 @@ import { createAdapter } from "@socket.io/postgres-adapter";
 import pg from "pg";
 import { OperatorError, Refusal } from "../errors.js";
 import { PLANNER_SETTINGS, statementName } from "./sql.js";
+import { BEGIN, COMMIT, rolledBackOnFailure } from "./transactions.js";
 
 const OLDEST_VERSION = 150000;
 const AS_TEXT = { getTypeParser: () => (text) => text };
@@ -32,9 +33,17 @@ export async function connect(connectionString, log) {
 		}
 	}
 
+	const withConnection = (work) =>
+		withClient((client) => work((statements) => send(client, statements)));
+
 	return {
-		withConnection: (work) =>
-			withClient((client) => work((statements) => send(client, statements))),
+		withConnection,
+		sendAsOne: (statements) =>
+			withConnection((sendOn) =>
+				rolledBackOnFailure(sendOn, async () =>
+					(await sendOn([BEGIN, ...statements, COMMIT])).slice(1),
+				),
+			),
 		withScripts: (work) => withClient((client) => work((script) => client.query(script))),
 		shareEvents: (live) => shareEvents(live, pool, log),
 		close: () => pool.end(),

@@ -23,10 +23,7 @@ export async function tidy(withScripts) {
 	const run = (script) => withScripts((runScript) => runScript(script));
 	await run("select pg_stat_force_next_flush()");
 	const { rows } = await run(WORN_TABLES);
-	for (const { name } of rows) {
-		await run(`vacuum (analyze) ${name}`);
-		// Lets waiting requests in between tables.
-		await new Promise(setImmediate);
-	}
+	// A turn for each table, which lets waiting requests in between.
+	for (const { name } of rows) await run(`vacuum (analyze) ${name}`);
 	await run("checkpoint");
 }

@@ -28,7 +28,6 @@ export async function sendDueReminders({ database, now }) {
 			select count(app.send_due_reminder(card_id, stage_id, due_at, kind))
 			from json_to_recordset(${JSON.stringify(due.slice(start, start + BATCH))})
 				as due (card_id uuid, stage_id uuid, due_at timestamptz, kind notice_kind)`);
-		await new Promise(setImmediate);
 	}
 }
 

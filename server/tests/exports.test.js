@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import { sql } from "../database/sql.js";
 import { fileForm } from "./support/client.js";
 import { useServer } from "./support/server.js";
 import { openShop } from "./support/shop.js";
@@ -105,9 +104,7 @@ test("orders: a board's orders from many slices of numbers come out whole and in
 	const other = await addBoard();
 	const numbers = [];
 	for (const last of [0, 998, 999, 1_000, 4_000, 4_001]) {
-		await server.services.database.operator.json(
-			sql`update workshops set last_card_number = ${last} where id = ${id}`,
-		);
+		await server.sql("update workshops set last_card_number = $1 where id = $2", last, id);
 		numbers.push((await addCard()).number);
 	}
 	await owner.call(`POST /boards/${other.id}/cards`, { title: "Elsewhere" });

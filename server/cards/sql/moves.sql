@@ -53,6 +53,7 @@ declare
 	earlier stage_moves;
 	readers uuid[];
 begin
+	-- Only the id can use an index here, or the planner might walk the card's whole history.
 	select * into earlier from stage_moves
 	where id = p_move and (card_id, by_user_id) is not distinct from (p_card, request.user_id());
 	if found then

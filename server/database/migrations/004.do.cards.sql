@@ -29,9 +29,9 @@ create table cards (
 	unique (workshop_id, number)
 );
 create index open_cards on cards (board_id) where status = 'open';
-create index finished_cards on cards (board_id, closed_order) where status <> 'open';
+create index finished_cards on cards (board_id, stage_id, closed_order) where status <> 'open';
 create index open_deadlines on cards (due_at) where status = 'open' and due_at is not null;
-create index held_cards on cards (holder_id, board_id) where holder_id is not null;
+create index held_cards on cards (holder_id, board_id, closed_order) where holder_id is not null;
 
 -- Number, title and customer without case or accents. Apart from cards, so a search reads little.
 create table card_texts (
@@ -41,6 +41,23 @@ create table card_texts (
 	text text not null
 );
 create index on card_texts (workshop_id, number);
+
+-- The workshop, and every three letters in a row within a word, as numbers. It does the work of
+-- pg_trgm for any script, and on a server that lacks that extension.
+create function search_keys(workshop uuid, words text) returns int[]
+language plpgsql immutable cost 1000 as $$
+declare
+	keys int[] := array[uuid_hash(workshop)];
+	word text;
+begin
+	foreach word in array string_to_array(words, ' ') loop
+		for start in 1..length(word) - 2 loop
+			keys := keys || hashtext(substr(word, start, 3));
+		end loop;
+	end loop;
+	return keys;
+end $$;
+create index on card_texts using gin (search_keys(workshop_id, text)) with (gin_pending_list_limit = 256);
 
 create table stage_deadlines (
 	workshop_id uuid not null,

@@ -1,29 +1,38 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import fs from "node:fs";
+import path from "node:path";
 import { test } from "node:test";
 import { setTimeout } from "node:timers/promises";
 import { start } from "../../database/embedded.js";
+import { openPglite } from "../../database/pglite.js";
+import { pipeline } from "../../database/pipeline.js";
+import { sql } from "../../database/sql.js";
 import { tidy } from "../../database/upkeep.js";
 import { client } from "../support/client.js";
 import { emptyInstallation } from "../support/databases.js";
 import { spawnServer } from "../support/process.js";
-import { startTestServer } from "../support/server.js";
+
 import { openShop } from "../support/shop.js";
 
 const KILLS = Number(process.env.TEST_KILLS ?? 4);
 
 test("the embedded database syncs to disk at every commit, and not for a read", async (t) => {
-	const server = await startTestServer({ installation: await emptyInstallation(null) });
-	t.after(() => server.close());
-	const { owner, board, addCard } = await openShop(server);
-	const card = await addCard();
+	const { environment, remove } = await emptyInstallation(null);
+	await (await start(environment.DATA_DIR, console)).close();
+	// On this thread, where its calls can be counted.
+	const pglite = await openPglite(path.join(environment.DATA_DIR, "database"));
+	t.after(() => pglite.close().then(remove));
+	const { prepare, execute } = pipeline(pglite);
+	const [write, read] = [sql`insert into kept values (1)`, sql`select count(*) from kept`];
+	await pglite.runScript("create table kept (n int)");
+	await prepare([write, read]);
 	const syncs = t.mock.method(fs, "fdatasyncSync").mock;
 
-	for (let n = 0; n < 20; n++) await owner.comment(card, "Kept");
+	for (let n = 0; n < 20; n++) await execute([write]);
 	assert.ok(syncs.callCount() >= 20);
 	syncs.resetCalls();
-	for (let n = 0; n < 20; n++) await owner.call(`GET /boards/${board.id}`);
+	for (let n = 0; n < 20; n++) assert.deepEqual(await execute([read]), ["20"]);
 	assert.ok(syncs.callCount() < 20);
 });
 
