@@ -6,11 +6,8 @@ import { PaperIcon } from "./components/ui/Icon";
 import { ThemeContext, useAppTheme } from "./hooks/useTheme";
 import RootNavigator from "./navigation/RootNavigator";
 import { useSession } from "./stores/useSession";
-import { startApp } from "./stores/lifecycle";
 
 const PAPER_SETTINGS = { icon: PaperIcon };
-
-startApp();
 
 export default function App() {
 	const theme = useAppTheme();

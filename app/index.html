@@ -8,7 +8,7 @@
 		/>
 		<meta name="color-scheme" content="dark light" />
 		<title>Workshop Tracker</title>
-		<link rel="icon" href="./assets/icon.svg" />
+		<link rel="icon" href="./assets/icon.svg?inline" />
 		<style>
 			html,
 			body,

@@ -1,8 +1,7 @@
-import { createElement } from "react";
-import { createRoot } from "react-dom/client";
-import App from "./App";
+import { startApp } from "./stores/lifecycle";
 
-createRoot(document.getElementById("root")).render(createElement(App));
+// The first requests travel while the code that draws is still being fetched and compiled.
+startApp().then(() => import("./mount.web"));
 
 // The worker lets the page open with no network. Plain HTTP has none, and the board comes first.
 setTimeout(() => navigator.serviceWorker?.register("/app/sw.js").catch(() => {}), 1_500);

@@ -2,6 +2,7 @@
 // finely, and the board page has to be small.
 import { defineConfig } from "vite";
 import { VitePWA } from "vite-plugin-pwa";
+import { firstPage } from "./web/first-page.mjs";
 import { iconSubset } from "./web/icon-subset.mjs";
 import { precompress } from "./web/precompress.mjs";
 import { dropUnusedModules } from "./web/unused-modules.mjs";
@@ -13,17 +14,14 @@ export default defineConfig({
 	logLevel: "error",
 	define: { __DEV__: "false", global: "globalThis", "process.env.EXPO_OS": '"web"' },
 	resolve: {
-		alias: [
-			{ find: /^react-native$/, replacement: "react-native-web" },
-			// Its build is CommonJS, which would bring all of react-native-web along.
-			{ find: /^@shopify\/flash-list$/, replacement: "@shopify/flash-list/src/FlashList.ts" },
-		],
+		alias: [{ find: /^react-native$/, replacement: "react-native-web" }],
 		extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS, ".json"],
 		mainFields: ["browser", "module", "main"],
 	},
 	build: {
 		outDir: "../dist/web",
 		emptyOutDir: true,
+		cssCodeSplit: false,
 		modulePreload: { polyfill: false },
 		reportCompressedSize: false,
 		rolldownOptions: {
@@ -35,6 +33,7 @@ export default defineConfig({
 	plugins: [
 		iconSubset(),
 		dropUnusedModules(),
+		firstPage(),
 		VitePWA({
 			injectRegister: false,
 			manifest: false,
@@ -42,7 +41,7 @@ export default defineConfig({
 				skipWaiting: true,
 				clientsClaim: true,
 				inlineWorkboxRuntime: true,
-				globPatterns: ["**/*.{js,html}"],
+				globPatterns: ["**/*.{js,css,html}"],
 			},
 		}),
 		precompress(),

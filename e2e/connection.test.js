@@ -178,3 +178,16 @@ story("a session that the server ends keeps what is unsent for the next sign-in"
 		),
 	);
 });
+
+story(
+	"a card that was never opened shows what its board knows while it cannot be loaded",
+	async () => {
+		const { owner, board, addCard } = await openShop(server);
+		await owner.edit(await addCard(), { holder_id: owner.id });
+		const user = await open(owner, `boards/${board.id}`, { size: "phone" });
+		await user.page.route(`${server.url}/cards/*`, (route) => route.abort());
+		await user.card(1).click();
+		await user.sees("This could not be loaded");
+		await user.reads("standing", /Cut[^]*Olga Owner/);
+	},
+);

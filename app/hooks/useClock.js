@@ -1,6 +1,13 @@
 import { useCallback, useMemo, useSyncExternalStore } from "react";
-import { countStates, deadlineState, lastCrossing, nextCrossing } from "../../rules/deadlines.js";
+import {
+	countStates,
+	deadlineState,
+	distance,
+	lastCrossing,
+	nextCrossing,
+} from "../../rules/deadlines.js";
 import { toMillis } from "../../rules/time.js";
+import { formatDistance } from "../locales/format";
 import { serverNow, watchClock } from "../services/clock";
 
 const never = () => Infinity;
@@ -15,7 +22,7 @@ export function useClock(read, nextChange = never) {
 }
 
 /** What `read(now)` gives, checked at the instants when `dueAt` changes colour. */
-export function useAtCrossings(dueAt, read) {
+function useAtCrossings(dueAt, read) {
 	return useClock(
 		read,
 		useCallback((now) => nextCrossing(dueAt, now), [dueAt]),
@@ -24,6 +31,16 @@ export function useAtCrossings(dueAt, read) {
 
 export const useDeadlineState = (dueAt) =>
 	useAtCrossings(dueAt, (now) => deadlineState(dueAt, now));
+
+/** A deadline's colour as `state`, and in `span` how far off it is, in words. */
+export function useCountdown(dueAt) {
+	const { state, ...gap } = JSON.parse(
+		useAtCrossings(dueAt, (now) =>
+			JSON.stringify({ state: deadlineState(dueAt, now), ...distance(now, dueAt) }),
+		),
+	);
+	return { state, span: formatDistance(gap) };
+}
 
 /**
  * An instant at which all of `deadlines` have the colours that they have now. It moves only when

@@ -24,39 +24,33 @@ export function useForm({
 }) {
 	// What the form creates keeps one id over every try, so that it is created once.
 	const [id] = useState(newId);
-	const formik = useFormik({
-		initialValues,
-		validateOnBlur: false,
-		validateOnChange: false,
-		validate: (values) => errorsOf(read(values).problems),
-		async onSubmit(values, helpers) {
-			helpers.setStatus(null);
-			try {
-				await onSubmit(read(values).value, {
-					id,
-					values,
-					resetForm: helpers.resetForm,
-					/** Goes on after a stale save, with `merged` values and a list of what was changed. */
-					resume(merged, changes) {
-						helpers.setValues(merged);
-						helpers.setStatus(
-							[
-								t(
-									"Someone else saved this first. What you typed is kept. Check it and save again.",
-								),
-								...changes,
-							].join("\n"),
-						);
-					},
-				});
-			} catch (error) {
-				if (error.code === "plan_limit") showLimit(error);
-				else if (error.field?.split(".")[0] in values) helpers.setErrors(errorsOf([error]));
-				else helpers.setStatus(describeProblem(error));
-			}
-		},
-	});
-	const [submit, isBusy] = useAction(formik.submitForm);
+	const formik = useFormik({ initialValues, validateOnBlur: false, validateOnChange: false });
+
+	/** Goes on after a stale save, with `merged` values and a list of what was changed. */
+	function resume(merged, changes) {
+		formik.setValues(merged);
+		formik.setStatus(
+			[
+				t("Someone else saved this first. What you typed is kept. Check it and save again."),
+				...changes,
+			].join("\n"),
+		);
+	}
+
+	function showFailure(error) {
+		if (error.code === "plan_limit") showLimit(error);
+		else if (error.field?.split(".")[0] in formik.values) formik.setErrors(errorsOf([error]));
+		else formik.setStatus(describeProblem(error));
+	}
+
+	// formik's own submit redraws the form three times before the request leaves.
+	const [submit, isBusy] = useAction(async () => {
+		const { values, resetForm } = formik;
+		const { value, problems } = read(values);
+		formik.setErrors(errorsOf(problems));
+		formik.setStatus(null);
+		if (!problems) await onSubmit(value, { id, values, resetForm, resume });
+	}, showFailure);
 
 	function set(key, value) {
 		formik.setFieldValue(key, value);

@@ -27,8 +27,9 @@ export function formatInstant(instant, zone) {
 	return `${text} ${local.format(/^[+-]/.test(local.zoneAbbr()) ? "[UTC]Z" : "z")}`;
 }
 
-export function formatSpan(from, to) {
-	const { amount, unit } = distance(from, to);
+export const formatSpan = (from, to) => formatDistance(distance(from, to));
+
+export function formatDistance({ amount, unit }) {
 	if (unit === "min") return t("{{amount}} min", { amount });
 	return unit === "h" ? t("{{amount}} h", { amount }) : t("{{amount}} d", { amount });
 }

@@ -1,5 +1,4 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { memo, useEffect, useMemo, useState } from "react";
 import Shell from "../components/shell/Shell";
 import Loaded from "../components/ui/Loaded";
@@ -9,12 +8,13 @@ import { useSelectedWorkshop, WorkshopContext } from "../hooks/useWorkshop";
 import { account, ME } from "../stores/account";
 import { useSession } from "../stores/useSession";
 import { awaitedLink, awaitLink } from "./awaited";
+import { fetchAhead } from "./fetchAhead";
 import { linkingFor, PHASES, stateFor } from "./links";
-import { SCENE_PROPS } from "./Scene";
-import { screensOf } from "./screensOf";
+import { createStack } from "./navigators";
+import { SCREEN_OPTIONS, screensOf } from "./screensOf";
 import TabNavigator from "./TabNavigator";
 
-const Stack = createNativeStackNavigator();
+const Stack = createStack();
 const TITLE = {
 	formatter: (options) => [options?.title, "Workshop Tracker"].filter(Boolean).join(" · "),
 };
@@ -53,13 +53,14 @@ const PhaseNavigator = memo(function PhaseNavigator({ phase, followsAnother, onO
 				(phase === "signedOut" && start.routes.find(({ name }) => name === "Invite")) || null,
 			);
 		onOpen(true);
+		fetchAhead();
 	}, [phase, start, onOpen]);
 
 	const routes =
 		phase === "inWorkshop" ? { ...PHASES[phase], Tabs: [null, TabNavigator] } : PHASES[phase];
 	return (
 		<NavigationContainer linking={linking} initialState={start} theme={theme} documentTitle={TITLE}>
-			<Stack.Navigator {...SCENE_PROPS} layout={(props) => <Shell {...props} />}>
+			<Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={(props) => <Shell {...props} />}>
 				{screensOf(Stack, routes)}
 			</Stack.Navigator>
 		</NavigationContainer>

@@ -1,22 +1,22 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { BottomTabs } from "../components/shell/Tabs";
 import { BOARDS_TAB, OTHER_TABS } from "./routes";
-import { SCENE_PROPS } from "./Scene";
-import { screensOf } from "./screensOf";
+import { createStack, createTabs } from "./navigators";
+import { SCREEN_OPTIONS, screensOf } from "./screensOf";
 
-const Tabs = createBottomTabNavigator();
-const Stack = createNativeStackNavigator();
+const Tabs = createTabs();
+const Stack = createStack();
 
 function BoardsTab() {
-	return <Stack.Navigator {...SCENE_PROPS}>{screensOf(Stack, BOARDS_TAB)}</Stack.Navigator>;
+	return (
+		<Stack.Navigator screenOptions={SCREEN_OPTIONS}>{screensOf(Stack, BOARDS_TAB)}</Stack.Navigator>
+	);
 }
 
 export default function TabNavigator() {
 	return (
 		<Tabs.Navigator
 			backBehavior="fullHistory"
-			{...SCENE_PROPS}
+			screenOptions={SCREEN_OPTIONS}
 			tabBar={(props) => <BottomTabs {...props} />}
 		>
 			<Tabs.Screen name="BoardsTab" component={BoardsTab} />

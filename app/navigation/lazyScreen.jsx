@@ -7,10 +7,7 @@ export function lazyScreen(importScreen) {
 	let loaded = null;
 	const load = async () => (loaded = await importScreen());
 
-	// Fetched once somebody is there, so that presses are instant and survive a loss of Wi-Fi.
-	environment.onFirstTouch(() => load().catch(() => {}));
-
-	return function LazyScreen(props) {
+	function LazyScreen(props) {
 		const [entry, setEntry] = useState({ data: loaded });
 		useEffect(() => {
 			if (entry.data || entry.error) return;
@@ -22,5 +19,6 @@ export function lazyScreen(importScreen) {
 			);
 		}, [entry]);
 		return <Loaded entry={entry}>{({ default: Screen }) => <Screen {...props} />}</Loaded>;
-	};
+	}
+	return Object.assign(LazyScreen, { load });
 }

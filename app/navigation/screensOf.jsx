@@ -1,3 +1,6 @@
+// Each screen draws its own header.
+export const SCREEN_OPTIONS = { headerShown: false };
+
 // Another card or board is another screen, and not the same one with other content.
 const idOf = ({ params }) => params?.id ?? params?.token;
 

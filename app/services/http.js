@@ -5,7 +5,7 @@ const TIME_LIMIT = 15_000;
 /** Where requests go and as whom, and who is told of what they find. The session store sets these. */
 export const link = { serverUrl: "", token: null, onReachable() {}, onSignedOut() {} };
 
-export class ApiError extends Error {
+class ApiError extends Error {
 	constructor(status, body) {
 		super(body.message);
 		Object.assign(this, body, { status });

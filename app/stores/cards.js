@@ -43,11 +43,15 @@ export const changeCard = (card, change) =>
 	});
 
 onCardEvent((id, summary) => {
-	if (!summary || cards.get(id)?.version >= summary.version) return;
+	// A move is heard of twice, from its reply and from its event.
+	const isKnown = (card) => (card?.heardVersion ?? card?.version) >= summary.version;
+	if (!summary || isKnown(cards.get(id))) return;
 	// The stage and holder show at once. The version waits for the rest, or a form opened meanwhile
 	// could save over changes that it has not seen.
 	cards.update(id, (card) =>
-		card.version >= summary.version ? card : { ...card, ...summary, version: card.version },
+		isKnown(card)
+			? card
+			: { ...card, ...summary, version: card.version, heardVersion: summary.version },
 	);
 	cards.invalidate(id);
 });

@@ -4,6 +4,7 @@ import { isLive, joinWorkshops, onLive, reopenSocket } from "../services/socket"
 import { cache } from "../services/storage";
 import { account, ME } from "./account";
 import { boards } from "./boards";
+import { INBOX, notices } from "./notices";
 import { refreshAlarms, registerForPush } from "./push";
 import { eachSubject, forget } from "./subject";
 import { flushOutbox } from "./useOutbox";
@@ -25,7 +26,7 @@ async function catchUp() {
 
 // What fails here is tried again at the next catch-up.
 const tendInBackground = () =>
-	Promise.allSettled([refreshCache(), registerForPush(), refreshAlarms()]);
+	Promise.allSettled([refreshCache(), notices.load(INBOX), registerForPush(), refreshAlarms()]);
 
 export const wake = () => (isLive() ? catchUp() : reopenSocket());
 

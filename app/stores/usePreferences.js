@@ -4,7 +4,7 @@ import { environment } from "../services/device/environment";
 import { link } from "../services/http";
 import { devicePreferences } from "../services/storage";
 
-const deviceLanguage = new Intl.DateTimeFormat().resolvedOptions().locale.split("-")[0];
+const deviceLanguage = environment.locale.split("-")[0];
 
 /** What belongs to this device and not to an account. */
 export const usePreferences = create(() => ({

@@ -1,9 +1,10 @@
-import { ScrollView, KeyboardAvoidingView } from "react-native";
+import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/useTheme";
 import Icon from "../ui/Icon";
 import { layout, Panel, Stack } from "../ui/Layout";
+import { KeyboardAvoidingView } from "../ui/primitives";
 import Text, { Heading } from "../ui/Text";
 
 /** The centred card of the screens that come before a workshop. */

@@ -1,36 +1,25 @@
-import { FlashList } from "@shopify/flash-list";
 import { memo, useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
 import { useDeadlineCounts } from "../../hooks/useClock";
 import { themedStyles } from "../../hooks/useTheme";
 import StateCounts from "../deadlines/StateCounts";
 import { layout, Row } from "../ui/Layout";
+import LongList from "../ui/LongList";
+import { View } from "../ui/primitives";
 import Text, { Heading } from "../ui/Text";
 import { DragSource, DropZone } from "./Dragging";
 import OrderCard from "./OrderCard";
 
-const keyOf = (card) => card.id;
-// A more urgent card that arrives on top has to come into view.
-const NO_ANCHOR = { disabled: true };
+const USUAL_CARD_HEIGHT = 180;
 
-export default memo(function Column({
-	column,
-	board,
-	width,
-	isNear,
-	drawDistance,
-	hasHead,
-	isFiltered,
-	onDrop,
-}) {
+export default memo(function Column({ column, board, width, isNear, hasHead, isFiltered, onDrop }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { stage, cards } = column;
 
 	const renderCard = useCallback(
-		({ item }) => (
+		(item) => (
 			<View style={styles.cell}>
 				<DragSource card={item} isOn={!board.archived}>
 					<OrderCard card={item} board={board} />
@@ -63,14 +52,11 @@ export default memo(function Column({
 					</Text>
 				)}
 				{cards.length > 0 && isNear && (
-					<FlashList
-						data={cards}
-						drawDistance={drawDistance}
-						keyExtractor={keyOf}
+					<LongList
+						items={cards}
 						renderItem={renderCard}
-						maintainVisibleContentPosition={NO_ANCHOR}
-						keyboardShouldPersistTaps="handled"
-						contentContainerStyle={styles.list}
+						rowHeight={USUAL_CARD_HEIGHT}
+						contentStyle={styles.list}
 					/>
 				)}
 			</DropZone>

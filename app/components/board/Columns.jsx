@@ -5,6 +5,7 @@ import { SPACE } from "../../constants/Theme";
 import { useIsWide, useTheme } from "../../hooks/useTheme";
 import Chip from "../ui/Chip";
 import { layout } from "../ui/Layout";
+import { View } from "../ui/primitives";
 import Text from "../ui/Text";
 import Column, { ColumnCounts } from "./Column";
 
@@ -12,9 +13,8 @@ const PEEK = 44;
 const NARROWEST = 200;
 const WIDEST = 380;
 
-// What is in view is drawn first, and the rows and columns around it once that has been painted.
-const IN_VIEW = { pixels: 0, columns: 0 };
-const AROUND = { pixels: 250, columns: 5 };
+// The columns in view are drawn first, and this many on each side once those have been painted.
+const AROUND = 5;
 const FIRST_PAINT = 500;
 
 /** All columns side by side, or on a phone one at a time under a strip of their names. */
@@ -24,7 +24,7 @@ export default function Columns({ columns, ...props }) {
 	const screen = useWindowDimensions().width;
 	const pager = useRef(null);
 	const [leftmost, setLeftmost] = useState(0);
-	const [reach, setReach] = useState(IN_VIEW);
+	const [reach, setReach] = useState(0);
 	useEffect(() => {
 		const timer = setTimeout(() => startTransition(() => setReach(AROUND)), FIRST_PAINT);
 		return () => clearTimeout(timer);
@@ -68,8 +68,7 @@ export default function Columns({ columns, ...props }) {
 						column={column}
 						width={width}
 						hasHead={isWide}
-						isNear={index >= current - reach.columns && index < current + inView + reach.columns}
-						drawDistance={reach.pixels}
+						isNear={index >= current - reach && index < current + inView + reach}
 						{...props}
 					/>
 				))}
@@ -98,20 +97,23 @@ function StageStrip({ columns, current, onPick }) {
 			contentContainerStyle={styles.chips}
 		>
 			{columns.map((column, index) => (
-				<Chip
+				<View
 					key={column.stage.id}
-					role="tab"
-					label={column.stage.name}
-					isOn={index === current}
-					style={styles.chip}
-					onPress={() => onPick(index)}
 					onLayout={({ nativeEvent }) => (offsets.current[index] = nativeEvent.layout.x)}
 				>
-					<Text tone="muted" style={styles.count}>
-						{column.cards.length}
-					</Text>
-					<ColumnCounts column={column} />
-				</Chip>
+					<Chip
+						role="tab"
+						label={column.stage.name}
+						isOn={index === current}
+						style={styles.chip}
+						onPress={() => onPick(index)}
+					>
+						<Text tone="muted" style={styles.count}>
+							{column.cards.length}
+						</Text>
+						<ColumnCounts column={column} />
+					</Chip>
+				</View>
 			))}
 		</ScrollView>
 	);

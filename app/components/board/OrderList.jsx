@@ -16,7 +16,8 @@ export default function OrderList({ items, ...props }) {
 				return (
 					<List
 						items={items.filter((item) => item.heading || boardOf(item))}
-						getItemType={(item) => (item.heading ? "heading" : "card")}
+						rowHeight={180}
+						kindOf={(item) => (item.heading ? "heading" : "card")}
 						renderItem={(item) =>
 							item.heading ? (
 								<Heading>{item.heading}</Heading>

@@ -1,10 +1,11 @@
 import { CameraView } from "expo-camera";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { RADIUS } from "../../constants/Theme";
 import { useCamera } from "../../hooks/useCamera";
 import EmptyState from "../ui/EmptyState";
+import { View } from "../ui/primitives";
 
 /** The camera's picture, or what to do to get one. */
 export default function Viewfinder({ cameraRef, ...props }) {

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { stageOutcome } from "../../../rules/deadlines.js";
 import { SPACE } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/useTheme";
@@ -12,6 +11,7 @@ import Button from "../ui/Button";
 import Icon from "../ui/Icon";
 import { Panel, Row, Stack } from "../ui/Layout";
 import Pill from "../ui/Pill";
+import { View } from "../ui/primitives";
 import Text from "../ui/Text";
 
 const MARKS = {

@@ -27,7 +27,7 @@ export default function Standing({ card, isLive }) {
 	const people = usePeopleOptions(t("Nobody"));
 	const dueAt = activeDeadline(card, card.board);
 	const state = useDeadlineState(dueAt);
-	const lastMove = card.moves.at(-1);
+	const lastMove = card.moves?.at(-1);
 	const canUndo = useCanUndo(lastMove) && !card.board.archived;
 	const [undo, isUndoing] = useUndo();
 	const [isPicking, setIsPicking] = useState(false);

@@ -1,12 +1,12 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/useTheme";
 import { IconButton } from "../ui/Button";
 import Icon from "../ui/Icon";
 import { layout, Row, Stack } from "../ui/Layout";
+import { View } from "../ui/primitives";
 
 function moved(items, from, to) {
 	const others = items.filter((_, index) => index !== from);

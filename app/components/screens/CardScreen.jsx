@@ -1,16 +1,20 @@
 import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
-import { useCard } from "../../hooks/useCardData";
+import { StyleSheet } from "react-native";
+import { SPACE } from "../../constants/Theme";
+import { useCard, useListedCard } from "../../hooks/useCardData";
 import { useEntry } from "../../hooks/useEntry";
 import { attachments } from "../../stores/attachments";
 import { comments } from "../../stores/comments";
 import { timeLogs } from "../../stores/time";
 import InfoTab from "../card/InfoTab";
+import Standing from "../card/Standing";
 import FilesTab from "../files/FilesTab";
 import Screen from "../shell/Screen";
 import ThreadTab from "../thread/ThreadTab";
 import TimeTab from "../time/TimeTab";
 import { IconButton } from "../ui/Button";
+import { Reading } from "../ui/Layout";
 import Loaded from "../ui/Loaded";
 import TabStrip from "../ui/TabStrip";
 
@@ -19,6 +23,9 @@ export default function CardScreen({ navigation, route }) {
 	const { id, tab = "info" } = route.params;
 	const entry = useCard(id);
 	const card = entry.data;
+	// On bad Wi-Fi, or none, what the board knows is there at once.
+	const listed = useListedCard(!card && (!entry.error || entry.error.isPassing) && id);
+	const known = card ?? listed;
 	// All tabs load once the card is drawn, so that each is there to read if the Wi-Fi then goes.
 	const drawnId = useDeferredValue(card?.id, null);
 	const thread = useEntry(comments, drawnId);
@@ -53,18 +60,25 @@ export default function CardScreen({ navigation, route }) {
 	return (
 		<Screen
 			entry={entry}
-			title={card ? `#${card.number} ${card.title}` : t("Order")}
-			subtitle={card?.board.name}
+			title={known ? `#${known.number} ${known.title}` : t("Order")}
+			subtitle={known?.board.name}
 			actions={actions}
 		>
+			{known ? (
+				<TabStrip
+					tabs={tabs}
+					value={tab}
+					onChange={(value) => navigation.setParams({ tab: value })}
+				/>
+			) : null}
+			{listed && tab === "info" ? (
+				<Reading style={styles.standing}>
+					<Standing card={listed} />
+				</Reading>
+			) : null}
 			<Loaded entry={entry}>
 				{() => (
 					<>
-						<TabStrip
-							tabs={tabs}
-							value={tab}
-							onChange={(value) => navigation.setParams({ tab: value })}
-						/>
 						{tab === "thread" && <ThreadTab card={card} entry={thread} files={files.data?.items} />}
 						{tab === "files" && <FilesTab card={card} entry={files} />}
 						{tab === "time" && <TimeTab card={card} entry={time} />}
@@ -77,3 +91,8 @@ export default function CardScreen({ navigation, route }) {
 		</Screen>
 	);
 }
+
+// Where the Info tab will have it.
+const styles = StyleSheet.create({
+	standing: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+});

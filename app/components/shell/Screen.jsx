@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE, TOUCH } from "../../constants/Theme";
 import { themedStyles, useIsWide } from "../../hooks/useTheme";
 import { useWorkshop } from "../../hooks/useWorkshop";
 import { IconButton } from "../ui/Button";
 import { layout, Reading, Row, Stack } from "../ui/Layout";
+import { KeyboardAvoidingView, View } from "../ui/primitives";
 import Text, { Heading } from "../ui/Text";
 import StatusLines from "./StatusLines";
 

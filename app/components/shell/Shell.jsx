@@ -1,9 +1,9 @@
-import { View } from "react-native";
 import { usePushes } from "../../hooks/usePushes";
 import { useIsWide } from "../../hooks/useTheme";
 import { useWorkshop } from "../../hooks/useWorkshop";
 import LimitPrompt from "../plan/LimitPrompt";
 import { layout } from "../ui/Layout";
+import { View } from "../ui/primitives";
 import Question from "./Question";
 import { TopBar } from "./Tabs";
 import Toaster from "./Toaster";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
 import { useTabs } from "../../hooks/useTabs";
@@ -10,13 +10,15 @@ import { IconButton } from "../ui/Button";
 import Chip, { CountBadge } from "../ui/Chip";
 import Icon from "../ui/Icon";
 import { Row } from "../ui/Layout";
+import { View } from "../ui/primitives";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
 const LABELS_FROM = 940;
 
-export function BottomTabs({ state, navigation, insets }) {
+export function BottomTabs({ state, navigation }) {
 	const styles = useStyles();
+	const insets = useSafeAreaInsets();
 	const tabs = useTabs();
 	if (useIsWide()) return null;
 	return (

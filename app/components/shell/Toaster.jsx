@@ -1,12 +1,12 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
 import { themedStyles, useIsWide } from "../../hooks/useTheme";
 import { hideToast, useOverlays } from "../../stores/useOverlays";
 import Banner from "../ui/Banner";
 import { IconButton } from "../ui/Button";
+import { View } from "../ui/primitives";
 
 const SHOWN_FOR = 7_000;
 

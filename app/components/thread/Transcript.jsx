@@ -6,12 +6,6 @@ import { Stack } from "../ui/Layout";
 import List from "../ui/List";
 import Loaded from "../ui/Loaded";
 
-const FROM_THE_END = {
-	startRenderingFromBottom: true,
-	autoscrollToBottomThreshold: 0.3,
-	animateAutoScrollToBottom: false,
-};
-
 /** A thread or conversation, oldest on top, ending with what is still `queued`. */
 export default function Transcript({ entry, queued, renderItem, empty }) {
 	const { t } = useTranslation();
@@ -38,8 +32,7 @@ export default function Transcript({ entry, queued, renderItem, empty }) {
 					ref={list}
 					items={items}
 					renderItem={renderItem}
-					tabIndex={0}
-					maintainVisibleContentPosition={FROM_THE_END}
+					startsAtEnd
 					header={
 						entry.data?.next && (
 							<Button label={t("Show earlier")} isBusy={isBusy} onPress={loadMore} />

@@ -1,7 +1,8 @@
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
 import { themedStyles, useTheme } from "../../hooks/useTheme";
 import Icon from "./Icon";
+import { View } from "./primitives";
 import Text from "./Text";
 import Touchable from "./Touchable";
 

@@ -1,8 +1,9 @@
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/useTheme";
 import Icon from "./Icon";
 import { Row, Stack } from "./Layout";
+import { View } from "./primitives";
 import Text from "./Text";
 import Touchable from "./Touchable";
 

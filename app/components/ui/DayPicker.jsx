@@ -1,10 +1,11 @@
 import moment from "moment";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Calendar, registerTranslation } from "react-native-paper-dates";
 import { formatDay } from "../../locales/format";
 import Button from "./Button";
+import { View } from "./primitives";
 import { PickerButton } from "./Select";
 import Sheet from "./Sheet";
 

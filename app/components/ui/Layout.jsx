@@ -1,6 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { RADIUS, READING_WIDTH, SPACE } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/useTheme";
+import { View } from "./primitives";
 import { Heading } from "./Text";
 
 export const Stack = ({ gap = "md", grow, style, ...props }) => (

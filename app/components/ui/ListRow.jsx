@@ -1,9 +1,9 @@
-import { View } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/useTheme";
 import Avatar from "./Avatar";
 import Icon from "./Icon";
 import { Stack } from "./Layout";
+import { View } from "./primitives";
 import Text from "./Text";
 import Touchable from "./Touchable";
 

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { RADIUS } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/useTheme";
 import { describeProblem } from "../../locales/format";
 import EmptyState from "./EmptyState";
 import { layout, Reading } from "./Layout";
+import { View } from "./primitives";
 
 /** Gives its child function an entry's data, and until then shows a skeleton or what went wrong. */
 export default function Loaded({ entry, children }) {

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { ProgressBar } from "react-native-paper";
 
 import { RADIUS } from "../../constants/Theme";
+import { View } from "./primitives";
 
 export default function Meter({ label, share }) {
 	return (

@@ -1,7 +1,7 @@
-import { View } from "react-native";
 import { RADIUS, SPACE } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/useTheme";
 import Icon from "./Icon";
+import { View } from "./primitives";
 import Text from "./Text";
 
 // Late is filled and due soon is outlined, so that the two differ without colour too.

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { QR_COLORS, RADIUS, SPACE } from "../../constants/Theme";
+import { View } from "./primitives";
 
 export default function QrCode({ value, label }) {
 	return (

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { Modal, Pressable, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE } from "../../constants/Theme";
 import { themedStyles, useIsWide } from "../../hooks/useTheme";
 import { IconButton } from "./Button";
 import { Row, Stack } from "./Layout";
+import { KeyboardAvoidingView } from "./primitives";
 import { Heading } from "./Text";
 
 /**

@@ -1,5 +1,5 @@
-import { Text as NativeText } from "react-native";
 import { themedStyles } from "../../hooks/useTheme";
+import { Text as NativeText } from "./primitives";
 
 const TONES = ["text", "muted", "brand", "onBrand", "good", "soon", "late", "onLate"];
 

@@ -1,8 +1,8 @@
-import { View } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/useTheme";
 import StateCounts from "../deadlines/StateCounts";
 import { Row } from "../ui/Layout";
+import { View } from "../ui/primitives";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 

@@ -4,6 +4,7 @@ import { AppState, Linking } from "react-native";
 
 export const environment = {
 	defaultServerUrl: Constants.expoConfig.extra.serverUrl,
+	locale: new Intl.DateTimeFormat().resolvedOptions().locale,
 	canChooseServer: true,
 	canUseCamera: true,
 	openSettings: () => Linking.openSettings(),
@@ -14,8 +15,7 @@ export const environment = {
 		AppState.addEventListener("change", (state) => state === "active" && listener()),
 	onSleep: (listener) =>
 		AppState.addEventListener("change", (state) => state === "background" && listener()),
-	// A phone has all its screens on board, and no page to leave.
-	onFirstTouch() {},
+	// A phone has no page to leave.
 	warnBeforeUnload() {},
 	linkedBoardId: () => undefined,
 };

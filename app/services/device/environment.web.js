@@ -6,6 +6,7 @@ const onVisibility = (state, listener) =>
 
 export const environment = {
 	defaultServerUrl: location.origin,
+	locale: navigator.language,
 	canChooseServer: false,
 	canUseCamera: isSecureContext,
 	openSettings: null,
@@ -16,10 +17,6 @@ export const environment = {
 		for (const name of ["online", "offline"]) addEventListener(name, listener);
 	},
 	onSleep: (listener) => onVisibility("hidden", listener),
-	onFirstTouch(listener) {
-		for (const name of ["pointermove", "pointerdown", "keydown"])
-			addEventListener(name, listener, { once: true, capture: true });
-	},
 	/** Gives a function that takes the warning away. */
 	warnBeforeUnload() {
 		const warn = (event) => event.preventDefault();

@@ -1,7 +1,7 @@
 import { configure, fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import App from "../../App";
-import { signIn, signOut } from "../../stores/lifecycle";
+import { signIn, signOut, startApp } from "../../stores/lifecycle";
 import { setPreferences } from "../../stores/usePreferences";
 import { phone } from "./phone";
 import { server } from "./server";
@@ -9,6 +9,7 @@ import { server } from "./server";
 // A first run compiles each screen as it opens.
 configure({ asyncUtilTimeout: 60_000 });
 
+beforeAll(startApp);
 afterEach(() => void (phone.wifi = "on"));
 afterAll(signOut);
 

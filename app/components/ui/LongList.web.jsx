@@ -1,0 +1,88 @@
+// FlashList lays a browser's page out anew for every few rows that it adds. This list draws its
+// first screenful at once, from a guess at `rowHeight`.
+import { useVirtualizer } from "@tanstack/react-virtual";
+import {
+	memo,
+	useCallback,
+	useEffect,
+	useEffectEvent,
+	useImperativeHandle,
+	useLayoutEffect,
+	useRef,
+} from "react";
+import { StyleSheet } from "react-native";
+import { View } from "./primitives";
+
+// About what bars and headings take of the window.
+const FRAME_HEIGHT = 240;
+const NEAR_END = { rows: 5, pixels: 200 };
+
+export default function LongList({
+	ref,
+	items,
+	renderItem,
+	header,
+	empty,
+	startsAtEnd,
+	onNearEnd,
+	contentStyle,
+	rowHeight = 80,
+}) {
+	const scroller = useRef(null);
+	const height = Math.max(rowHeight, innerHeight - FRAME_HEIGHT);
+	// eslint-disable-next-line react-hooks/incompatible-library -- no compiler memoises this app
+	const list = useVirtualizer({
+		count: items.length,
+		getItemKey: useCallback((index) => items[index].id, [items]),
+		getScrollElement: () => scroller.current,
+		estimateSize: () => rowHeight,
+		initialRect: { width: 0, height },
+		overscan: header ? 1 : 0,
+		...(startsAtEnd && {
+			anchorTo: "end",
+			followOnAppend: true,
+			scrollEndThreshold: NEAR_END.pixels,
+			initialOffset: () => Math.max(0, items.length * rowHeight - height),
+		}),
+	});
+	const rows = list.getVirtualItems();
+
+	useImperativeHandle(ref, () => ({ scrollToEnd: () => list.scrollToEnd() }), [list]);
+	useLayoutEffect(() => void (startsAtEnd && list.scrollToEnd()), [list, startsAtEnd]);
+
+	const isNearEnd = rows.at(-1)?.index >= items.length - NEAR_END.rows;
+	const tellNearEnd = useEffectEvent(() => onNearEnd?.());
+	useEffect(() => void (isNearEnd && tellNearEnd()), [isNearEnd, items.length]);
+
+	return (
+		<View ref={scroller} tabIndex={startsAtEnd ? 0 : undefined} style={styles.scroller}>
+			<View style={[startsAtEnd && styles.atEnd, contentStyle]}>
+				{header}
+				{items.length === 0 && empty}
+				<div
+					style={{
+						boxSizing: "border-box",
+						height: list.getTotalSize(),
+						paddingTop: rows[0]?.start,
+					}}
+				>
+					{rows.map(({ key, index }) => (
+						<div key={key} ref={list.measureElement} data-index={index}>
+							<Item item={items[index]} renderItem={renderItem} />
+						</div>
+					))}
+				</div>
+			</View>
+		</View>
+	);
+}
+
+const Item = memo(function Item({ item, renderItem }) {
+	return renderItem(item);
+});
+
+const styles = StyleSheet.create({
+	// The list keeps its own place as rows above are measured, which the browser would do again.
+	scroller: { flex: 1, overflowX: "hidden", overflowY: "auto", overflowAnchor: "none" },
+	atEnd: { marginTop: "auto" },
+});

@@ -1,0 +1,21 @@
+import { styled } from "./primitives.web";
+
+/** The browser's own button, which shows a press and takes the keyboard without any script. */
+export default function Touchable({ role = "button", label, style, testID, onPress, ...props }) {
+	function press(event) {
+		// React passes a dialog's presses up to the row that opened it.
+		event.stopPropagation();
+		onPress();
+	}
+	return (
+		<button
+			type="button"
+			role={role}
+			aria-label={label}
+			data-testid={testID}
+			{...styled("view touchable", style)}
+			onClick={press}
+			{...props}
+		/>
+	);
+}

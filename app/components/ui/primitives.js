@@ -1,0 +1,1 @@
+export { KeyboardAvoidingView, Text, View } from "react-native";

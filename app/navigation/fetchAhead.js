@@ -1,0 +1,2 @@
+// A phone has all its screens on board.
+export function fetchAhead() {}

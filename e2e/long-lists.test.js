@@ -1,0 +1,66 @@
+import assert from "node:assert/strict";
+import { eventually } from "../server/tests/support/eventually.js";
+import { openShop } from "../server/tests/support/shop.js";
+import { useStage } from "./support/stage.js";
+
+const { server, atBothSizes } = useStage();
+
+/** Turns the mouse wheel over the middle of `over`, a screenful at a time, until `words` are drawn. */
+async function scrollTo(user, over, words, direction = 1) {
+	await over.hover();
+	await eventually(
+		async () => {
+			await user.page.mouse.wheel(0, direction * 300);
+			assert.ok(await user.text(words).isVisible());
+		},
+		{ tries: 150 },
+	);
+	await user.text(words).scrollIntoViewIfNeeded();
+}
+
+atBothSizes(
+	"a long column draws only what is in view, and is where it was left after opening a card",
+	async (open, size) => {
+		const { owner, board, paint, addCard } = await openShop(server);
+		await Promise.all(Array.from({ length: 120 }, () => addCard({ stage_id: paint.id })));
+		const user = await open(owner, `boards/${board.id}`);
+		if (size === "phone") await user.tab(/^Paint/);
+		await scrollTo(user, user.card(1), "#60 Gate");
+		await user.card(60).click();
+		await user.byId("standing").waitFor();
+		await user.press("Back");
+		await user.isInView("#60 Gate");
+		assert.ok((await user.page.getByTestId(/^card-/).count()) < 20);
+
+		await scrollTo(user, user.card(60), "#120 Gate");
+		await user.isInView("#120 Gate");
+	},
+);
+
+atBothSizes("finished orders go on loading to the oldest", async (open) => {
+	const { owner, board, cut, addCard } = await openShop(server);
+	for (let n = 0; n < 60; n++) await owner.move(await addCard(), cut, null);
+	const user = await open(owner, `boards/${board.id}/finished`);
+	await scrollTo(user, user.byId("order-60"), "#1 Gate");
+	await user.isInView("#1 Gate");
+});
+
+atBothSizes("a thread stays where it is read, whatever is added above or below", async (open) => {
+	const { owner, addCard } = await openShop(server);
+	const card = await addCard();
+	for (let n = 1; n <= 80; n++) await owner.comment(card, `Note ${n}.${"\nmore".repeat(n % 4)}`);
+	const user = await open(owner, `cards/${card.id}?tab=thread`);
+	await user.isInView("Note 80.");
+	await user.isLive();
+
+	await scrollTo(user, user.text("Note 80."), "Note 31.", -1);
+	await user.press("Show earlier");
+	await user.page.getByRole("tab", { name: "Thread 80" }).waitFor();
+	await user.isInView("Note 32.");
+	await owner.comment(card, "From elsewhere");
+	await user.page.getByRole("tab", { name: "Thread 81" }).waitFor();
+	await user.isInView("Note 32.");
+
+	await scrollTo(user, user.text("Note 32."), "Note 1.", -1);
+	await user.isInView("Note 1.");
+});
