@@ -17,7 +17,7 @@ begin
 	return case when cardinality(ids) <= most then ids end;
 end $$;
 
--- The texts that hold every three letters in a row of `words`. Only a bitmap scan reads that index.
+-- The texts that hold every pair of letters in `words`. Only a bitmap scan reads that index.
 create function app.texts_with(p_workshop uuid, words text[]) returns setof card_texts
 language plpgsql stable set enable_bitmapscan = on as $$
 begin
@@ -26,7 +26,7 @@ begin
 end $$;
 
 -- Most searches fill their page from the latest orders. For the older ones there are two short cuts:
--- the few cards that a member can see, or else the index of letters.
+-- the few cards that a member can see, or else the index of letter pairs.
 create function app.search_cards(p_workshop uuid, words text[], before_number int, most int)
 returns uuid[] language plpgsql security definer as $$
 declare

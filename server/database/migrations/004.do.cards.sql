@@ -42,7 +42,7 @@ create table card_texts (
 );
 create index on card_texts (workshop_id, number);
 
--- The workshop, and every three letters in a row within a word, as numbers. It does the work of
+-- The workshop, and every pair of letters within a word, as numbers. It does the work of
 -- pg_trgm for any script, and on a server that lacks that extension.
 create function search_keys(workshop uuid, words text) returns int[]
 language plpgsql immutable cost 1000 as $$
@@ -51,8 +51,8 @@ declare
 	word text;
 begin
 	foreach word in array string_to_array(words, ' ') loop
-		for start in 1..length(word) - 2 loop
-			keys := keys || hashtext(substr(word, start, 3));
+		for start in 1..length(word) - 1 loop
+			keys := keys || hashtext(substr(word, start, 2));
 		end loop;
 	end loop;
 	return keys;
