@@ -3,7 +3,7 @@ import { eventually } from "../server/tests/support/eventually.js";
 import { openShop } from "../server/tests/support/shop.js";
 import { useStage } from "./support/stage.js";
 
-const { server, atBothSizes } = useStage();
+const { server, open, story, atBothSizes } = useStage();
 
 /** Turns the mouse wheel over the middle of `over`, a screenful at a time, until `words` are drawn. */
 async function scrollTo(user, over, words, direction = 1) {
@@ -20,10 +20,10 @@ async function scrollTo(user, over, words, direction = 1) {
 
 atBothSizes(
 	"a long column draws only what is in view, and is where it was left after opening a card",
-	async (open, size) => {
+	async (openAt, size) => {
 		const { owner, board, paint, addCard } = await openShop(server);
 		await Promise.all(Array.from({ length: 120 }, () => addCard({ stage_id: paint.id })));
-		const user = await open(owner, `boards/${board.id}`);
+		const user = await openAt(owner, `boards/${board.id}`);
 		if (size === "phone") await user.tab(/^Paint/);
 		await scrollTo(user, user.card(1), "#60 Gate");
 		await user.card(60).click();
@@ -37,19 +37,32 @@ atBothSizes(
 	},
 );
 
-atBothSizes("finished orders go on loading to the oldest", async (open) => {
-	const { owner, board, cut, addCard } = await openShop(server);
-	for (let n = 0; n < 60; n++) await owner.move(await addCard(), cut, null);
-	const user = await open(owner, `boards/${board.id}/finished`);
-	await scrollTo(user, user.byId("order-60"), "#1 Gate");
-	await user.isInView("#1 Gate");
+story("Tab goes through every card of a long column", async () => {
+	const { owner, board, addCard } = await openShop(server);
+	await Promise.all(Array.from({ length: 25 }, () => addCard()));
+	const user = await open(owner, `boards/${board.id}`);
+	await user.card(1).focus();
+	for (let number = 2; number <= 25; number++) {
+		await user.page.keyboard.press("Tab", { delay: 50 });
+		assert.equal(await user.page.locator(":focus").getAttribute("data-testid"), `card-${number}`);
+	}
 });
 
-atBothSizes("a thread stays where it is read, whatever is added above or below", async (open) => {
+atBothSizes("finished orders go on loading to the oldest", async (openAt) => {
+	const { owner, board, cut, addCard } = await openShop(server);
+	for (let n = 0; n < 60; n++) await owner.move(await addCard(), cut, null);
+	const user = await openAt(owner, `boards/${board.id}/finished`);
+	await scrollTo(user, user.byId("order-60"), "#1 Gate");
+	await user.isInView("#1 Gate");
+	const { x, width } = await user.byId("order-1").boundingBox();
+	assert.ok(Math.abs(2 * x + width - user.page.viewportSize().width) < 20, "The list is centred");
+});
+
+atBothSizes("a thread stays where it is read, whatever is added above or below", async (openAt) => {
 	const { owner, addCard } = await openShop(server);
 	const card = await addCard();
 	for (let n = 1; n <= 80; n++) await owner.comment(card, `Note ${n}.${"\nmore".repeat(n % 4)}`);
-	const user = await open(owner, `cards/${card.id}?tab=thread`);
+	const user = await openAt(owner, `cards/${card.id}?tab=thread`);
 	await user.isInView("Note 80.");
 	await user.isLive();
 

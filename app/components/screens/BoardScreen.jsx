@@ -8,8 +8,10 @@ import Columns from "../board/Columns";
 import Filters from "../board/Filters";
 import HandedOn from "../board/HandedOn";
 import Screen from "../shell/Screen";
+import Banner from "../ui/Banner";
 import { FloatingAdd, IconButton } from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
+import { layout, Stack } from "../ui/Layout";
 import Loaded from "../ui/Loaded";
 
 export default function BoardScreen({ navigation, route }) {
@@ -25,7 +27,7 @@ export default function BoardScreen({ navigation, route }) {
 			overTabs
 			isFullWidth
 			entry={entry}
-			title={board?.name}
+			title={board?.name ?? (entry.error && t("Board"))}
 			subtitle={board?.archived && t("Archived, and read-only")}
 			actions={
 				board && (
@@ -47,6 +49,11 @@ export default function BoardScreen({ navigation, route }) {
 			}
 		>
 			<HandedOn boardId={id} />
+			{canAdd && board.cards.length === 0 && (
+				<Stack style={layout.inset}>
+					<Banner text={t("No open orders here. Press + to add one.")} />
+				</Stack>
+			)}
 			<Loaded entry={entry}>{(data) => <Board data={data} />}</Loaded>
 			{canAdd && (
 				<FloatingAdd

@@ -54,7 +54,7 @@ export default function Screen({
 						{!isHome && (
 							<IconButton icon="arrow-back" label={t("Back")} onPress={navigation.goBack} />
 						)}
-						<Stack grow gap="none">
+						<Stack grow gap="none" style={!actions && styles.titleAlone}>
 							<Heading level={1} size={isHome ? "title" : "heading"} lines={2}>
 								{title || " "}
 							</Heading>
@@ -113,6 +113,7 @@ const useStyles = themedStyles(({ colors }) => ({
 		paddingHorizontal: SPACE.xs,
 		paddingVertical: SPACE.xs,
 	},
+	titleAlone: { paddingRight: SPACE.md },
 	homeHead: { paddingLeft: SPACE.lg },
 	page: { padding: SPACE.lg, paddingTop: SPACE.xs },
 	footer: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },

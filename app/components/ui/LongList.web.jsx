@@ -9,12 +9,14 @@ import {
 	useImperativeHandle,
 	useLayoutEffect,
 	useRef,
+	useState,
 } from "react";
 import { StyleSheet } from "react-native";
 import { View } from "./primitives";
 
 // About what bars and headings take of the window.
 const FRAME_HEIGHT = 240;
+const SPARE_ROWS = 3;
 const NEAR_END = { rows: 5, pixels: 200 };
 
 export default function LongList({
@@ -29,6 +31,9 @@ export default function LongList({
 	rowHeight = 80,
 }) {
 	const scroller = useRef(null);
+	// Rows beyond the view keep a scroll filled and give Tab somewhere to go. A first drawing needs none.
+	const [isInUse, setIsInUse] = useState(false);
+	const beginUse = () => setIsInUse(true);
 	const height = Math.max(rowHeight, innerHeight - FRAME_HEIGHT);
 	// eslint-disable-next-line react-hooks/incompatible-library -- no compiler memoises this app
 	const list = useVirtualizer({
@@ -37,7 +42,7 @@ export default function LongList({
 		getScrollElement: () => scroller.current,
 		estimateSize: () => rowHeight,
 		initialRect: { width: 0, height },
-		overscan: header ? 1 : 0,
+		overscan: isInUse ? SPARE_ROWS : 0,
 		...(startsAtEnd && {
 			anchorTo: "end",
 			followOnAppend: true,
@@ -55,7 +60,13 @@ export default function LongList({
 	useEffect(() => void (isNearEnd && tellNearEnd()), [isNearEnd, items.length]);
 
 	return (
-		<View ref={scroller} tabIndex={startsAtEnd ? 0 : undefined} style={styles.scroller}>
+		<View
+			ref={scroller}
+			tabIndex={startsAtEnd ? 0 : undefined}
+			style={styles.scroller}
+			onScroll={beginUse}
+			onKeyUp={beginUse}
+		>
 			<View style={[startsAtEnd && styles.atEnd, contentStyle]}>
 				{header}
 				{items.length === 0 && empty}
@@ -67,9 +78,9 @@ export default function LongList({
 					}}
 				>
 					{rows.map(({ key, index }) => (
-						<div key={key} ref={list.measureElement} data-index={index}>
+						<View key={key} ref={list.measureElement} data-index={index}>
 							<Item item={items[index]} renderItem={renderItem} />
-						</div>
+						</View>
 					))}
 				</div>
 			</View>

@@ -14,7 +14,7 @@ import Loaded from "../../ui/Loaded";
 import Select from "../../ui/Select";
 import Text from "../../ui/Text";
 
-export default function ExportScreen() {
+export default function ExportScreen({ navigation }) {
 	const { t } = useTranslation();
 	const entry = useEntry(boardLists, useWorkshop().id);
 	return (
@@ -29,6 +29,11 @@ export default function ExportScreen() {
 								icon="download-outline"
 								title={t("Create your first board")}
 								text={t("Its orders and hours can then be exported to Excel.")}
+								action={{
+									icon: "add",
+									label: t("New board"),
+									onPress: () => navigation.replace("NewBoard"),
+								}}
 							/>
 						)
 					}

@@ -15,6 +15,7 @@ import InviteLink from "../../team/InviteLink";
 import Button from "../../ui/Button";
 import { Panel, Row, Stack } from "../../ui/Layout";
 import ListRow from "../../ui/ListRow";
+import Loaded from "../../ui/Loaded";
 import Pill from "../../ui/Pill";
 import Sheet from "../../ui/Sheet";
 
@@ -93,13 +94,20 @@ function Members() {
 function PendingInvites() {
 	const { t } = useTranslation();
 	const { id, zone } = useWorkshop();
-	const items = useEntry(invites, id).data?.items ?? [];
+	const entry = useEntry(invites, id);
+	const items = entry.data?.items ?? [];
 	const [renewed, setRenewed] = useState(null);
 	const [revoke] = useAction((pending) => revokeInvite(id, pending.id));
 	// Only a link's hash is kept, so showing it again means replacing it.
 	const [renew] = useAction(async ({ email, role, stage_ids }) =>
 		setRenewed(await invite(id, { email, role, stage_ids })),
 	);
+	if (entry.error && !entry.data)
+		return (
+			<Panel title={t("Pending invites")}>
+				<Loaded entry={entry} />
+			</Panel>
+		);
 	if (items.length === 0) return null;
 	return (
 		<Panel title={t("Pending invites")}>
