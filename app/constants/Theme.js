@@ -1,5 +1,3 @@
-import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
-
 // Amber and red are kept for deadlines, and red for errors too, so the brand colour is sky.
 const PALETTES = {
 	dark: {
@@ -58,36 +56,14 @@ export const READING_WIDTH = 760;
 /** A code scans only as dark on light, whatever the theme. */
 export const QR_COLORS = { ink: "#000000", paper: "#FFFFFF" };
 
-/** A react-native-paper theme that also carries the app's own colours and type sizes. */
 export function buildTheme(mode, textSize) {
-	const base = mode === "dark" ? MD3DarkTheme : MD3LightTheme;
-	const palette = PALETTES[mode];
 	const scale = TEXT_SCALES[textSize];
 	return {
-		...base,
+		dark: mode === "dark",
 		scale,
 		type: Object.fromEntries(
 			Object.entries(TYPE).map(([name, size]) => [name, Math.round(size * scale)]),
 		),
-		colors: {
-			...base.colors,
-			...palette,
-			primary: palette.brand,
-			onPrimary: palette.onBrand,
-			primaryContainer: palette.brandTint,
-			onPrimaryContainer: palette.brand,
-			background: palette.page,
-			onBackground: palette.text,
-			surface: palette.card,
-			onSurface: palette.text,
-			surfaceVariant: palette.line,
-			onSurfaceVariant: palette.muted,
-			outline: palette.edge,
-			outlineVariant: palette.line,
-			error: palette.late,
-			elevation: Object.fromEntries(
-				Object.keys(base.colors.elevation).map((level) => [level, palette.card]),
-			),
-		},
+		colors: PALETTES[mode],
 	};
 }

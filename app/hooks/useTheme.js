@@ -4,7 +4,6 @@ import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
 import { buildTheme, WIDE_FROM } from "../constants/Theme";
 import { usePreferences } from "../stores/usePreferences";
 
-// Paper's own hook merges overrides at every call, which a board of cards makes hundreds of.
 export const ThemeContext = createContext(null);
 
 export const useTheme = () => use(ThemeContext);

@@ -113,5 +113,5 @@ test("in Vietnamese, the words and the weekdays are Vietnamese", async () => {
 	await setPreferences({ language: "vi" });
 	openApp(`cards/${card.id}`);
 	expect(await screen.findByText(vietnamese.Info)).toBeOnTheScreen();
-	expect(screen.getAllByText(/\b(T[2-7]|CN)\b/)).not.toHaveLength(0);
+	expect(await screen.findAllByText(/\b(T[2-7]|CN)\b/)).not.toHaveLength(0);
 });

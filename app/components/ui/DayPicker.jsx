@@ -2,26 +2,51 @@ import moment from "moment";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { PaperProvider } from "react-native-paper";
 import { Calendar, registerTranslation } from "react-native-paper-dates";
+import { usePaperTheme } from "../../hooks/usePaperTheme";
 import { formatDay } from "../../locales/format";
 import Button from "./Button";
+import Glyph from "./Glyph";
 import { View } from "./primitives";
 import { PickerButton } from "./Select";
 import Sheet from "./Sheet";
 
+// The calendar's list of years scrolls to the chosen one only if it is this short. It moves with the value.
+const YEARS = { back: 20, ahead: 9 };
+const IONICON_FOR = {
+	"chevron-left": "chevron-back",
+	"chevron-right": "chevron-forward",
+	"menu-down": "caret-down",
+	"menu-up": "caret-up",
+};
+const PAPER_SETTINGS = {
+	icon: ({ name, size, color }) => (
+		<Glyph aria-hidden name={IONICON_FOR[name] ?? name} size={size} color={color} />
+	),
+};
+
 /** A month to pick a YYYY-MM-DD day from. The library's dates are in the device's zone, so only their day counts. */
 export function MonthCalendar({ value, onChange }) {
 	const { t, i18n } = useTranslation();
+	const year = moment(value || undefined).year();
+	const paper = usePaperTheme();
+	// The calendar dims the month's name, which in the usual grey would be too faint.
+	const theme = { ...paper, colors: { ...paper.colors, onSurfaceVariant: paper.colors.onSurface } };
 	registerTranslation(i18n.language, { previous: t("Previous month"), next: t("Next month") });
 	return (
 		<View style={styles.calendar}>
-			<Calendar
-				locale={i18n.language}
-				mode="single"
-				startWeekOnMonday
-				date={value ? moment(value).toDate() : undefined}
-				onChange={({ date }) => onChange(moment(date).format("YYYY-MM-DD"))}
-			/>
+			<PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+				<Calendar
+					locale={i18n.language}
+					mode="single"
+					startWeekOnMonday
+					startYear={year - YEARS.back}
+					endYear={year + YEARS.ahead}
+					date={value ? moment(value).toDate() : undefined}
+					onChange={({ date }) => onChange(moment(date).format("YYYY-MM-DD"))}
+				/>
+			</PaperProvider>
 		</View>
 	);
 }

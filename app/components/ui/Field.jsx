@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput } from "react-native-paper";
 import { RADIUS, TOUCH } from "../../constants/Theme";
+import { usePaperTheme } from "../../hooks/usePaperTheme";
 import { themedStyles } from "../../hooks/useTheme";
 import { IconButton } from "./Button";
 import Labelled from "./Labelled";
@@ -31,6 +32,7 @@ export default function Field({
 		<Labelled label={hideLabel ? null : label} hint={hint} error={error} grow={grow}>
 			<Row gap="xs">
 				<TextInput
+					theme={usePaperTheme()}
 					mode="outlined"
 					aria-label={label}
 					aria-invalid={Boolean(error)}

@@ -1,13 +1,18 @@
 import { StyleSheet } from "react-native";
 import { ProgressBar } from "react-native-paper";
-
 import { RADIUS } from "../../constants/Theme";
+import { usePaperTheme } from "../../hooks/usePaperTheme";
 import { View } from "./primitives";
 
 export default function Meter({ label, share }) {
 	return (
 		<View style={styles.bar}>
-			<ProgressBar aria-label={label} animatedValue={Math.min(1, share || 0)} style={styles.bar} />
+			<ProgressBar
+				theme={usePaperTheme()}
+				aria-label={label}
+				animatedValue={Math.min(1, share || 0)}
+				style={styles.bar}
+			/>
 		</View>
 	);
 }
