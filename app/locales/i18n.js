@@ -8,7 +8,7 @@ export const LANGUAGES = { en: "English", vi: "Tiếng Việt" };
 const LOADERS = { vi: () => import("./vi") };
 
 // The English text is its own key. en.json holds only the singular forms.
-export const i18n = createInstance();
+const i18n = createInstance();
 i18n.use(initReactI18next).init({
 	lng: "en",
 	fallbackLng: false,
