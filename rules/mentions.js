@@ -2,8 +2,9 @@ import { LIMITS } from "./limits.js";
 import { fold } from "./text.js";
 
 const LETTER = "\\p{L}\\p{M}\\p{N}_";
-// The character before the @ must not be part of an email address.
-const OPENING = `(?<![${LETTER}@])@`;
+// The character before the @ must not be part of an email address. These scripts have no spaces.
+const UNSPACED = "\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}\\p{sc=Thai}";
+const OPENING = `(?:(?<![${LETTER}@])|(?<=[${UNSPACED}]))@`;
 const MENTION = new RegExp(`(${OPENING}[${LETTER}]+)`, "u");
 const UNFINISHED_MENTION = new RegExp(`${OPENING}([${LETTER}]*)$`, "u");
 const NOT_A_LETTER = new RegExp(`[^${LETTER}]`, "gu");

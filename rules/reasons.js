@@ -64,7 +64,7 @@ const REASONS_BY_CODE = {
 	not_found: {
 		missing: "This does not exist, or was deleted",
 		unknown_code: "Code not recognised",
-		unknown_number: "No order that you can see has this number",
+		unknown_number: "No order has this number",
 		invite_unknown: "This invite was withdrawn or replaced, or the link is incomplete",
 	},
 	stale: {

@@ -16,13 +16,18 @@ const describeError = ({ message, code, stack, cause }) => ({
 	cause: cause && describeError(cause),
 });
 
+const makeFolder = (folder, setting) =>
+	mkdir(folder, { recursive: true, mode: 0o700 }).catch((error) => {
+		throw new OperatorError(`Bad setting ${setting}: ${error.message}`);
+	});
+
 /** What routes, jobs and commands work with. `now` is the clock, which tests pass in. */
 export async function openServices(settings, { now = Date.now, logTo } = {}) {
 	const log = pino({ level: settings.LOG_LEVEL, serializers: { err: describeError } }, logTo);
 	const spoolDir = path.join(settings.DATA_DIR, "spool");
-	await mkdir(spoolDir, { recursive: true, mode: 0o700 }).catch((error) => {
-		throw new OperatorError(`Bad setting DATA_DIR: ${error.message}`);
-	});
+	await makeFolder(spoolDir, "DATA_DIR");
+
+	if (settings.BACKUP_DIR) await makeFolder(settings.BACKUP_DIR, "BACKUP_DIR");
 
 	const storage = await openStorage(settings);
 	const live = createLive();

@@ -19,8 +19,11 @@ export const requiredText = (maximum) => text(maximum).min(1, "required");
 const inCalendarRange = (value) => value >= "1970" && value < "2200";
 const outOfRange = { error: "bad_value", params: { detail: "the year must be 1970 to 2199" } };
 
-export const instant = z.iso
-	.datetime({ offset: true })
+export const instant = z
+	.union(
+		[z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+		"Invalid ISO datetime",
+	)
 	.refine(inCalendarRange, outOfRange)
 	.transform(toIso);
 

@@ -44,6 +44,7 @@ for (const [text, handles] of [
 	["@anh", ["anh"]],
 	["(@an2) and @AN2 and @duc.", ["an2", "duc"]],
 	["x@an.com", []],
+	["请@李 看图", ["李"]],
 	["3 @ 40 mm", []],
 ]) {
 	test(`${JSON.stringify(text)} mentions ${handles.join(" and ") || "nobody"}`, () =>

@@ -11,3 +11,15 @@ test("a search ignores case, accents, word order and a number's #", () => {
 });
 
 test("every word has to match", () => assert.equal(finds("muller fence"), false));
+
+test("a search takes signs as any keyboard types them, and needs no vowel points", () => {
+	for (const [title, query] of [
+		["O’Neil", "o'neil"],
+		["O'Neil", "O’Neil"],
+		["½ inch", "1/2"],
+		["40×40 A–B", "40x40 a-b"],
+		["بوّابة", "بوابة"],
+		["שַׁעַר", "שער"],
+	])
+		assert.ok(matchesSearch({ ...CARD, title }, searchWords(query)), query);
+});

@@ -18,8 +18,9 @@ export const readCredentials = (db) =>
  * address together, so that a colleague's typing behind the same router locks nobody out.
  */
 export async function isRightPassword(db, passwordHash, password, guesser) {
-	const countWrong = (oneMore) =>
-		db.value(sql`select app.wrong_passwords(${hashToken(guesser)}, ${oneMore})`);
+	// A new password starts a new count, so that a reset lets its owner in at once.
+	const key = hashToken(`${guesser} ${passwordHash}`);
+	const countWrong = (oneMore) => db.value(sql`select app.wrong_passwords(${key}, ${oneMore})`);
 	if ((await countWrong(false)) >= WRONG_PASSWORDS_ALLOWED) throw new Refusal("too_many_attempts");
 
 	// An unknown address costs the same time as a wrong password.

@@ -3,8 +3,9 @@ import { createHash } from "node:crypto";
 import { createReadStream } from "node:fs";
 import { mkdir, readdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { createInterface } from "node:readline";
+import { compose } from "node:stream";
 import { pipeline } from "node:stream/promises";
+import split from "split2";
 import * as tar from "tar";
 import { OperatorError } from "../errors.js";
 
@@ -14,8 +15,9 @@ const FOLDERS = ["tables", "files"];
 export const tableFile = (folder, table) => path.join(folder, "tables", `${table}.jsonl`);
 export const attachmentFile = (folder, id) => path.join(folder, "files", path.basename(id));
 
+// Node 24's readline also ends a line at U+2028, which a comment can hold.
 export const readLines = (folder, table) =>
-	createInterface({ input: createReadStream(tableFile(folder, table)) });
+	compose(createReadStream(tableFile(folder, table)), split());
 
 export const prepareFolder = (folder) =>
 	Promise.all(FOLDERS.map((name) => mkdir(path.join(folder, name))));

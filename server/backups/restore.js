@@ -1,4 +1,5 @@
 import pg from "pg";
+import { MINUTE, toMillis } from "../../rules/time.js";
 import { sql } from "../database/sql.js";
 import { OperatorError } from "../errors.js";
 import { withSpool } from "../spool.js";
@@ -48,26 +49,35 @@ async function requireRoom(db, folder, { workshop, schema_version: schemaVersion
 	}
 }
 
-async function replaceRows(tx, folder, { workshop, last_arrival: lastArrival }, replace) {
-	const backups = await tx.json(
-		sql`select json_agg(b) from backups b where workshop_id = ${workshop.id}`,
-	);
+async function replaceRows(tx, folder, manifest, replace) {
+	const { workshop, last_arrival: lastArrival, taken_at: takenAt } = manifest;
+	const kept = await tx.json(sql`select app.outlasting_restore(${workshop.id})`);
 	if (replace) await tx.json(sql`select app.erase_workshop(${workshop.id})`);
+	const timing = await tx.value(
+		sql`select to_json(array(select user_id from time_logs where ended_at is null))`,
+	);
 	for (const table of TABLES) {
 		let lines = [];
 		for await (const line of readLines(folder, table.name)) {
-			if (lines.push(line) < ROWS_AN_INSERT) continue;
+			const row = table.name === "time_logs" ? withoutSecondTimer(line, timing, takenAt) : line;
+			if (lines.push(row) < ROWS_AN_INSERT) continue;
 			await insertRows(tx, table, lines);
 			lines = [];
 		}
 		if (lines.length) await insertRows(tx, table, lines);
 	}
-	await tx.json(
-		sql`insert into backups select * from json_populate_recordset(null::backups, ${backups})`,
-	);
+	await tx.json(sql`select app.reapply_after_restore(${workshop.id}, ${kept})`);
 	await tx.json(
 		sql`select setval('arrival_order', greatest(nextval('arrival_order'), ${lastArrival}))`,
 	);
+}
+
+/** Whoever has a timer running in another workshop gets their archived one as stopped at the backup. */
+function withoutSecondTimer(line, timingUserIds, takenAt) {
+	const entry = JSON.parse(line);
+	if (entry.ended_at || !timingUserIds.includes(entry.user_id)) return line;
+	const minutes = Math.max(1, Math.ceil((toMillis(takenAt) - toMillis(entry.started_at)) / MINUTE));
+	return JSON.stringify({ ...entry, ended_at: takenAt, minutes });
 }
 
 // Naming the columns lets one that is newer than the backup take its default.

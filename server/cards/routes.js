@@ -118,11 +118,7 @@ function findingRoutes(route) {
 			gives: cardId,
 		},
 		({ db, params, query }) =>
-			db.json(sql`
-				select coalesce(
-					(select json_build_object('card_id', id) from cards where workshop_id = w and number = ${query.number}),
-					app.refuse('unknown_number'))
-				from app.require_role(${params.id}, 'member') w`),
+			db.json(sql`select app.card_for_number(${params.id}, ${query.number})`),
 	);
 
 	route(

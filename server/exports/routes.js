@@ -32,14 +32,17 @@ export function exportRoutes(route) {
 					start: from ? midnight(from) : "-infinity",
 					end: to ? midnight(addDays(to, 1)) : "infinity",
 				};
-				const workbook = await writeWorkbook(() => sheet(db, { board, workshop, range }));
+				const workbook = await writeWorkbook(
+					() => sheet(db, { board, workshop, range }),
+					() => reply.raw.destroyed,
+				);
 				const name = [board.name.replace(/[\\/:*?"<>|\p{Cc}]/gu, "-"), kind, from, to].filter(
 					Boolean,
 				);
 				reply
 					.type(XLSX_TYPE)
 					.header("content-disposition", contentDisposition(`${name.join(" ")}.xlsx`));
-				return workbook;
+				return workbook ?? "";
 			},
 		);
 	}

@@ -8,9 +8,11 @@ const writers = new Semaphore(2);
 /**
  * Writes one sheet as .xlsx on a thread of its own, as xlsx blocks for seconds on a large one.
  * `describeSheet` gives its columns, its `rowCount`, and `pages` of rows, which are written as they come.
+ * It gives nothing where the workbook `isAbandoned` by the time that its turn comes.
  */
-export const writeWorkbook = (describeSheet) =>
+export const writeWorkbook = (describeSheet, isAbandoned) =>
 	writers.runExclusive(async () => {
+		if (isAbandoned()) return null;
 		const sent = new Int32Array(new SharedArrayBuffer(4));
 		const worker = new Worker(new URL("workbook-worker.js", import.meta.url), { workerData: sent });
 		function send(message) {

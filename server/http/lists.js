@@ -4,7 +4,10 @@ export const PAGE_SIZE = 50;
 
 /** Pages run newest first, and a cursor is the place of the last item that was given. */
 export const pageQuery = z.object({
-	cursor: z.coerce.number().int().min(0).default(Number.MAX_SAFE_INTEGER),
+	cursor: z.preprocess(
+		(cursor) => cursor || undefined,
+		z.coerce.number().int().min(0).default(Number.MAX_SAFE_INTEGER),
+	),
 });
 
 export const wholeList = (itemsJson) => `{"items":${itemsJson},"next":null}`;

@@ -26,8 +26,9 @@ export async function acceptCommands(services) {
 	await writeFile(file, JSON.stringify({ port: server.address().port, secret }), { mode: 0o600 });
 
 	return async () => {
-		server.close();
 		await rm(file, { force: true });
+		// A command that is under way, such as a backup, is finished first.
+		await new Promise((resolve) => server.close(resolve));
 	};
 }
 
@@ -40,12 +41,14 @@ export async function relayCommand(settings, name, options, inUse) {
 			host: "127.0.0.1",
 			port,
 			method: "POST",
-			headers: { authorization: secret },
+			headers: { authorization: secret, connection: "close" },
 		});
 		const [response] = await once(request.end(JSON.stringify({ name, options })), "response");
 		answer = await json(response);
-	} catch {
-		throw inUse;
+	} catch (error) {
+		throw error.code === "ECONNRESET"
+			? new OperatorError("The server ended before the command did. Run it again.")
+			: inUse;
 	}
 	if (answer.error) throw new OperatorError(answer.error);
 	return answer.output;

@@ -191,3 +191,17 @@ test("the fifth wrong code locks sign-in for 15 minutes, over several sign-ins a
 	server.advance(1);
 	assert.equal((await answer(code())).status, 200);
 });
+
+test("a reset lets in someone who had run out of tries", async () => {
+	const { email } = await signUp(server, "An");
+	const nobody = client(server);
+	for (let n = 0; n < 10; n++)
+		await nobody.attempt("POST /auth/login", { email, password: "a wrong guess" });
+	await nobody.refused("429 too_many too_many_attempts", "POST /auth/login", {
+		email,
+		password: PASSWORD,
+	});
+	const token = (await COMMANDS.resetPassword(server.services, { email })).split("/").at(-1);
+	await nobody.call("POST /auth/reset", { token, new_password: "a new password" });
+	assert.ok((await nobody.call("POST /auth/login", { email, password: "a new password" })).token);
+});

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { mkdir, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { test } from "node:test";
@@ -144,4 +145,37 @@ test("backups are weekly, 8 are kept, a failure is retried daily and pushes none
 	await own.restart();
 	const [latest] = await shop.owner.list(`${shop.path}/backups`);
 	assert.deepEqual([latest.status, Date.parse(latest.taken_at)], ["ok", own.now()]);
+});
+
+test("going back to a backup keeps later removals and purchases, and a timer that runs elsewhere", async (t) => {
+	const own = await startTestServer();
+	t.after(() => own.close());
+	const shop = await openShop(own);
+	const { owner } = shop;
+	const an = await shop.hire("An", { stages: [shop.cut] });
+	const card = await shop.addCard();
+	await owner.comment(card, "One\u2028line");
+	await owner.call(`POST /cards/${card.id}/timer`);
+	const archive = await backUp(own, shop);
+
+	const { ends_at: endsAt } = await shop.buy();
+	await owner.call(`DELETE /members/${an.membership.id}`);
+	const other = await owner.call("POST /workshops", { name: "Other", time_zone: "UTC" });
+	const board = await owner.call(`POST /workshops/${other.id}/boards`, {
+		name: "B",
+		stages: [{ name: "S" }],
+	});
+	const elsewhere = await owner.call(`POST /boards/${board.id}/cards`, {
+		id: randomUUID(),
+		title: "Far",
+	});
+	await owner.call(`POST /cards/${elsewhere.id}/timer`);
+	await COMMANDS.restore(own.services, { archive, replace: true });
+
+	await an.refused("403 no_access card_hidden", `GET /cards/${card.id}`);
+	const me = await owner.call("GET /me");
+	assert.equal(me.workshops.find(({ id }) => id === shop.id).plan_status.ends_at, endsAt);
+	assert.equal(me.running_timer.card_id, elsewhere.id);
+	assert.equal((await owner.list(`/cards/${card.id}/time-logs`))[0].minutes, 1);
+	assert.equal((await owner.list(`/cards/${card.id}/comments`))[0].body, "One\u2028line");
 });

@@ -227,3 +227,12 @@ test("old orders are found and listed as new ones are, by each reader's access",
 		old[0],
 	]);
 });
+
+test("an instant needs no seconds, and an empty cursor is the first page", async () => {
+	const { path, owner, cut, addCard } = await openShop(server);
+	const card = await addCard({
+		schedule: [{ stage_id: cut.id, due_at: "2030-05-01T15:00+02:00" }],
+	});
+	assert.equal(card.due_at, "2030-05-01T13:00:00.000Z");
+	assert.equal((await owner.call(`GET ${path}/search?cursor=`)).items.length, 1);
+});

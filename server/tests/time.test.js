@@ -96,3 +96,24 @@ test("hours are never stranded once a card has moved out of sight", async () => 
 	const [latest] = await an.list(`${path}/my-time-logs`);
 	assert.deepEqual([latest.card_number, latest.title], [1, null]);
 });
+
+test("a corrected timer keeps its start, and corrected hours keep their end", async () => {
+	server.setTime("2026-03-31T12:00:00Z");
+	const { owner, cut, addCard } = await openShop(server);
+	const card = await addCard();
+	const timer = await owner.call(`POST /cards/${card.id}/timer`);
+	server.setTime("2026-04-01T08:00:00Z");
+	await owner.call(`DELETE /cards/${card.id}/timer`);
+	const typed = await owner.call(`POST /cards/${card.id}/time-logs`, {
+		id: randomUUID(),
+		stage_id: cut.id,
+		minutes: 1_200,
+	});
+
+	const correct = async ({ id }) => {
+		const entry = await owner.call(`PATCH /time-logs/${id}`, { minutes: 120 });
+		return [entry.started_at, entry.ended_at];
+	};
+	assert.deepEqual(await correct(timer), ["2026-03-31T12:00:00.000Z", "2026-03-31T14:00:00.000Z"]);
+	assert.deepEqual(await correct(typed), ["2026-04-01T06:00:00.000Z", "2026-04-01T08:00:00.000Z"]);
+});

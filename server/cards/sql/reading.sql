@@ -48,14 +48,26 @@ begin
 		'board', (select app.board_json(b) from boards b where id = c.board_id));
 end $$;
 
-create function app.card_for_code(p_token text) returns json language plpgsql security definer as $$
-declare
-	c cards;
+create function app.found_card(c cards, reason_if_none text) returns json language plpgsql as $$
 begin
-	select * into c from cards where qr_token = p_token;
-	if not found then perform app.refuse('unknown_code'); end if;
-	if (request.user_id() = any (app.card_readers(c))) is not true then perform app.refuse('card_hidden'); end if;
+	if c.id is null then perform app.refuse(reason_if_none); end if;
+	if (request.user_id() = any (app.card_readers(c))) is not true then
+		perform app.refuse('card_hidden');
+	end if;
 	return json_build_object('card_id', c.id);
+end $$;
+
+create function app.card_for_number(p_workshop uuid, p_number int) returns json
+language plpgsql security definer as $$
+begin
+	perform app.require_role(p_workshop, 'member');
+	return app.found_card(
+		(select c from cards c where workshop_id = p_workshop and number = p_number), 'unknown_number');
+end $$;
+
+create function app.card_for_code(p_token text) returns json language plpgsql security definer as $$
+begin
+	return app.found_card((select c from cards c where qr_token = p_token), 'unknown_code');
 end $$;
 
 -- A card in a list that spans boards or reaches past the open ones.

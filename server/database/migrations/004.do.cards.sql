@@ -97,6 +97,7 @@ create table time_logs (
 	started_at timestamptz not null,
 	ended_at timestamptz,
 	minutes int not null default 0 check (minutes >= 0),
+	by_timer boolean not null default false,
 	arrival bigint not null default nextval('arrival_order')
 );
 create index on time_logs (card_id);

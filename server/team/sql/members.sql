@@ -70,7 +70,13 @@ declare
 begin
 	if m.user_id <> request.user_id() then perform app.require_role(m.workshop_id, 'admin'); end if;
 	if m.role = 'owner' then perform app.refuse('owner_stays'); end if;
+	perform app.end_membership(p_id, successor);
+end $$;
 
+create function app.end_membership(p_id uuid, successor uuid) returns void language plpgsql as $$
+declare
+	m memberships;
+begin
 	update memberships set active = false, role = 'member' where id = p_id returning * into m;
 	perform app.require_members(m.workshop_id, array[successor]);
 	perform app.set_stage_access(m, '{}');

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { existsSync } from "node:fs";
+import { readFile, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { test } from "node:test";
 import { client } from "../support/client.js";
@@ -33,6 +34,7 @@ test("a bad setting, a taken port, a folder in use or an unreachable database st
 	const other = await embeddedInstallation(t);
 	const { port } = new URL((await start()).url);
 	for (const [settings, line] of [
+		[{ BACKUP_DIR: path.join(environment.DATA_DIR, "lock", "backups") }, /^Bad setting BACKUP_DIR/],
 		[{ PORT: "http" }, /^Bad setting PORT: must be a whole number/],
 		[{ PUBLIC_URL: "shop.example" }, /^Bad setting PUBLIC_URL/],
 		[{ DATABASE_URL: "mysql://x" }, /^Bad setting DATABASE_URL/],
@@ -96,4 +98,31 @@ test("the demo holds a shop with orders in every colour, prints its sign-ins, an
 
 	await demo.close("SIGINT");
 	assert.ok(!existsSync(/Data folder: (.*)/.exec(demo.output)[1]));
+});
+
+test("a damaged database stops the start with its cause, and is left as it is", async (t) => {
+	const { environment, start } = await embeddedInstallation(t);
+	const server = await start();
+	await openShop(server);
+	await server.close();
+	const inDatabase = (name) => path.join(environment.DATA_DIR, "database", name);
+
+	await rename(inDatabase("PG_VERSION"), inDatabase("aside"));
+	await assertStopsWith(
+		/^Cannot open the database in .*PG_VERSION is missing/,
+		environment,
+		"workshops",
+	);
+	await rename(inDatabase("aside"), inDatabase("PG_VERSION"));
+
+	const control = await readFile(inDatabase("global/pg_control"));
+	await writeFile(inDatabase("global/pg_control"), Buffer.alloc(control.length, 7));
+	await assertStopsWith(
+		/^Cannot open the database in .*restore a backup/,
+		environment,
+		"workshops",
+	);
+	await writeFile(inDatabase("global/pg_control"), control);
+
+	assert.match((await runCommand(environment, "workshops")).stdout, /Test Works/);
 });

@@ -129,10 +129,7 @@ export const ROUTES = {
 	"GET /boards/:id/exports/orders": onBoard(ADMINS),
 	"GET /workshops/:id/open-cards": inWorkshop(MEMBERS),
 	"GET /workshops/:id/search": inWorkshop(MEMBERS, undefined, () => ({ q: "gate" })),
-	"GET /workshops/:id/numbered": {
-		...inWorkshop(READERS, undefined, () => ({ number: 1 })),
-		hides: "unknown_number",
-	},
+	"GET /workshops/:id/numbered": inWorkshop(READERS, undefined, () => ({ number: 1 })),
 
 	"POST /boards/:id/cards": onBoard(READERS, (shop) => ({
 		title: "Classified too",

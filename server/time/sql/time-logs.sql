@@ -44,8 +44,8 @@ begin
 	if t.card_id = p_card then return app.time_log_json(t); end if;
 	perform app.stop_timer(t, app.card_readers(other)) from cards other where id = t.card_id;
 
-	insert into time_logs (id, workshop_id, card_id, card_number, stage_id, user_id, started_at)
-	values (gen_random_uuid(), c.workshop_id, c.id, c.number, c.stage_id, request.user_id(), request.now())
+	insert into time_logs (id, workshop_id, card_id, card_number, stage_id, user_id, started_at, by_timer)
+	values (gen_random_uuid(), c.workshop_id, c.id, c.number, c.stage_id, request.user_id(), request.now(), true)
 	returning * into t;
 	return app.announce_time(t, readers);
 end $$;
@@ -109,6 +109,12 @@ begin
 	end if;
 	if t.ended_at is null then perform app.refuse('timer_running'); end if;
 	perform app.require_live_board(c.board_id);
-	update time_logs set minutes = p_minutes where id = p_id returning * into t;
+	-- A timer that was left running overnight belongs to the day on which it started.
+	if t.by_timer then
+		t.ended_at := least(t.started_at + make_interval(mins => p_minutes), request.now());
+	end if;
+	update time_logs set
+		minutes = p_minutes, ended_at = t.ended_at, started_at = t.ended_at - make_interval(mins => p_minutes)
+	where id = p_id returning * into t;
 	return app.announce_time(t, app.card_readers(c));
 end $$;
