@@ -30,6 +30,7 @@ atBothSizes(
 		await user.byId("standing").waitFor();
 		await user.press("Back");
 		await user.isInView("#60 Gate");
+		assert.equal(await user.page.locator(":focus").getAttribute("data-testid"), "card-60");
 		assert.ok((await user.page.getByTestId(/^card-/).count()) < 20);
 
 		await scrollTo(user, user.card(60), "#120 Gate");
@@ -76,4 +77,36 @@ atBothSizes("a thread stays where it is read, whatever is added above or below",
 
 	await scrollTo(user, user.text("Note 32."), "Note 1.", -1);
 	await user.isInView("Note 1.");
+});
+
+story(
+	"a scrolled column stays put when a card above leaves, and a filter starts from the top",
+	async () => {
+		const { owner, board, cut, weld, addCard } = await openShop(server);
+		const cards = [];
+		for (let n = 0; n < 50; n++) cards.push(await addCard());
+		const user = await open(owner, `boards/${board.id}`);
+		await user.isLive();
+		await scrollTo(user, user.card(1), "#30 Gate");
+		await user.page.waitForTimeout(500);
+		const { y } = await user.card(30).boundingBox();
+		await owner.move(cards[2], cut, weld);
+		await user.lists("column-Weld", [3]);
+		await eventually(async () => assert.equal((await user.card(30).boundingBox()).y, y));
+
+		await user.type("Search this board", "gate");
+		await user.isInView("#1 Gate");
+	},
+);
+
+story("a thread's newest comments stay in view when a keyboard takes the room", async () => {
+	const { owner, addCard } = await openShop(server);
+	const card = await addCard();
+	for (let n = 1; n <= 30; n++) await owner.comment(card, `Note ${n}.`);
+	const user = await open(owner, `cards/${card.id}?tab=thread`, { size: "phone" });
+	await user.isLive();
+	await user.page.setViewportSize({ width: 360, height: 420 });
+	await user.isInView("Note 30.");
+	await owner.comment(card, "From elsewhere");
+	await user.isInView("From elsewhere");
 });

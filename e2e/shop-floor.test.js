@@ -105,7 +105,7 @@ story(
 		await worker.sees("Code not recognised");
 		await worker.type("Order number", "#7");
 		await worker.press("Open");
-		await worker.sees("No order that you can see has this number");
+		await worker.sees("No order has this number");
 		await worker.type("Order number", "1");
 		await worker.press("Open");
 		await worker.tab("Files");

@@ -29,7 +29,8 @@ export function useBoardFilters(board, cards) {
 	return {
 		filters,
 		shown,
-		isFiltered: mine || soon || late || query !== "",
+		/** Differs for each choice of filters, and is empty for none. */
+		filterKey: mine || soon || late || query ? [mine, soon, late, query].join() : "",
 		changeFilters: (change) => setFilters((current) => ({ ...current, ...change })),
 	};
 }

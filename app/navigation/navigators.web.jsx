@@ -6,7 +6,7 @@ import {
 	TabRouter,
 	useNavigationBuilder,
 } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { layout } from "../components/ui/Layout";
 import { View } from "../components/ui/primitives";
@@ -41,9 +41,18 @@ export const createTabs = navigatorFor(TabRouter);
 function Scene({ name, isOnTop, children }) {
 	const [wasSeen, setWasSeen] = useState(isOnTop || NAVIGATORS.includes(name));
 	if (isOnTop && !wasSeen) setWasSeen(true);
+
+	// Coming back, the keyboard goes on from the button that led away. An input would open a phone's.
+	const lastButton = useRef(null);
+	const noteFocus = ({ target }) => (lastButton.current = target.closest("button"));
+	useEffect(() => void (isOnTop && lastButton.current?.focus({ preventScroll: true })), [isOnTop]);
 	return (
 		wasSeen && (
-			<View aria-hidden={!isOnTop} style={[StyleSheet.absoluteFill, !isOnTop && styles.covered]}>
+			<View
+				onFocus={noteFocus}
+				aria-hidden={!isOnTop}
+				style={[StyleSheet.absoluteFill, !isOnTop && styles.covered]}
+			>
 				{children}
 			</View>
 		)

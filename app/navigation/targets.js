@@ -2,8 +2,9 @@
 
 const inTabs = (screen, params) => ["Tabs", { screen, params }, { pop: true }];
 
-export const toTab = (name) =>
-	name === "BoardsTab" ? inTabs(name, { screen: "Boards", pop: true }) : inTabs(name);
+/** Boards opens on its list, or `asLeft` on the board that was open. */
+export const toTab = (name, { asLeft = false } = {}) =>
+	name === "BoardsTab" && !asLeft ? inTabs(name, { screen: "Boards", pop: true }) : inTabs(name);
 
 export const toBoard = (id) =>
 	inTabs("BoardsTab", { screen: "Board", params: { id }, initial: false, pop: true });

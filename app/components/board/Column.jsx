@@ -1,4 +1,4 @@
-import { memo, useCallback } from "react";
+import { memo, useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
 import { useDeadlineCounts } from "../../hooks/useClock";
@@ -13,10 +13,13 @@ import OrderCard from "./OrderCard";
 
 const USUAL_CARD_HEIGHT = 180;
 
-export default memo(function Column({ column, board, width, isNear, hasHead, isFiltered, onDrop }) {
+export default memo(function Column({ column, board, width, isNear, hasHead, filterKey, onDrop }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { stage, cards } = column;
+	const list = useRef(null);
+	// The most urgent of what a filter finds are at the top.
+	useEffect(() => void list.current?.scrollToTop({ animated: false }), [filterKey]);
 
 	const renderCard = useCallback(
 		(item) => (
@@ -48,11 +51,12 @@ export default memo(function Column({ column, board, width, isNear, hasHead, isF
 				)}
 				{cards.length === 0 && (
 					<Text centred tone="muted" style={layout.padded}>
-						{isFiltered ? t("Nothing matches") : t("No orders")}
+						{filterKey ? t("Nothing matches") : t("No orders")}
 					</Text>
 				)}
 				{cards.length > 0 && isNear && (
 					<LongList
+						ref={list}
 						items={cards}
 						renderItem={renderCard}
 						rowHeight={USUAL_CARD_HEIGHT}

@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useRef, useState } from "react";
+import { startTransition, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { SPACE } from "../../constants/Theme";
@@ -37,6 +37,12 @@ export default function Columns({ columns, ...props }) {
 		: screen - PEEK;
 	const inView = Math.ceil(screen / (width + gap));
 	const current = Math.min(leftmost, columns.length - 1);
+
+	// Turning the phone changes the columns' width, and the same stage has to stay in view.
+	const showCurrent = useEffectEvent(
+		() => current > 0 && pager.current.scrollTo({ x: current * (width + gap), animated: false }),
+	);
+	useEffect(() => void showCurrent(), [width]);
 
 	return (
 		<>
@@ -81,10 +87,13 @@ function StageStrip({ columns, current, onPick }) {
 	const { t } = useTranslation();
 	const strip = useRef(null);
 	const offsets = useRef([]);
-	useEffect(
-		() => strip.current.scrollTo({ x: Math.max(0, (offsets.current[current] ?? 0) - 2 * PEEK) }),
-		[current],
-	);
+	const reveal = (index) =>
+		strip.current?.scrollTo({ x: Math.max(0, (offsets.current[index] ?? 0) - 2 * PEEK) });
+	useEffect(() => void reveal(current), [current]);
+	function place(index, { x }) {
+		offsets.current[index] = x;
+		if (index === current) reveal(index);
+	}
 
 	return (
 		<ScrollView
@@ -99,7 +108,7 @@ function StageStrip({ columns, current, onPick }) {
 			{columns.map((column, index) => (
 				<View
 					key={column.stage.id}
-					onLayout={({ nativeEvent }) => (offsets.current[index] = nativeEvent.layout.x)}
+					onLayout={({ nativeEvent }) => place(index, nativeEvent.layout)}
 				>
 					<Chip
 						role="tab"

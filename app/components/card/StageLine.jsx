@@ -16,6 +16,7 @@ import Text from "../ui/Text";
 
 const MARKS = {
 	passed: { name: "checkmark-circle", tone: "brand" },
+	skipped: { name: "remove-circle-outline", tone: "muted" },
 	current: { name: "radio-button-on", tone: "brand" },
 	ahead: { name: "ellipse-outline", tone: "muted" },
 };
@@ -37,7 +38,10 @@ export default function StageLine({ card, isLive }) {
 		>
 			<Stack gap="none">
 				{stages.map((stage, index) => {
-					const place = index === reached ? "current" : index < reached ? "passed" : "ahead";
+					const behind = card.moves.some((move) => move.to_stage_id === stage.id)
+						? "passed"
+						: "skipped";
+					const place = index === reached ? "current" : index < reached ? behind : "ahead";
 					return (
 						<Step
 							key={stage.id}

@@ -68,7 +68,7 @@ export default function BoardScreen({ navigation, route }) {
 function Board({ data }) {
 	const { t } = useTranslation();
 	const board = useLayout(data);
-	const { filters, changeFilters, shown, isFiltered } = useBoardFilters(board, data.cards);
+	const { filters, changeFilters, shown, filterKey } = useBoardFilters(board, data.cards);
 	const columns = useColumns(board, data.cards, shown);
 	const move = useMove(board);
 	const drop = useCallback((card, stageId) => move(card, stageId).catch(showMoveProblem), [move]);
@@ -85,7 +85,7 @@ function Board({ data }) {
 	return (
 		<>
 			<Filters filters={filters} onChange={changeFilters} />
-			<Columns columns={columns} board={board} isFiltered={isFiltered} onDrop={drop} />
+			<Columns columns={columns} board={board} filterKey={filterKey} onDrop={drop} />
 		</>
 	);
 }

@@ -1,10 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { NOTICE_KINDS } from "../../../rules/notices.js";
-import { useAction } from "../../hooks/useAction";
+import { useMutedKinds } from "../../hooks/useMutedKinds";
 import { useSignOut } from "../../hooks/useSignOut";
 import { useAccount, useWorkshop } from "../../hooks/useWorkshop";
-import { changeProfile } from "../../stores/account";
-import { refreshAlarms } from "../../stores/push";
 import { setPreferences, usePreferences } from "../../stores/usePreferences";
 import LanguageChoice from "../account/LanguageChoice";
 import ProfileSettings from "../settings/ProfileSettings";
@@ -26,7 +24,7 @@ export default function SettingsScreen() {
 			<Page>
 				<ProfileSettings user={user} />
 				<Appearance />
-				<Notifications muted={user.muted_kinds} />
+				<Notifications />
 				<Button
 					icon="log-out-outline"
 					label={t("Sign out")}
@@ -62,13 +60,11 @@ function Appearance() {
 	);
 }
 
-function Notifications({ muted }) {
+function Notifications() {
 	const { t } = useTranslation();
-	const [set] = useAction((kind, isOn) =>
-		changeProfile({
-			muted_kinds: isOn ? muted.filter((other) => other !== kind) : [...muted, kind],
-		}).then(refreshAlarms),
-	);
+	const [muted, setMuted] = useMutedKinds();
+	const set = (kind, isOn) =>
+		setMuted(isOn ? muted.filter((other) => other !== kind) : [...muted, kind]);
 	const labels = {
 		due_morning: t("The morning of a deadline"),
 		due_6h: t("6 hours before a deadline"),

@@ -1,12 +1,15 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useOverlays } from "../../stores/useOverlays";
 import Button from "../ui/Button";
 import Sheet from "../ui/Sheet";
 import Text from "../ui/Text";
 
-export default function Question() {
+export default function Question({ screenKey }) {
 	const { t } = useTranslation();
 	const question = useOverlays((overlays) => overlays.question);
+	// Leaving the screen that asked is a no.
+	useEffect(() => () => useOverlays.getState().question?.answer(false), [screenKey]);
 	if (!question) return null;
 	const { title, text, yes, no, isDestructive, answer } = question;
 	return (

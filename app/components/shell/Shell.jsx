@@ -26,7 +26,7 @@ export default function Shell({ state, navigation, children }) {
 				{children}
 			</View>
 			<Toaster />
-			<Question />
+			<Question screenKey={state.routes.at(-1).key} />
 			{workshop ? <LimitPrompt navigation={navigation} /> : null}
 		</View>
 	);

@@ -25,8 +25,7 @@ export function BottomTabs({ state, navigation }) {
 		<Row gap="none" role="tablist" style={[styles.bottom, { paddingBottom: insets.bottom }]}>
 			{tabs.map(({ name, icon, label, spoken, unread }) => {
 				const isOn = state.routes[state.index].name === name;
-				// From another tab, Boards returns to the board that was open.
-				const open = () => navigation.navigate(...(isOn ? toTab(name) : [name]));
+				const open = () => navigation.navigate(...toTab(name, { asLeft: !isOn }));
 				return (
 					<Touchable
 						key={name}
@@ -74,8 +73,9 @@ export function TopBar({ navigation, current }) {
 						name={spoken}
 						isOn={current === name}
 						style={current !== name && styles.pillOff}
-						onPress={() => navigation.navigate(...toTab(name))}
+						onPress={() => navigation.navigate(...toTab(name, { asLeft: current !== name }))}
 					>
+						{" "}
 						<CountBadge count={unread} />
 					</Chip>
 				))}

@@ -33,7 +33,12 @@ export default function LongList({
 	const scroller = useRef(null);
 	// Rows beyond the view keep a scroll filled and give Tab somewhere to go. A first drawing needs none.
 	const [isInUse, setIsInUse] = useState(false);
+	const [isScrolled, setIsScrolled] = useState(false);
 	const beginUse = () => setIsInUse(true);
+	function noteScroll() {
+		beginUse();
+		setIsScrolled(scroller.current.scrollTop > 0);
+	}
 	const height = Math.max(rowHeight, innerHeight - FRAME_HEIGHT);
 	// eslint-disable-next-line react-hooks/incompatible-library -- no compiler memoises this app
 	const list = useVirtualizer({
@@ -43,8 +48,9 @@ export default function LongList({
 		estimateSize: () => rowHeight,
 		initialRect: { width: 0, height },
 		overscan: isInUse ? SPARE_ROWS : 0,
+		// "end" keeps the rows in view still while others come and go. At the top, a new row has to show.
+		anchorTo: startsAtEnd || isScrolled ? "end" : "start",
 		...(startsAtEnd && {
-			anchorTo: "end",
 			followOnAppend: true,
 			scrollEndThreshold: NEAR_END.pixels,
 			initialOffset: () => Math.max(0, items.length * rowHeight - height),
@@ -52,7 +58,15 @@ export default function LongList({
 	});
 	const rows = list.getVirtualItems();
 
-	useImperativeHandle(ref, () => ({ scrollToEnd: () => list.scrollToEnd() }), [list]);
+	useImperativeHandle(
+		ref,
+		() => ({
+			scrollToEnd: () => list.scrollToEnd(),
+			scrollToTop: () => isScrolled && list.scrollToOffset(0),
+		}),
+		[list, isScrolled],
+	);
+	useEffect(() => (startsAtEnd ? holdBottomEdge(scroller.current) : undefined), [startsAtEnd]);
 	useLayoutEffect(() => void (startsAtEnd && list.scrollToEnd()), [list, startsAtEnd]);
 
 	const isNearEnd = rows.at(-1)?.index >= items.length - NEAR_END.rows;
@@ -64,7 +78,7 @@ export default function LongList({
 			ref={scroller}
 			tabIndex={startsAtEnd ? 0 : undefined}
 			style={styles.scroller}
-			onScroll={beginUse}
+			onScroll={noteScroll}
 			onKeyUp={beginUse}
 		>
 			<View style={[startsAtEnd && styles.atEnd, contentStyle]}>
@@ -86,6 +100,17 @@ export default function LongList({
 			</View>
 		</View>
 	);
+}
+
+/** Keeps the lowest rows in view when a keyboard or a growing input takes the list's room. */
+function holdBottomEdge(element) {
+	let height = element.clientHeight;
+	const observer = new ResizeObserver(() => {
+		element.scrollTop += Math.max(0, height - element.clientHeight);
+		height = element.clientHeight;
+	});
+	observer.observe(element);
+	return () => observer.disconnect();
 }
 
 const Item = memo(function Item({ item, renderItem }) {

@@ -1,35 +1,32 @@
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { Modal, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE } from "../../constants/Theme";
+import { useIsInView } from "../../hooks/useIsInView";
 import { themedStyles, useIsWide } from "../../hooks/useTheme";
 import { IconButton } from "./Button";
 import { Row, Stack } from "./Layout";
 import { KeyboardAvoidingView } from "./primitives";
 import { Heading } from "./Text";
+import Touchable from "./Touchable";
 
 /**
  * A dialog, within a thumb's reach on a phone. Modal keeps the keyboard's focus in it and closes
- * on Escape or Back. A sheet that `holdsText` is not closed by a stray touch beside it.
+ * on Escape or Back.
  */
-export default function Sheet({ title, onClose, holdsText, footer, children }) {
+export default function Sheet({ title, onClose, footer, children }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const isWide = useIsWide();
 	const insets = useSafeAreaInsets();
+	if (!useIsInView()) return null;
 	return (
 		<Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
 			<KeyboardAvoidingView
 				behavior="padding"
 				style={[styles.backdrop, isWide && styles.centred, { paddingTop: insets.top + SPACE.lg }]}
 			>
-				<Pressable
-					aria-hidden
-					tabIndex={-1}
-					disabled={holdsText}
-					style={StyleSheet.absoluteFill}
-					onPress={onClose}
-				/>
+				<Touchable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
 				<Stack
 					gap="none"
 					style={[

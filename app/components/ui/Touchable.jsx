@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from "react-native";
+import { isSecondHalf } from "./doublePress";
 
 /** Anything that is pressed, and shows it. */
 export default function Touchable({ role = "button", label, disabled, style, onPress, ...props }) {
@@ -7,7 +8,7 @@ export default function Touchable({ role = "button", label, disabled, style, onP
 			role={role}
 			aria-label={label}
 			disabled={disabled}
-			onPress={() => onPress()}
+			onPress={(event) => isSecondHalf(event?.nativeEvent ?? {}) || onPress()}
 			style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
 			{...props}
 		/>

@@ -1,3 +1,4 @@
+import { isSecondHalf } from "./doublePress";
 import { styled } from "./primitives.web";
 
 /** The browser's own button, which shows a press and takes the keyboard without any script. */
@@ -5,7 +6,9 @@ export default function Touchable({ role = "button", label, style, testID, onPre
 	function press(event) {
 		// React passes a dialog's presses up to the row that opened it.
 		event.stopPropagation();
-		onPress();
+		// A mouse's clicks are counted by the browser, and a key has no place.
+		const isRepeat = event.detail > 1 || event.nativeEvent.pointerType === "touch";
+		if (!(isSecondHalf(event) && isRepeat)) onPress();
 	}
 	return (
 		<button
