@@ -56,8 +56,9 @@ async function serving(cwd, [command, ...args], work) {
 
 async function assertWholeApp(server) {
 	const visitor = client(server);
-	const [, script] = /<script[^>]+src="([^"]+)"/.exec(await visitor.call("GET /"));
-	assert.match(String(await visitor.call(`GET ${script}`)), /Sign in/);
+	const assets = String(await visitor.call("GET /")).match(/\/app\/assets\/[^"]+/g);
+	const contents = await Promise.all(assets.map((asset) => visitor.call(`GET ${asset}`)));
+	assert.match(contents.join(), /Search this board/);
 	assert.match(String(await visitor.call("GET /docs")), /swagger/i);
 
 	const { owner, board, cut, weld, addCard } = await openShop(server);
