@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import * as routes from "../navigation/routes";
 import { signOut } from "../stores/lifecycle";
 import { chooseServer, looseText, openApp, signInAs } from "./support/app";
@@ -89,4 +90,13 @@ describe("as the owner", () => {
 	afterAll(signOut);
 
 	testScreens(SIGNED_IN);
+});
+
+describe("on a tablet, which has the top bar and all columns", () => {
+	beforeAll(() => {
+		Dimensions.set({ window: { ...Dimensions.get("window"), width: 1_024, height: 768 } });
+		return signInAs(DEMO_OWNER);
+	});
+
+	testScreens(SIGNED_IN.filter(([name]) => ["Boards", "Board"].includes(name)));
 });

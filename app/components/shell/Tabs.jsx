@@ -75,7 +75,6 @@ export function TopBar({ navigation, current }) {
 						style={current !== name && styles.pillOff}
 						onPress={() => navigation.navigate(...toTab(name, { asLeft: current !== name }))}
 					>
-						{" "}
 						<CountBadge count={unread} />
 					</Chip>
 				))}
