@@ -9,9 +9,7 @@ import LongList from "../ui/LongList";
 import { View } from "../ui/primitives";
 import Text, { Heading } from "../ui/Text";
 import { DragSource, DropZone } from "./Dragging";
-import OrderCard from "./OrderCard";
-
-const USUAL_CARD_HEIGHT = 180;
+import OrderCard, { USUAL_CARD_HEIGHT } from "./OrderCard";
 
 export default memo(function Column({ column, board, width, isNear, hasHead, filterKey, onDrop }) {
 	const { t } = useTranslation();

@@ -19,6 +19,8 @@ import Pill from "../ui/Pill";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
+export const USUAL_CARD_HEIGHT = 180;
+
 /** An order in a column, or with `showsPlace` in a list that spans stages. */
 export default memo(function OrderCard({ card, board, showsPlace }) {
 	const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useWorkshop } from "../../hooks/useWorkshop";
 import { boardLists } from "../../stores/boards";
 import List from "../ui/List";
 import Loaded from "../ui/Loaded";
-import OrderCard from "./OrderCard";
+import OrderCard, { USUAL_CARD_HEIGHT } from "./OrderCard";
 import { Heading } from "../ui/Text";
 
 /** Orders from any of the workshop's boards. An item with a `heading` starts a section. */
@@ -16,7 +16,7 @@ export default function OrderList({ items, ...props }) {
 				return (
 					<List
 						items={items.filter((item) => item.heading || boardOf(item))}
-						rowHeight={180}
+						rowHeight={USUAL_CARD_HEIGHT}
 						kindOf={(item) => (item.heading ? "heading" : "card")}
 						renderItem={(item) =>
 							item.heading ? (

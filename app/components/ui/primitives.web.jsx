@@ -1,5 +1,5 @@
 // react-native-web's own components run a dozen hooks each, for gestures and measuring that a card
-// never uses. These keep its styles and leave the rest out, which draws a board in half the time.
+// never uses. These keep its styles and leave the rest out.
 import { View as MeasuredView, StyleSheet } from "react-native";
 import "./primitives.css";
 
