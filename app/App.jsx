@@ -1,7 +1,7 @@
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import ErrorBoundary from "./components/shell/ErrorBoundary";
 import SystemBars from "./components/shell/SystemBars";
-import { ThemeContext, useAppTheme } from "./hooks/useTheme";
+import { ThemeContext, useAppTheme } from "./hooks/theme/useTheme";
 import RootNavigator from "./navigation/RootNavigator";
 import { useSession } from "./stores/useSession";
 

@@ -15,7 +15,7 @@ export function lazyScreen(importScreen) {
 				(data) => setEntry({ data }),
 				// A browser remembers a failed import, and after an upgrade the file is gone.
 				() =>
-					setEntry({ error: { reason: "offline", isPassing: true }, reload: environment.reload }),
+					setEntry({ error: { reason: "offline", isTemporary: true }, reload: environment.reload }),
 			);
 		}, [entry]);
 		return <Loaded entry={entry}>{({ default: Screen }) => <Screen {...props} />}</Loaded>;

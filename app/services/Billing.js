@@ -18,7 +18,7 @@ export function createBilling(workshopId, confirm) {
 			await receiptShelf.remove(order.receipt);
 			return plan;
 		} catch (error) {
-			if (!error.isPassing) await receiptShelf.remove(order.receipt);
+			if (!error.isTemporary) await receiptShelf.remove(order.receipt);
 			throw error;
 		}
 	}

@@ -1,5 +1,5 @@
 import { sendFile } from "./device/uploads";
-import { authorization, http, link, settle, unreachable, withQuery } from "./http";
+import { authorization, http, apiSettings, settle, unreachable, withQuery } from "./http";
 
 const STALL_TIME = 45_000;
 
@@ -8,7 +8,7 @@ const pathOf = (attachment) => attachment.url.slice(attachment.url.indexOf("/fil
 
 export const attachmentService = {
 	list: (cardId) => http.get(`/cards/${cardId}/attachments`),
-	addressOf: (attachment) => link.serverUrl + pathOf(attachment),
+	addressOf: (attachment) => apiSettings.serverUrl + pathOf(attachment),
 	download: (attachment) => http.download(pathOf(attachment)),
 
 	/** Sends the file that is kept under `query.id`. A slow upload goes on, and a stalled one fails. */
@@ -21,7 +21,7 @@ export const attachmentService = {
 			onProgress(share);
 		};
 		progressed(0);
-		const url = link.serverUrl + withQuery(`/cards/${cardId}/attachments`, query);
+		const url = apiSettings.serverUrl + withQuery(`/cards/${cardId}/attachments`, query);
 		const { status, body } = await sendFile(query.id, url, {
 			mime,
 			headers: authorization(),

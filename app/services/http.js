@@ -3,7 +3,7 @@ import { noteServerTime } from "./clock";
 const TIME_LIMIT = 15_000;
 
 /** Where requests go and as whom, and who is told of what they find. The session store sets these. */
-export const link = { serverUrl: "", token: null, onReachable() {}, onSignedOut() {} };
+export const apiSettings = { serverUrl: "", token: null, onReachable() {}, onSignedOut() {} };
 
 class ApiError extends Error {
 	constructor(status, body) {
@@ -12,17 +12,18 @@ class ApiError extends Error {
 	}
 
 	/** Whether the same request could succeed later. */
-	get isPassing() {
+	get isTemporary() {
 		return this.status === 0 || this.status === 429 || this.status >= 500;
 	}
 }
 
 export function unreachable() {
-	link.onReachable(false);
+	apiSettings.onReachable(false);
 	return new ApiError(0, { reason: "offline", message: "The server cannot be reached" });
 }
 
-export const authorization = () => (link.token ? { authorization: `Bearer ${link.token}` } : {});
+export const authorization = () =>
+	apiSettings.token ? { authorization: `Bearer ${apiSettings.token}` } : {};
 
 export function withQuery(path, query) {
 	const given = Object.entries(query).filter(([, value]) => value != null);
@@ -30,7 +31,7 @@ export function withQuery(path, query) {
 }
 
 /** The body of a reply, or the error that it stands for. */
-export function settle(status, text, token = link.token) {
+export function settle(status, text, token = apiSettings.token) {
 	let body;
 	try {
 		body = JSON.parse(text);
@@ -38,9 +39,9 @@ export function settle(status, text, token = link.token) {
 		// A proxy or a Wi-Fi sign-in page answered in the server's place.
 		throw unreachable();
 	}
-	link.onReachable(true);
+	apiSettings.onReachable(true);
 	if (status === 200) return body;
-	if (body.reason === "signed_out" && token === link.token) link.onSignedOut();
+	if (body.reason === "signed_out" && token === apiSettings.token) apiSettings.onSignedOut();
 	throw new ApiError(status, body);
 }
 
@@ -52,7 +53,7 @@ async function send(method, path, body, { timeLimit = TIME_LIMIT, asBytes = fals
 	let response;
 	let text;
 	try {
-		response = await fetch(link.serverUrl + path, {
+		response = await fetch(apiSettings.serverUrl + path, {
 			method,
 			headers: { ...authorization(), ...(body && { "content-type": "application/json" }) },
 			body: body && JSON.stringify(body),

@@ -1,5 +1,5 @@
 import { io } from "socket.io-client";
-import { link } from "./http";
+import { apiSettings } from "./http";
 
 const ANSWER_TIME = 5_000;
 
@@ -19,8 +19,8 @@ export function onLive(name, listener) {
 const dispatch = (name, payload) => listeners.get(name)?.forEach((listener) => listener(payload));
 
 export function openSocket() {
-	const own = io(link.serverUrl, {
-		auth: { token: link.token },
+	const own = io(apiSettings.serverUrl, {
+		auth: { token: apiSettings.token },
 		transports: ["websocket"],
 		forceNew: true,
 		reconnectionDelay: 500,
@@ -34,7 +34,7 @@ export function openSocket() {
 	own.on("connect", () => dispatch("connect"));
 	own.on("disconnect", () => retry(0));
 	own.on("connect_error", (error) => {
-		if (error.data?.reason === "signed_out") return link.onSignedOut();
+		if (error.data?.reason === "signed_out") return apiSettings.onSignedOut();
 		dispatch("disconnect");
 		retry(ANSWER_TIME);
 	});

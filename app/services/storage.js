@@ -30,7 +30,7 @@ function shelf(name) {
 		async write(key, value) {
 			const [fullKey, text] = [prefix() + key, JSON.stringify(value)];
 			await AsyncStorage.setItem(fullKey, text).catch(async () => {
-				await cache.clear();
+				await offlineCopies.clear();
 				await AsyncStorage.setItem(fullKey, text);
 			});
 		},
@@ -44,7 +44,7 @@ export const draftShelf = shelf("drafts");
 export const receiptShelf = shelf("receipts");
 const cacheShelf = shelf("cache");
 
-export const cache = {
+export const offlineCopies = {
 	keys: cacheShelf.keys,
 	read: (key) => cacheShelf.read(key).catch(() => null),
 	/** A burst of changes is written once. */
@@ -58,7 +58,7 @@ export const cache = {
 		const keys = await cacheShelf.fullKeys();
 		await AsyncStorage.multiRemove(keys.filter((key) => isUnwanted(key.slice(prefix.length))));
 	},
-	clear: () => cache.remove(() => true),
+	clear: () => offlineCopies.remove(() => true),
 };
 
 export function flushCache() {

@@ -1,13 +1,13 @@
 import { accountService } from "../services/accounts";
 import { onLive } from "../services/socket";
-import { createSubject } from "./subject";
+import { createServerCache } from "./server-cache";
 import { setPreferences } from "./usePreferences";
 import { ownId } from "./useSession";
 
 export const ME = "me";
 
 /** The user, and their workshops with people and plan. */
-export const account = createSubject({ cacheAs: "account", fetch: accountService.read });
+export const account = createServerCache({ keptAs: "account", fetch: accountService.read });
 
 export const updateAccount = (change) => account.update(ME, (me) => ({ ...me, ...change(me) }));
 

@@ -1,11 +1,14 @@
 import { attachmentService } from "../services/attachments";
 import { onLive } from "../services/socket";
 import { onCardEvent } from "./card-events";
-import { withItem } from "./pages";
-import { createSubject } from "./subject";
+import { withItem } from "./paged-cache";
+import { createServerCache } from "./server-cache";
 
 /** By card. */
-export const attachments = createSubject({ cacheAs: "attachments", fetch: attachmentService.list });
+export const attachments = createServerCache({
+	keptAs: "attachments",
+	fetch: attachmentService.list,
+});
 
 export const addressOf = attachmentService.addressOf;
 

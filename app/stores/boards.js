@@ -1,15 +1,15 @@
 import { boardService } from "../services/boards";
 import { onLive } from "../services/socket";
 import { onCardEvent, reusing, withCard } from "./card-events";
-import { createSubject } from "./subject";
+import { createServerCache } from "./server-cache";
 import { throttled } from "./throttled";
 
 /** By workshop: its boards with their counts. */
-export const boardLists = createSubject({ cacheAs: "board-lists", fetch: boardService.list });
+export const boardLists = createServerCache({ keptAs: "board-lists", fetch: boardService.list });
 
 /** By id: a board with its open cards. */
-export const boards = createSubject({
-	cacheAs: "boards",
+export const boards = createServerCache({
+	keptAs: "boards",
 	async fetch(id, shown) {
 		const board = await boardService.read(id);
 		const sameLayout = shown?.version === board.version ? shown : board;

@@ -1,5 +1,5 @@
 import { onLive } from "../services/socket";
-import { forget } from "./subject";
+import { forget } from "./server-cache";
 
 const listeners = [];
 

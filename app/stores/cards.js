@@ -1,10 +1,10 @@
 import { cardService } from "../services/cards";
 import { onLive } from "../services/socket";
 import { applyCardEvent, onCardEvent } from "./card-events";
-import { createSubject } from "./subject";
+import { createServerCache } from "./server-cache";
 
 /** By id: a card in full. */
-export const cards = createSubject({ cacheAs: "cards", fetch: cardService.read });
+export const cards = createServerCache({ keptAs: "cards", fetch: cardService.read });
 
 /** What a board lists of a card. */
 const SUMMARY = [

@@ -1,10 +1,10 @@
 import { commentService } from "../services/comments";
 import { onLive } from "../services/socket";
 import { onCardEvent } from "./card-events";
-import { createPagedSubject, withItem } from "./pages";
+import { createPagedCache, withItem } from "./paged-cache";
 
 /** By card. */
-export const comments = createPagedSubject({ cacheAs: "comments", fetchPage: commentService.list });
+export const comments = createPagedCache({ keptAs: "comments", fetchPage: commentService.list });
 
 const applyComment = (comment) =>
 	comments.update(comment.card_id, (thread) => withItem(thread, comment));

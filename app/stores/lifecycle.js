@@ -4,12 +4,12 @@ import { checkClock, restoreClock, serverNow } from "../services/clock";
 import { alarms } from "../services/device/alarms";
 import { environment } from "../services/device/environment";
 import { sessionVault } from "../services/device/session-vault";
-import { link } from "../services/http";
+import { apiSettings } from "../services/http";
 import { closeSocket, onLive, openSocket } from "../services/socket";
-import { cache, chooseAccount, draftShelf, flushCache } from "../services/storage";
+import { offlineCopies, chooseAccount, draftShelf, flushCache } from "../services/storage";
 import { account, ME } from "./account";
 import { boards } from "./boards";
-import { eachSubject } from "./subject";
+import { eachCache } from "./server-cache";
 import { wake } from "./sync";
 import { discardOutbox, restoreOutbox, useOutbox } from "./useOutbox";
 import { hideToast } from "./useOverlays";
@@ -29,7 +29,7 @@ export async function startApp() {
 }
 
 function begin({ token, userId }) {
-	link.token = token;
+	apiSettings.token = token;
 	chooseAccount(userId);
 	account.load(ME);
 	// A page that opens on a board asks for it now, and not after its first drawing.
@@ -37,7 +37,7 @@ function begin({ token, userId }) {
 	if (boardId) boards.load(boardId);
 	restoreOutbox();
 	// The first screen is drawn first. Whatever happens meanwhile is caught up with on connecting.
-	setTimeout(() => link.token === token && openSocket(), FIRST_DRAWING);
+	setTimeout(() => apiSettings.token === token && openSocket(), FIRST_DRAWING);
 	useSession.setState({ userId });
 }
 
@@ -64,25 +64,25 @@ export async function signOut() {
 
 /** A session that the server ended keeps what is unsent, for when its user signs in again. */
 async function end() {
-	if (!link.token) return;
-	link.token = null;
+	if (!apiSettings.token) return;
+	apiSettings.token = null;
 	closeSocket();
 	useSession.setState({ userId: null });
 	useOutbox.setState({ items: [] });
 	hideToast();
-	eachSubject((subject) => subject.drop(() => true));
-	await Promise.all([sessionVault.clear(), cache.clear(), alarms.clear()]);
+	eachCache((cache) => cache.drop(() => true));
+	await Promise.all([sessionVault.clear(), offlineCopies.clear(), alarms.clear()]);
 }
 
-link.onSignedOut = end;
-link.onReachable = (isReachable) => {
+apiSettings.onSignedOut = end;
+apiSettings.onReachable = (isReachable) => {
 	const { lostAt } = useConnection.getState();
 	if (isReachable !== (lostAt === null))
 		useConnection.setState({ lostAt: isReachable ? null : serverNow() });
 };
-onLive("disconnect", () => link.onReachable(false));
+onLive("disconnect", () => apiSettings.onReachable(false));
 environment.onSleep(flushCache);
 environment.onWake(() => {
 	checkClock();
-	if (link.token) wake();
+	if (apiSettings.token) wake();
 });

@@ -1,14 +1,14 @@
 import { messageService } from "../services/messages";
 import { onLive } from "../services/socket";
-import { createPagedSubject, withItem } from "./pages";
-import { createSubject } from "./subject";
+import { createPagedCache, withItem } from "./paged-cache";
+import { createServerCache } from "./server-cache";
 
 /** By workshop. */
-export const threads = createSubject({ cacheAs: "threads", fetch: messageService.threads });
+export const threads = createServerCache({ keptAs: "threads", fetch: messageService.threads });
 
 /** By thread. */
-export const conversations = createPagedSubject({
-	cacheAs: "conversations",
+export const conversations = createPagedCache({
+	keptAs: "conversations",
 	fetchPage: messageService.list,
 });
 

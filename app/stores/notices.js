@@ -2,12 +2,12 @@ import { noticeService } from "../services/notices";
 import { onLive } from "../services/socket";
 import { account, ME, updateAccount } from "./account";
 import { onCardEvent } from "./card-events";
-import { createPagedSubject, withItem } from "./pages";
+import { createPagedCache, withItem } from "./paged-cache";
 import { throttled } from "./throttled";
 
 export const INBOX = "inbox";
 
-export const notices = createPagedSubject({
+export const notices = createPagedCache({
 	fetchPage: (_key, cursor) => noticeService.list(cursor),
 });
 

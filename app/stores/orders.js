@@ -2,22 +2,22 @@ import { boardService } from "../services/boards";
 import { cardService } from "../services/cards";
 import { onLive } from "../services/socket";
 import { onCardEvent, reusing, withCard } from "./card-events";
-import { createPagedSubject } from "./pages";
-import { createSubject } from "./subject";
+import { createPagedCache } from "./paged-cache";
+import { createServerCache } from "./server-cache";
 import { throttled } from "./throttled";
 
 /** By workshop: the open cards of all its live boards. */
-export const openCards = createSubject({
+export const openCards = createServerCache({
 	fetch: async (workshopId, shown) =>
 		reusing(shown, (await cardService.listOpen(workshopId)).items),
 });
 
 /** By board. */
-export const finishedCards = createPagedSubject({ fetchPage: boardService.finished });
+export const finishedCards = createPagedCache({ fetchPage: boardService.finished });
 
 export const searchKey = (workshopId, query) => JSON.stringify([workshopId, query]);
 
-export const searches = createPagedSubject({
+export const searches = createPagedCache({
 	fetchPage: (key, cursor) => cardService.search(...JSON.parse(key), cursor),
 });
 
@@ -25,7 +25,7 @@ export const findByCode = cardService.findByCode;
 export const findByNumber = cardService.findByNumber;
 
 const lookAgain = throttled(
-	() => [finishedCards, searches].forEach((subject) => subject.invalidateAll()),
+	() => [finishedCards, searches].forEach((cache) => cache.invalidateAll()),
 	1_000,
 );
 
@@ -33,8 +33,8 @@ onCardEvent((id, card) => {
 	// A card of another workshop may land in this list too. The workload reads it by board.
 	openCards.updateAll((cards) => withCard(cards, id, card));
 	if (card && card.status !== "open") finishedCards.invalidate(card.board_id);
-	for (const subject of [finishedCards, searches]) {
-		subject.updateAll((page) => {
+	for (const cache of [finishedCards, searches]) {
+		cache.updateAll((page) => {
 			if (!page.items.some((item) => item.id === id)) return page;
 			return {
 				...page,

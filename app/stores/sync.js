@@ -1,12 +1,12 @@
 // Catching up after a gap in the live events, and dropping what the user may no longer read.
 import { cardService } from "../services/cards";
 import { isLive, joinWorkshops, onLive, reopenSocket } from "../services/socket";
-import { cache } from "../services/storage";
+import { offlineCopies } from "../services/storage";
 import { account, ME } from "./account";
 import { boards } from "./boards";
 import { INBOX, notices } from "./notices";
 import { refreshAlarms, registerForPush } from "./push";
-import { eachSubject, forget } from "./subject";
+import { eachCache, forget } from "./server-cache";
 import { flushOutbox } from "./useOutbox";
 import { ownId } from "./useSession";
 
@@ -19,7 +19,7 @@ const workshopIds = () => account.get(ME)?.workshops.map(({ id }) => id) ?? [];
 async function catchUp() {
 	flushOutbox();
 	await joinWorkshops(workshopIds());
-	eachSubject((subject) => subject !== account && subject.invalidateAll());
+	eachCache((cache) => cache !== account && cache.invalidateAll());
 	await account.reload(ME);
 	setTimeout(() => ownId() && tendInBackground(), CACHE_CHECK_DELAY);
 }
@@ -32,7 +32,7 @@ export const wake = () => (isLive() ? catchUp() : reopenSocket());
 
 /** Keeps offline copies fresh, and drops cards that left the user's sight while they were away. */
 async function refreshCache() {
-	const keys = (await cache.keys()).map((key) => key.split("/"));
+	const keys = (await offlineCopies.keys()).map((key) => key.split("/"));
 	const idsOf = (kind) => keys.filter(([name]) => name === kind).map(([, id]) => id);
 
 	const cardIds = idsOf("cards").slice(0, MOST_CHECKED);
@@ -49,8 +49,8 @@ const grantsOf = (me) =>
 
 // What is on screen stays until its reload answers, so that a half-typed form survives.
 function dropKeptData() {
-	cache.remove((key) => !key.startsWith("account/"));
-	eachSubject((subject) => subject !== account && subject.drop((key) => !subject.isShown(key)));
+	offlineCopies.remove((key) => !key.startsWith("account/"));
+	eachCache((cache) => cache !== account && cache.drop((key) => !cache.isShown(key)));
 }
 
 account.store.subscribe(async ({ [ME]: entry }, { [ME]: previous }) => {
@@ -61,8 +61,7 @@ account.store.subscribe(async ({ [ME]: entry }, { [ME]: previous }) => {
 	if (hasLost) dropKeptData();
 	if (!hasLost && now.length === before.length) return;
 	if (isLive()) await joinWorkshops(workshopIds());
-	if (isLive() || previous?.data)
-		eachSubject((subject) => subject !== account && subject.invalidateAll());
+	if (isLive() || previous?.data) eachCache((cache) => cache !== account && cache.invalidateAll());
 });
 
 onLive("connect", catchUp);

@@ -2,18 +2,18 @@ import { onLive } from "../services/socket";
 import { teamService } from "../services/team";
 import { workshopService } from "../services/workshops";
 import { account, applyMember, applyWorkshop, ME, selectWorkshop } from "./account";
-import { createSubject } from "./subject";
+import { createServerCache } from "./server-cache";
 
 /** By workshop, each. */
-export const members = createSubject({ fetch: teamService.members });
-export const invites = createSubject({ fetch: teamService.invites });
-export const purchases = createSubject({ fetch: workshopService.purchases });
-export const backups = createSubject({ fetch: workshopService.backups });
+export const members = createServerCache({ fetch: teamService.members });
+export const invites = createServerCache({ fetch: teamService.invites });
+export const purchases = createServerCache({ fetch: workshopService.purchases });
+export const backups = createServerCache({ fetch: workshopService.backups });
 
 /** By token. */
-export const invitePreviews = createSubject({ fetch: teamService.previewInvite });
+export const invitePreviews = createServerCache({ fetch: teamService.previewInvite });
 
-export const timeZones = createSubject({ fetch: workshopService.timeZones });
+export const timeZones = createServerCache({ fetch: workshopService.timeZones });
 
 async function enter(workshopId) {
 	await selectWorkshop(workshopId);
@@ -51,5 +51,5 @@ export const revokeInvite = (workshopId, id) =>
 
 onLive("member.changed", ({ workshop_id: workshopId }) => members.invalidate(workshopId));
 onLive("plan.changed", ({ workshop_id: workshopId }) =>
-	[invites, purchases].forEach((subject) => subject.invalidate(workshopId)),
+	[invites, purchases].forEach((cache) => cache.invalidate(workshopId)),
 );

@@ -2,14 +2,14 @@ import { onLive } from "../services/socket";
 import { timeService } from "../services/time";
 import { applyTimer } from "./account";
 import { onCardEvent } from "./card-events";
-import { createPagedSubject, withItem } from "./pages";
-import { createSubject } from "./subject";
+import { createPagedCache, withItem } from "./paged-cache";
+import { createServerCache } from "./server-cache";
 
 /** By card. */
-export const timeLogs = createSubject({ cacheAs: "time", fetch: timeService.list });
+export const timeLogs = createServerCache({ keptAs: "time", fetch: timeService.list });
 
 /** By workshop. */
-export const ownTimeLogs = createPagedSubject({ fetchPage: timeService.listOwn });
+export const ownTimeLogs = createPagedCache({ fetchPage: timeService.listOwn });
 
 function applyEntry(entry) {
 	if (!entry) return;

@@ -4,7 +4,7 @@ import { environment } from "../services/device/environment";
 import { newId } from "../services/device/ids";
 import { boards } from "./boards";
 import { applyCardEvent } from "./card-events";
-import { eachSubject } from "./subject";
+import { eachCache } from "./server-cache";
 
 /** The user's last move that took a card out of their sight, which they could not otherwise undo. */
 export const useMoves = create(() => ({ handedOn: null }));
@@ -34,7 +34,7 @@ export async function moveCard(card, stageId) {
 	} catch (error) {
 		if (error.code === "stale") {
 			boards.invalidate(card.board_id);
-			eachSubject((subject) => subject.invalidate(card.id));
+			eachCache((cache) => cache.invalidate(card.id));
 		}
 		throw error;
 	}

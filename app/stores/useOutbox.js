@@ -101,7 +101,7 @@ async function send(item) {
 	} catch (error) {
 		if (ownId() !== userId || !items().some(({ id }) => id === item.id)) return true;
 		const problem = { ...error, message: error.message };
-		if (error.isPassing) {
+		if (error.isTemporary) {
 			amend(item.id, { failure: problem, progress: null });
 			return false;
 		}

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { LANGUAGES, loadLanguage } from "../locales/i18n";
 import { environment } from "../services/device/environment";
-import { link } from "../services/http";
+import { apiSettings } from "../services/http";
 import { devicePreferences } from "../services/storage";
 
 const deviceLanguage = environment.locale.split("-")[0];
@@ -21,7 +21,7 @@ let chosen = {};
 export async function restorePreferences() {
 	chosen = (await devicePreferences.read()) ?? {};
 	usePreferences.setState(chosen);
-	link.serverUrl = usePreferences.getState().serverUrl;
+	apiSettings.serverUrl = usePreferences.getState().serverUrl;
 	// A language that cannot be fetched leaves the app in English, which is better than no app.
 	await loadLanguage(usePreferences.getState().language).catch(() => {});
 }
@@ -29,7 +29,7 @@ export async function restorePreferences() {
 export async function setPreferences(change) {
 	if (change.language) await loadLanguage(change.language);
 	usePreferences.setState(change);
-	link.serverUrl = usePreferences.getState().serverUrl;
+	apiSettings.serverUrl = usePreferences.getState().serverUrl;
 	chosen = { ...chosen, ...change };
 	await devicePreferences.write(chosen);
 }

@@ -3,8 +3,8 @@ import { NavigationContext } from "@react-navigation/native";
 import { act, render, renderHook, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 import OrderCard from "../components/board/OrderCard";
-import { ThemeContext, useAppTheme } from "../hooks/useTheme";
-import { WorkshopContext } from "../hooks/useWorkshop";
+import { ThemeContext, useAppTheme } from "../hooks/theme/useTheme";
+import { WorkshopContext } from "../hooks/workshop/useWorkshop";
 import "../locales/i18n";
 import { checkClock, noteServerTime } from "../services/clock";
 

@@ -1,7 +1,7 @@
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE } from "../../constants/Theme";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "../../hooks/theme/useTheme";
 import Icon from "../ui/Icon";
 import { layout, Panel, Stack } from "../ui/Layout";
 import { KeyboardAvoidingView } from "../ui/primitives";

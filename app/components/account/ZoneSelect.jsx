@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useEntry } from "../../hooks/useEntry";
+import { useEntry } from "../../hooks/common/useEntry";
 import { timeZones } from "../../stores/team";
 import Select from "../ui/Select";
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useDeadlineCounts } from "../../hooks/useClock";
+import { useDeadlineCounts } from "../../hooks/common/useClock";
 import StateCounts from "../deadlines/StateCounts";
 import { Row } from "../ui/Layout";
 import ListRow from "../ui/ListRow";

@@ -1,8 +1,8 @@
 import { memo, useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
-import { useDeadlineCounts } from "../../hooks/useClock";
-import { themedStyles } from "../../hooks/useTheme";
+import { useDeadlineCounts } from "../../hooks/common/useClock";
+import { themedStyles } from "../../hooks/theme/useTheme";
 import StateCounts from "../deadlines/StateCounts";
 import { layout, Row } from "../ui/Layout";
 import LongList from "../ui/LongList";

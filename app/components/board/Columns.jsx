@@ -2,7 +2,7 @@ import { startTransition, useEffect, useEffectEvent, useRef, useState } from "re
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { SPACE } from "../../constants/Theme";
-import { useIsWide, useTheme } from "../../hooks/useTheme";
+import { useIsWide, useTheme } from "../../hooks/theme/useTheme";
 import Chip from "../ui/Chip";
 import { layout } from "../ui/Layout";
 import { View } from "../ui/primitives";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { RADIUS } from "../../constants/Theme";
-import { useTheme } from "../../hooks/useTheme";
+import { useTheme } from "../../hooks/theme/useTheme";
 
 const hasMouse = matchMedia("(pointer: fine)").matches;
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useIsWide } from "../../hooks/useTheme";
+import { useIsWide } from "../../hooks/theme/useTheme";
 import { STATE_ICONS } from "../deadlines/DeadlinePill";
 import Chip from "../ui/Chip";
 import { layout, Row, Stack } from "../ui/Layout";

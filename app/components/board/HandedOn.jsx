@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useCanUndo, useUndo } from "../../hooks/useMoveActions";
+import { useCanUndo, useUndo } from "../../hooks/card/useMoveActions";
 import { dismissHandedOn, useMoves } from "../../stores/useMoves";
 import Banner from "../ui/Banner";
 import { IconButton } from "../ui/Button";

@@ -1,5 +1,5 @@
-import { useEntry } from "../../hooks/useEntry";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useEntry } from "../../hooks/common/useEntry";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { boardLists } from "../../stores/boards";
 import List from "../ui/List";
 import Loaded from "../ui/Loaded";

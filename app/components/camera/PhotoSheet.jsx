@@ -1,7 +1,7 @@
 import moment from "moment";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../hooks/useAction";
+import { useAction } from "../../hooks/common/useAction";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Sheet from "../ui/Sheet";

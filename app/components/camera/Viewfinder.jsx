@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { RADIUS } from "../../constants/Theme";
-import { useCamera } from "../../hooks/useCamera";
+import { useCamera } from "../../hooks/labels/useCamera";
 import EmptyState from "../ui/EmptyState";
 import { View } from "../ui/primitives";
 

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { cardDetails } from "../../../rules/inputs/cards.js";
-import { useCustomerMessage } from "../../hooks/useCustomerMessage";
-import { useForm } from "../../hooks/useForm";
+import { useCustomerMessage } from "../../hooks/card/useCustomerMessage";
+import { useForm } from "../../hooks/forms/useForm";
 import { changeCard } from "../../stores/cards";
 import Button from "../ui/Button";
 import Field from "../ui/Field";

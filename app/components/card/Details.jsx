@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
-import { useAction } from "../../hooks/useAction";
-import { useAttach, useUploads } from "../../hooks/useFileActions";
+import { useAction } from "../../hooks/common/useAction";
+import { useAttach, useUploads } from "../../hooks/files/useFileActions";
 import { formatDay, formatNumber } from "../../locales/format";
 import { FileRow, UploadRow } from "../files/FileRows";
 import Banner from "../ui/Banner";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { stageName } from "../../../rules/stages.js";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant } from "../../locales/format";
 import { Panel } from "../ui/Layout";
 import ListRow from "../ui/ListRow";

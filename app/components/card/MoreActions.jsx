@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { dayOf, nextWorkingDay } from "../../../rules/zones.js";
-import { useAction } from "../../hooks/useAction";
-import { useClock } from "../../hooks/useClock";
-import { showMoveProblem } from "../../hooks/useMoveActions";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useAction } from "../../hooks/common/useAction";
+import { useClock } from "../../hooks/common/useClock";
+import { showMoveProblem } from "../../hooks/card/useMoveActions";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { cancelCard, reopenCard } from "../../stores/useMoves";
 import { confirm } from "../../stores/useOverlays";
 import Button from "../ui/Button";
@@ -17,7 +17,7 @@ import Sheet from "../ui/Sheet";
 export default function MoreActions({ card }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const { isAdmin, worksIn, withRoomFor } = useWorkshop();
+	const { isAdmin, worksIn, ifPlanAllows } = useWorkshop();
 	const [sheet, setSheet] = useState(null);
 	const close = () => setSheet(null);
 	const [reopen] = useAction((stageId) => reopenCard(card, stageId), showMoveProblem);
@@ -50,7 +50,7 @@ export default function MoreActions({ card }) {
 					grow
 					icon="repeat"
 					label={t("Repeat order")}
-					onPress={() => withRoomFor("card", repeat)}
+					onPress={() => ifPlanAllows("card", repeat)}
 				/>
 			)}
 			{isAdmin && card.status === "open" && (

@@ -1,4 +1,4 @@
-import { useCountdown } from "../../hooks/useClock";
+import { useCountdown } from "../../hooks/common/useClock";
 import { t } from "../../locales/i18n";
 import Pill from "../ui/Pill";
 

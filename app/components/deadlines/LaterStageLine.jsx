@@ -1,4 +1,4 @@
-import { useCountdown, useDeadlineState } from "../../hooks/useClock";
+import { useCountdown, useDeadlineState } from "../../hooks/common/useClock";
 import { t } from "../../locales/i18n";
 import Text from "../ui/Text";
 

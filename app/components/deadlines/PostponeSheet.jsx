@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { postpone } from "../../../rules/schedule.js";
-import { useForm } from "../../hooks/useForm";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useForm } from "../../hooks/forms/useForm";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant } from "../../locales/format";
 import { changeCard } from "../../stores/cards";
 import { stageName } from "../../../rules/stages.js";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { FIELD_TYPES } from "../../../rules/fields.js";
 import { LIMITS } from "../../../rules/limits.js";
-import { fieldRow, newField } from "../../hooks/useBoardEditor";
+import { fieldRow, newField } from "../../hooks/editor/useBoardEditor";
 import Button from "../ui/Button";
 import Field from "../ui/Field";
 import { Stack } from "../ui/Layout";

@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "../../hooks/theme/useTheme";
 import { IconButton } from "../ui/Button";
 import Icon from "../ui/Icon";
 import { layout, Row, Stack } from "../ui/Layout";

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../../rules/limits.js";
-import { newStage } from "../../hooks/useBoardEditor";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { newStage } from "../../hooks/editor/useBoardEditor";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { describeProblem } from "../../locales/format";
 import { showProblem } from "../../stores/useOverlays";
 import Button from "../ui/Button";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { canUseCamera, useAttach, useUploads } from "../../hooks/useFileActions";
+import { canUseCamera, useAttach, useUploads } from "../../hooks/files/useFileActions";
 import PhotoSheet from "../camera/PhotoSheet";
 import { Page } from "../shell/Screen";
 import Button from "../ui/Button";

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { PLAN_LIMITS } from "../../../rules/plans.js";
-import { useFreshPlan } from "../../hooks/useFreshPlan";
-import { usePlanWords, whatToFreeUp } from "../../hooks/usePlanWords";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useFreshPlan } from "../../hooks/plan/useFreshPlan";
+import { usePlanWords, whatToFreeUp } from "../../hooks/plan/usePlanWords";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { describeProblem } from "../../locales/format";
 import { hideLimit, showLimit, useOverlays } from "../../stores/useOverlays";
 import Button from "../ui/Button";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { usePlanWords } from "../../hooks/usePlanWords";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { usePlanWords } from "../../hooks/plan/usePlanWords";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import Banner from "../ui/Banner";
 
 /** Admins hear of an end that is near. Everyone hears of what stops new orders. */

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { Row, Stack } from "../ui/Layout";
 import Meter from "../ui/Meter";
 import Text from "../ui/Text";

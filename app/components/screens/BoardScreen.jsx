@@ -1,9 +1,9 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { useBoard, useColumns, useLayout } from "../../hooks/useBoardData";
-import { useBoardFilters } from "../../hooks/useBoardFilters";
-import { showMoveProblem, useMove } from "../../hooks/useMoveActions";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useBoard, useColumns, useLayout } from "../../hooks/board/useBoardData";
+import { useBoardFilters } from "../../hooks/board/useBoardFilters";
+import { showMoveProblem, useMove } from "../../hooks/card/useMoveActions";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import Columns from "../board/Columns";
 import Filters from "../board/Filters";
 import HandedOn from "../board/HandedOn";
@@ -17,7 +17,7 @@ import Loaded from "../ui/Loaded";
 export default function BoardScreen({ navigation, route }) {
 	const { t } = useTranslation();
 	const { id } = route.params;
-	const { isAdmin, worksIn, withRoomFor } = useWorkshop();
+	const { isAdmin, worksIn, ifPlanAllows } = useWorkshop();
 	const entry = useBoard(id);
 	const board = entry.data;
 	const canAdd = board && !board.archived && board.stages.some((stage) => worksIn(stage.id));
@@ -58,7 +58,9 @@ export default function BoardScreen({ navigation, route }) {
 			{canAdd && (
 				<FloatingAdd
 					label={t("New order")}
-					onPress={() => withRoomFor("card", () => navigation.navigate("NewCard", { boardId: id }))}
+					onPress={() =>
+						ifPlanAllows("card", () => navigation.navigate("NewCard", { boardId: id }))
+					}
 				/>
 			)}
 		</Screen>

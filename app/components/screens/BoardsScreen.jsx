@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { useEntry } from "../../hooks/useEntry";
-import { useIsWide } from "../../hooks/useTheme";
-import { useAccount, useWorkshop } from "../../hooks/useWorkshop";
+import { useEntry } from "../../hooks/common/useEntry";
+import { useIsWide } from "../../hooks/theme/useTheme";
+import { useAccount, useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { boardLists } from "../../stores/boards";
 import BoardTile from "../board/BoardTile";
 import PlanBanner from "../plan/PlanBanner";
@@ -21,7 +21,7 @@ export default function BoardsScreen({ navigation }) {
 	const newBoard = {
 		icon: "add",
 		label: t("New board"),
-		onPress: () => workshop.withRoomFor("board", () => navigation.navigate("NewBoard")),
+		onPress: () => workshop.ifPlanAllows("board", () => navigation.navigate("NewBoard")),
 	};
 
 	return (

@@ -2,8 +2,8 @@ import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/Theme";
-import { useCard, useListedCard } from "../../hooks/useCardData";
-import { useEntry } from "../../hooks/useEntry";
+import { useCard, useListedCard } from "../../hooks/card/useCardData";
+import { useEntry } from "../../hooks/common/useEntry";
 import { attachments } from "../../stores/attachments";
 import { comments } from "../../stores/comments";
 import { timeLogs } from "../../stores/time";
@@ -24,7 +24,7 @@ export default function CardScreen({ navigation, route }) {
 	const entry = useCard(id);
 	const card = entry.data;
 	// On bad Wi-Fi, or none, what the board knows is there at once.
-	const listed = useListedCard(!card && (!entry.error || entry.error.isPassing) && id);
+	const listed = useListedCard(!card && (!entry.error || entry.error.isTemporary) && id);
 	const known = card ?? listed;
 	// All tabs load once the card is drawn, so that each is there to read if the Wi-Fi then goes.
 	const drawnId = useDeferredValue(card?.id, null);

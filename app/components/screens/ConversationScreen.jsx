@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { useComposer } from "../../hooks/useComposer";
-import { useConversation } from "../../hooks/useConversation";
-import { useQueued } from "../../hooks/useQueued";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useComposer } from "../../hooks/thread/useComposer";
+import { useConversation } from "../../hooks/thread/useConversation";
+import { useQueued } from "../../hooks/thread/useQueued";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import Screen, { Footer } from "../shell/Screen";
 import Bubble from "../thread/Bubble";
 import Composer from "../thread/Composer";

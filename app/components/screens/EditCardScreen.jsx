@@ -3,23 +3,23 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { changedKeys, rebase } from "../../../rules/rebase.js";
 import { stageName } from "../../../rules/stages.js";
-import { formValuesOf, readCardForm } from "../../hooks/cardForm";
-import { useCard } from "../../hooks/useCardData";
-import { useForm } from "../../hooks/useForm";
-import { useKept } from "../../hooks/useKept";
-import { useLeaveGuard } from "../../hooks/useLeaveGuard";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { formValuesOf, readCardForm } from "../../hooks/card-form/cardForm";
+import { useCard } from "../../hooks/card/useCardData";
+import { useForm } from "../../hooks/forms/useForm";
+import { useLastLoaded } from "../../hooks/common/useLastLoaded";
+import { useLeaveGuard } from "../../hooks/forms/useLeaveGuard";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant } from "../../locales/format";
 import { toBoard } from "../../navigation/targets";
 import { cards, changeCard } from "../../stores/cards";
-import CardFields from "../card/CardFields";
+import CardFields from "../card-form/CardFields";
 import Screen, { Page } from "../shell/Screen";
 import FormFooter from "../ui/FormFooter";
 import Loaded from "../ui/Loaded";
 
 export default function EditCardScreen({ route }) {
 	const { t } = useTranslation();
-	const entry = useKept(useCard(route.params.id));
+	const entry = useLastLoaded(useCard(route.params.id));
 	return (
 		<Screen
 			title={t("Edit order")}

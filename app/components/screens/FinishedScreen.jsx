@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useBoard } from "../../hooks/useBoardData";
-import { useEntry } from "../../hooks/useEntry";
+import { useBoard } from "../../hooks/board/useBoardData";
+import { useEntry } from "../../hooks/common/useEntry";
 import { finishedCards } from "../../stores/orders";
 import OrderList from "../board/OrderList";
 import Screen from "../shell/Screen";

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../hooks/useAction";
-import { useEntry } from "../../hooks/useEntry";
-import { openNotice } from "../../hooks/usePushes";
-import { useAccount } from "../../hooks/useWorkshop";
+import { useAction } from "../../hooks/common/useAction";
+import { useEntry } from "../../hooks/common/useEntry";
+import { openNotice } from "../../hooks/notices/usePushes";
+import { useAccount } from "../../hooks/workshop/useWorkshop";
 import { describeNotice, formatInstant } from "../../locales/format";
 import { INBOX, markRead, notices } from "../../stores/notices";
 import Screen from "../shell/Screen";

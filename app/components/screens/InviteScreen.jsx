@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../hooks/useAction";
-import { useEntry } from "../../hooks/useEntry";
-import { useSignOut } from "../../hooks/useSignOut";
-import { useAccount, useWorkshop } from "../../hooks/useWorkshop";
+import { useAction } from "../../hooks/common/useAction";
+import { useEntry } from "../../hooks/common/useEntry";
+import { useSignOut } from "../../hooks/account/useSignOut";
+import { useAccount, useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { describeProblem, describeRole } from "../../locales/format";
 import { awaitLink } from "../../navigation/awaited";
 import { toTab } from "../../navigation/targets";
@@ -20,7 +20,7 @@ export default function InviteScreen({ navigation, route }) {
 	const email = useAccount((me) => me.user.email);
 	const invite = entry.data;
 	// A newly installed phone app reaches no server until this form has its address.
-	const isIdentifying = !email && Boolean(invite || entry.error?.isPassing);
+	const isIdentifying = !email && Boolean(invite || entry.error?.isTemporary);
 	return (
 		<Welcome
 			title={invite ? t("Join {{name}}", { name: invite.workshop_name }) : t("Invite")}

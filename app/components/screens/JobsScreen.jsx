@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { byDeadline } from "../../../rules/deadlines.js";
-import { useOpenCards } from "../../hooks/useWorkload";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useOpenCards } from "../../hooks/workload/useWorkload";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import OrderList from "../board/OrderList";
 import Screen from "../shell/Screen";
 import EmptyState from "../ui/EmptyState";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useCard } from "../../hooks/useCardData";
-import { useLabel } from "../../hooks/useLabel";
+import { useCard } from "../../hooks/card/useCardData";
+import { useLabel } from "../../hooks/labels/useLabel";
 import Screen, { Page } from "../shell/Screen";
 import Button from "../ui/Button";
 import { Panel } from "../ui/Layout";

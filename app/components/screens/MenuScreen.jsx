@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { describeRole } from "../../locales/format";
 import { useOutbox } from "../../stores/useOutbox";
 import Screen, { Page } from "../shell/Screen";

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../hooks/useAction";
-import { useEntry } from "../../hooks/useEntry";
-import { usePeopleOptions } from "../../hooks/usePeopleOptions";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useAction } from "../../hooks/common/useAction";
+import { useEntry } from "../../hooks/common/useEntry";
+import { usePeopleOptions } from "../../hooks/workshop/usePeopleOptions";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { openThread, threads } from "../../stores/messages";
 import Screen from "../shell/Screen";
 import { FloatingAdd } from "../ui/Button";

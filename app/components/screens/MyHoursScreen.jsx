@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useEntry } from "../../hooks/useEntry";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useEntry } from "../../hooks/common/useEntry";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { ownTimeLogs } from "../../stores/time";
 import Screen from "../shell/Screen";
 import EntryRow from "../time/EntryRow";

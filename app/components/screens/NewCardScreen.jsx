@@ -3,17 +3,17 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { changedKeys } from "../../../rules/rebase.js";
 import { restartSchedule } from "../../../rules/schedule.js";
-import { formValuesOf, readCardForm } from "../../hooks/cardForm";
-import { useBoard } from "../../hooks/useBoardData";
-import { useCard } from "../../hooks/useCardData";
-import { useForm } from "../../hooks/useForm";
-import { useKept } from "../../hooks/useKept";
-import { useLeaveGuard } from "../../hooks/useLeaveGuard";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { formValuesOf, readCardForm } from "../../hooks/card-form/cardForm";
+import { useBoard } from "../../hooks/board/useBoardData";
+import { useCard } from "../../hooks/card/useCardData";
+import { useForm } from "../../hooks/forms/useForm";
+import { useLastLoaded } from "../../hooks/common/useLastLoaded";
+import { useLeaveGuard } from "../../hooks/forms/useLeaveGuard";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { toBoard } from "../../navigation/targets";
 import { changeCard, createCard } from "../../stores/cards";
 import { showToast } from "../../stores/useOverlays";
-import CardFields from "../card/CardFields";
+import CardFields from "../card-form/CardFields";
 import Screen, { Page } from "../shell/Screen";
 import FormFooter from "../ui/FormFooter";
 import Loaded from "../ui/Loaded";
@@ -22,8 +22,8 @@ import Select from "../ui/Select";
 export default function NewCardScreen({ route }) {
 	const { t } = useTranslation();
 	const { boardId, repeat, start } = route.params;
-	const board = useKept(useBoard(boardId));
-	const original = useKept(useCard(repeat));
+	const board = useLastLoaded(useBoard(boardId));
+	const original = useLastLoaded(useCard(repeat));
 	return (
 		<Screen title={t("New order")} subtitle={board.data?.name}>
 			<Loaded entry={repeat && !original.data ? original : board}>

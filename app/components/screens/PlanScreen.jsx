@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { useBilling } from "../../hooks/useBilling";
-import { useEntry } from "../../hooks/useEntry";
-import { usePlanWords } from "../../hooks/usePlanWords";
-import { useAccount, useWorkshop } from "../../hooks/useWorkshop";
+import { useBilling } from "../../hooks/plan/useBilling";
+import { useEntry } from "../../hooks/common/useEntry";
+import { usePlanWords } from "../../hooks/plan/usePlanWords";
+import { useAccount, useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { describeProblem, formatDate } from "../../locales/format";
 import { purchases } from "../../stores/team";
 import Comparison from "../plan/Comparison";

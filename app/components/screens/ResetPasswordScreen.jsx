@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { resetPasswordInput } from "../../../rules/inputs/accounts.js";
-import { useForm } from "../../hooks/useForm";
+import { useForm } from "../../hooks/forms/useForm";
 import { resetPassword } from "../../stores/security";
 import { showToast } from "../../stores/useOverlays";
 import Welcome from "../account/Welcome";

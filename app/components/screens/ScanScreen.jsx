@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useForm } from "../../hooks/useForm";
-import { useScanner } from "../../hooks/useScanner";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useForm } from "../../hooks/forms/useForm";
+import { useScanner } from "../../hooks/labels/useScanner";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { describeProblem } from "../../locales/format";
 import { findByNumber } from "../../stores/orders";
 import Viewfinder from "../camera/Viewfinder";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSearch } from "../../hooks/useSearch";
+import { useSearch } from "../../hooks/board/useSearch";
 import OrderList from "../board/OrderList";
 import Screen from "../shell/Screen";
 import EmptyState from "../ui/EmptyState";

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { NOTICE_KINDS } from "../../../rules/notices.js";
-import { useMutedKinds } from "../../hooks/useMutedKinds";
-import { useSignOut } from "../../hooks/useSignOut";
-import { useAccount, useWorkshop } from "../../hooks/useWorkshop";
+import { useMutedKinds } from "../../hooks/notices/useMutedKinds";
+import { useSignOut } from "../../hooks/account/useSignOut";
+import { useAccount, useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { setPreferences, usePreferences } from "../../stores/usePreferences";
 import LanguageChoice from "../account/LanguageChoice";
 import ProfileSettings from "../settings/ProfileSettings";

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { codeInput, passwordInput } from "../../../rules/inputs/accounts.js";
-import { useAction } from "../../hooks/useAction";
-import { useForm } from "../../hooks/useForm";
-import { useAccount } from "../../hooks/useWorkshop";
+import { useAction } from "../../hooks/common/useAction";
+import { useForm } from "../../hooks/forms/useForm";
+import { useAccount } from "../../hooks/workshop/useWorkshop";
 import { confirmTwoFactor, disableTwoFactor, offerTwoFactor } from "../../stores/security";
 import Screen, { Page } from "../shell/Screen";
 import Button from "../ui/Button";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useForm } from "../../hooks/useForm";
+import { useForm } from "../../hooks/forms/useForm";
 import Field from "../ui/Field";
 import FormSheet from "../ui/FormSheet";
 import ListRow from "../ui/ListRow";

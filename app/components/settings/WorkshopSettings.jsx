@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { workshopChangeInput, workshopDeletionInput } from "../../../rules/inputs/workshops.js";
-import { useAction } from "../../hooks/useAction";
-import { useEntry } from "../../hooks/useEntry";
-import { useForm } from "../../hooks/useForm";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useAction } from "../../hooks/common/useAction";
+import { useEntry } from "../../hooks/common/useEntry";
+import { useForm } from "../../hooks/forms/useForm";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant } from "../../locales/format";
 import { backups, changeWorkshop, deleteWorkshop } from "../../stores/team";
 import ZoneSelect from "../account/ZoneSelect";

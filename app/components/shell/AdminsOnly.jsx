@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import EmptyState from "../ui/EmptyState";
 
 export default function AdminsOnly({ children }) {

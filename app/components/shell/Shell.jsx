@@ -1,6 +1,6 @@
-import { usePushes } from "../../hooks/usePushes";
-import { useIsWide } from "../../hooks/useTheme";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { usePushes } from "../../hooks/notices/usePushes";
+import { useIsWide } from "../../hooks/theme/useTheme";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import LimitPrompt from "../plan/LimitPrompt";
 import { layout } from "../ui/Layout";
 import { View } from "../ui/primitives";

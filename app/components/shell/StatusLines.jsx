@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useClock } from "../../hooks/useClock";
+import { useClock } from "../../hooks/common/useClock";
 import { describeProblem, formatSpan } from "../../locales/format";
 import { useOutbox } from "../../stores/useOutbox";
 import { useConnection } from "../../stores/useSession";

@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { useTheme } from "../../hooks/useTheme";
+import { useTheme } from "../../hooks/theme/useTheme";
 
 export default function SystemBars() {
 	return <StatusBar style={useTheme().dark ? "light" : "dark"} />;

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { useTheme } from "../../hooks/useTheme";
+import { useTheme } from "../../hooks/theme/useTheme";
 
 /** What the browser draws itself: scroll bars, the page behind the app, and its language. */
 export default function SystemBars() {

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
-import { themedStyles, useIsWide } from "../../hooks/useTheme";
+import { themedStyles, useIsWide } from "../../hooks/theme/useTheme";
 import { hideToast, useOverlays } from "../../stores/useOverlays";
 import Banner from "../ui/Banner";
 import { IconButton } from "../ui/Button";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useEntry } from "../../hooks/useEntry";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useEntry } from "../../hooks/common/useEntry";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { describeRole } from "../../locales/format";
 import { boardLists } from "../../stores/boards";
 import Banner from "../ui/Banner";
@@ -13,13 +13,13 @@ import Toggle from "../ui/Toggle";
 /** A form's `role` and `stage_ids`. Someone who `isAdminAlready` needs no further place as one. */
 export default function AccessFields({ form, isAdminAlready }) {
 	const { t } = useTranslation();
-	const { id, withRoomFor } = useWorkshop();
+	const { id, ifPlanAllows } = useWorkshop();
 	const entry = useEntry(boardLists, id);
 	const { role, stage_ids: chosen } = form.values;
 
 	const setRole = (next) =>
 		next === "admin" && !isAdminAlready
-			? withRoomFor("admin", () => form.set("role", next))
+			? ifPlanAllows("admin", () => form.set("role", next))
 			: form.set("role", next);
 	const setStages = (ids, isOn) =>
 		form.set("stage_ids", [

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { useEntry } from "../../hooks/useEntry";
-import { useForm } from "../../hooks/useForm";
-import { usePeopleOptions } from "../../hooks/usePeopleOptions";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useEntry } from "../../hooks/common/useEntry";
+import { useForm } from "../../hooks/forms/useForm";
+import { usePeopleOptions } from "../../hooks/workshop/usePeopleOptions";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { members, removeMember } from "../../stores/team";
 import FormSheet from "../ui/FormSheet";
 import Select from "../ui/Select";

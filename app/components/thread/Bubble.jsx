@@ -1,6 +1,6 @@
 import { RADIUS, SPACE } from "../../constants/Theme";
-import { themedStyles } from "../../hooks/useTheme";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { themedStyles } from "../../hooks/theme/useTheme";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant } from "../../locales/format";
 import { Row, Stack } from "../ui/Layout";
 import Text from "../ui/Text";

@@ -1,9 +1,9 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { mentionAt, mentionedHandles, suggestPeople } from "../../../rules/mentions.js";
-import { useComposer } from "../../hooks/useComposer";
-import { attachFile, pickOneFile } from "../../hooks/useFileActions";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useComposer } from "../../hooks/thread/useComposer";
+import { attachFile, pickOneFile } from "../../hooks/files/useFileActions";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { showProblem } from "../../stores/useOverlays";
 import { Footer } from "../shell/Screen";
 import Banner from "../ui/Banner";

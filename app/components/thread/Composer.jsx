@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import { useIsWide } from "../../hooks/useTheme";
+import { useIsWide } from "../../hooks/theme/useTheme";
 import { IconButton } from "../ui/Button";
 import Field from "../ui/Field";
 

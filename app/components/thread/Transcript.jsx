@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../hooks/useAction";
+import { useAction } from "../../hooks/common/useAction";
 import Button from "../ui/Button";
 import { Stack } from "../ui/Layout";
 import List from "../ui/List";

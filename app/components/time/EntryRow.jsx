@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWorkshop } from "../../hooks/useWorkshop";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant, formatMinutes } from "../../locales/format";
 import { correctTime } from "../../stores/time";
 import { IconButton } from "../ui/Button";

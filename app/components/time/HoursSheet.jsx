@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { readHours } from "../../../rules/numbers.js";
-import { useForm } from "../../hooks/useForm";
+import { useForm } from "../../hooks/forms/useForm";
 import { formatMinutes } from "../../locales/format";
 import Chip from "../ui/Chip";
 import Field from "../ui/Field";

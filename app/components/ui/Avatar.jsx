@@ -1,5 +1,5 @@
 import { RADIUS } from "../../constants/Theme";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "../../hooks/theme/useTheme";
 import Text from "./Text";
 
 function initialsOf(name) {

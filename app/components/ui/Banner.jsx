@@ -1,5 +1,5 @@
 import { RADIUS, SPACE } from "../../constants/Theme";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "../../hooks/theme/useTheme";
 import Button from "./Button";
 import Icon from "./Icon";
 import { Row } from "./Layout";

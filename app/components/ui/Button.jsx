@@ -1,6 +1,6 @@
 import { ActivityIndicator } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
-import { themedStyles, useTheme } from "../../hooks/useTheme";
+import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
 import Icon from "./Icon";
 import { View } from "./primitives";
 import Text from "./Text";

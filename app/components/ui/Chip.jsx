@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "../../hooks/theme/useTheme";
 import Icon from "./Icon";
 import { Row, Stack } from "./Layout";
 import { View } from "./primitives";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { Calendar, registerTranslation } from "react-native-paper-dates";
-import { usePaperTheme } from "../../hooks/usePaperTheme";
+import { usePaperTheme } from "../../hooks/theme/usePaperTheme";
 import { formatDay } from "../../locales/format";
 import Button from "./Button";
 import Glyph from "./Glyph";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useLeaveGuard } from "../../hooks/forms/useLeaveGuard";
 import Banner from "./Banner";
 import Button from "./Button";
 import Sheet from "./Sheet";

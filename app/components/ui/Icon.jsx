@@ -1,4 +1,4 @@
-import { useTheme } from "../../hooks/useTheme";
+import { useTheme } from "../../hooks/theme/useTheme";
 import Glyph from "./Glyph";
 
 /** Icons only ever stand beside words or in a named control, so screen readers skip them. */

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { RADIUS, READING_WIDTH, SPACE } from "../../constants/Theme";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "../../hooks/theme/useTheme";
 import { View } from "./primitives";
 import { Heading } from "./Text";
 

@@ -1,5 +1,5 @@
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "../../hooks/theme/useTheme";
 import Avatar from "./Avatar";
 import Icon from "./Icon";
 import { Stack } from "./Layout";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { RADIUS } from "../../constants/Theme";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "../../hooks/theme/useTheme";
 import { describeProblem } from "../../locales/format";
 import EmptyState from "./EmptyState";
 import { layout, Reading } from "./Layout";
@@ -12,7 +12,7 @@ export default function Loaded({ entry, children }) {
 	const { data, error, reload } = entry;
 	if (data) return children(data);
 	if (!error) return <Skeleton />;
-	if (!error.isPassing)
+	if (!error.isTemporary)
 		return <EmptyState icon="lock-closed-outline" title={describeProblem(error)} />;
 	return (
 		<EmptyState

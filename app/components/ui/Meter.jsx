@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { ProgressBar } from "react-native-paper";
 import { RADIUS } from "../../constants/Theme";
-import { usePaperTheme } from "../../hooks/usePaperTheme";
+import { usePaperTheme } from "../../hooks/theme/usePaperTheme";
 import { View } from "./primitives";
 
 export default function Meter({ label, share }) {

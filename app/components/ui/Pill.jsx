@@ -1,5 +1,5 @@
 import { RADIUS, SPACE } from "../../constants/Theme";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "../../hooks/theme/useTheme";
 import Icon from "./Icon";
 import { View } from "./primitives";
 import Text from "./Text";

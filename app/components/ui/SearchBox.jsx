@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { TextInput } from "react-native";
 import { LIMITS } from "../../../rules/limits.js";
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
-import { themedStyles, useTheme } from "../../hooks/useTheme";
+import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
 import { IconButton } from "./Button";
 import Icon from "./Icon";
 import { Row } from "./Layout";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSharing } from "../../hooks/useSharing";
+import { useSharing } from "../../hooks/common/useSharing";
 import Button from "./Button";
 import { Row } from "./Layout";
 

@@ -1,4 +1,4 @@
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "../../hooks/theme/useTheme";
 import { Text as NativeText } from "./primitives";
 
 const TONES = ["text", "muted", "brand", "onBrand", "good", "soon", "late", "onLate"];

@@ -1,5 +1,5 @@
 import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
-import { themedStyles } from "../../hooks/useTheme";
+import { themedStyles } from "../../hooks/theme/useTheme";
 import StateCounts from "../deadlines/StateCounts";
 import { Row } from "../ui/Layout";
 import { View } from "../ui/primitives";

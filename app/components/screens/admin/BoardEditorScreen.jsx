@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useBoard } from "../../../hooks/useBoardData";
-import { newStage, useBoardEditor } from "../../../hooks/useBoardEditor";
-import { useKept } from "../../../hooks/useKept";
+import { useBoard } from "../../../hooks/board/useBoardData";
+import { newStage, useBoardEditor } from "../../../hooks/editor/useBoardEditor";
+import { useLastLoaded } from "../../../hooks/common/useLastLoaded";
 import FieldRows from "../../editor/FieldRows";
 import StageRows from "../../editor/StageRows";
 import { startingSets } from "../../editor/startingSets";
@@ -20,7 +20,7 @@ import Loaded from "../../ui/Loaded";
 export default function BoardEditorScreen({ route }) {
 	const { t } = useTranslation();
 	const id = route.params?.id;
-	const entry = useKept(useBoard(id));
+	const entry = useLastLoaded(useBoard(id));
 	return (
 		<Screen title={id ? t("Edit board") : t("New board")}>
 			<AdminsOnly>

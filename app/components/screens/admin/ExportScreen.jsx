@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { useEntry } from "../../../hooks/useEntry";
-import { useExport } from "../../../hooks/useExport";
-import { useWorkshop } from "../../../hooks/useWorkshop";
+import { useEntry } from "../../../hooks/common/useEntry";
+import { useExport } from "../../../hooks/exports/useExport";
+import { useWorkshop } from "../../../hooks/workshop/useWorkshop";
 import { boardLists } from "../../../stores/boards";
 import AdminsOnly from "../../shell/AdminsOnly";
 import Screen, { Page } from "../../shell/Screen";

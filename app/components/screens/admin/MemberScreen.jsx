@@ -3,11 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { memberChangeInput } from "../../../../rules/inputs/workshops.js";
 import { changedKeys } from "../../../../rules/rebase.js";
-import { useAction } from "../../../hooks/useAction";
-import { useEntry } from "../../../hooks/useEntry";
-import { useForm } from "../../../hooks/useForm";
-import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
-import { useWorkshop } from "../../../hooks/useWorkshop";
+import { useAction } from "../../../hooks/common/useAction";
+import { useEntry } from "../../../hooks/common/useEntry";
+import { useForm } from "../../../hooks/forms/useForm";
+import { useLeaveGuard } from "../../../hooks/forms/useLeaveGuard";
+import { useWorkshop } from "../../../hooks/workshop/useWorkshop";
 import { describeProblem } from "../../../locales/format";
 import { changeMember, handOver, members } from "../../../stores/team";
 import { confirm } from "../../../stores/useOverlays";
@@ -46,7 +46,7 @@ export default function MemberScreen({ route }) {
 function MemberForm({ member }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const { id, me, withRoomFor } = useWorkshop();
+	const { id, me, ifPlanAllows } = useWorkshop();
 	const [isRemoving, setIsRemoving] = useState(false);
 	const [opened] = useState({ role: member.role, stage_ids: member.stage_ids });
 	const form = useForm({
@@ -77,7 +77,7 @@ function MemberForm({ member }) {
 			{me.role === "owner" && (
 				<Button
 					label={t("Hand over ownership")}
-					onPress={() => (member.role === "admin" ? handOn() : withRoomFor("admin", handOn))}
+					onPress={() => (member.role === "admin" ? handOn() : ifPlanAllows("admin", handOn))}
 				/>
 			)}
 			<Button

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { inviteInput } from "../../../../rules/inputs/workshops.js";
-import { useForm } from "../../../hooks/useForm";
-import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
-import { useWorkshop } from "../../../hooks/useWorkshop";
+import { useForm } from "../../../hooks/forms/useForm";
+import { useLeaveGuard } from "../../../hooks/forms/useLeaveGuard";
+import { useWorkshop } from "../../../hooks/workshop/useWorkshop";
 import { invite } from "../../../stores/team";
 import AdminsOnly from "../../shell/AdminsOnly";
 import Screen, { Page } from "../../shell/Screen";

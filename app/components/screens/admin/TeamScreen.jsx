@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../../hooks/useAction";
-import { useEntry } from "../../../hooks/useEntry";
-import { useWorkshop } from "../../../hooks/useWorkshop";
+import { useAction } from "../../../hooks/common/useAction";
+import { useEntry } from "../../../hooks/common/useEntry";
+import { useWorkshop } from "../../../hooks/workshop/useWorkshop";
 import { describeRole, formatDate } from "../../../locales/format";
 import { boardLists } from "../../../stores/boards";
 import { invite, invites, revokeInvite } from "../../../stores/team";
@@ -21,8 +21,8 @@ import Sheet from "../../ui/Sheet";
 
 export default function TeamScreen({ navigation }) {
 	const { t } = useTranslation();
-	const { name, withRoomFor } = useWorkshop();
-	const inviteSomeone = () => withRoomFor("seat", () => navigation.navigate("NewInvite"));
+	const { name, ifPlanAllows } = useWorkshop();
+	const inviteSomeone = () => ifPlanAllows("seat", () => navigation.navigate("NewInvite"));
 	return (
 		<Screen title={t("Team")} subtitle={name}>
 			<AdminsOnly>

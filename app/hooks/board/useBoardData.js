@@ -1,0 +1,48 @@
+import { useMemo } from "react";
+import { activeDeadline, byDeadline } from "../../../rules/deadlines.js";
+import { boards } from "../../stores/boards";
+import { useEntry } from "../common/useEntry";
+import { useInOwnWorkshop, useWorkshop } from "../workshop/useWorkshop";
+
+export const useBoard = (id) => useInOwnWorkshop(useEntry(boards, id));
+
+/** A board without its cards, which keeps its identity while only they change. */
+export function useLayout({ id, name, archived, stages, deleted_stages: deletedStages }) {
+	return useMemo(
+		() => ({ id, name, archived, stages, deleted_stages: deletedStages }),
+		[id, name, archived, stages, deletedStages],
+	);
+}
+
+// The column last made for each stage, so that one whose cards are unchanged does not redraw.
+const lastColumns = new WeakMap();
+
+function columnOf(board, stage, cards) {
+	const last = lastColumns.get(stage);
+	if (
+		last?.cards.length === cards.length &&
+		last.cards.every((card, index) => card === cards[index])
+	)
+		return last;
+	const column = { stage, cards, deadlines: cards.map((card) => activeDeadline(card, board)) };
+	lastColumns.set(stage, column);
+	return column;
+}
+
+/** The stages that the user works in or holds a card in, each with its `shown` cards in order. */
+export function useColumns(board, cards, shown) {
+	const { worksIn } = useWorkshop();
+	return useMemo(
+		() =>
+			board.stages
+				.filter(({ id }) => worksIn(id) || cards.some((card) => card.stage_id === id))
+				.map((stage) =>
+					columnOf(
+						board,
+						stage,
+						shown.filter((card) => card.stage_id === stage.id).sort(byDeadline),
+					),
+				),
+		[board, cards, shown, worksIn],
+	);
+}

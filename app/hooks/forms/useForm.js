@@ -1,0 +1,78 @@
+import { useFormik } from "formik";
+import { useState } from "react";
+import { check } from "../../../rules/inputs/basics.js";
+import { describeProblem } from "../../locales/format";
+import { t } from "../../locales/i18n";
+import { newId } from "../../services/device/ids";
+import { showLimit } from "../../stores/useOverlays";
+import { useAction } from "../common/useAction";
+
+const errorsOf = (problems = []) =>
+	Object.fromEntries(
+		[...problems].reverse().map((problem) => [problem.field, describeProblem(problem)]),
+	);
+
+/**
+ * A form over formik. Its values are checked by `schema`, the one that the server uses, or by
+ * `read(values)`, which gives `{ value }` or `{ problems }`. A failed save keeps all that was typed.
+ */
+export function useForm({
+	initialValues,
+	schema,
+	read = (values) => check(schema, values),
+	onSubmit,
+}) {
+	// What the form creates keeps one id over every try, so that it is created once.
+	const [id] = useState(newId);
+	const formik = useFormik({ initialValues, validateOnBlur: false, validateOnChange: false });
+
+	/** Goes on after a stale save, with `merged` values and a list of what was changed. */
+	function resume(merged, changes) {
+		formik.setValues(merged);
+		formik.setStatus(
+			[
+				t("Someone else saved this first. What you typed is kept. Check it and save again."),
+				...changes,
+			].join("\n"),
+		);
+	}
+
+	function showFailure(error) {
+		if (error.code === "plan_limit") showLimit(error);
+		else if (error.field?.split(".")[0] in formik.values) formik.setErrors(errorsOf([error]));
+		else formik.setStatus(describeProblem(error));
+	}
+
+	// formik's own submit redraws the form three times before the request leaves.
+	const [submit, isBusy] = useAction(async () => {
+		const { values, resetForm } = formik;
+		const { value, problems } = read(values);
+		formik.setErrors(errorsOf(problems));
+		formik.setStatus(null);
+		if (!problems) await onSubmit(value, { id, values, resetForm, resume });
+	}, showFailure);
+
+	function set(key, value) {
+		formik.setFieldValue(key, value);
+		const others = Object.entries(formik.errors).filter(
+			([field]) => field !== key && !field.startsWith(`${key}.`),
+		);
+		formik.setErrors(Object.fromEntries(others));
+	}
+
+	return {
+		values: formik.values,
+		errors: formik.errors,
+		problem: formik.status,
+		isDirty: formik.dirty,
+		isBusy,
+		submit: () => submit(),
+		set,
+		/** The props of the input for `key`. */
+		field: (key) => ({
+			value: formik.values[key],
+			error: formik.errors[key],
+			onChange: (value) => set(key, value),
+		}),
+	};
+}

@@ -1,0 +1,32 @@
+import { useEffect } from "react";
+import { describeNotice } from "../../locales/format";
+import { t } from "../../locales/i18n";
+import { toNoticeTarget } from "../../navigation/targets";
+import { alarms } from "../../services/device/alarms";
+import { PushGateway } from "../../services/PushGateway";
+import { markRead } from "../../stores/notices";
+import { showProblem, showToast } from "../../stores/useOverlays";
+
+export function openNotice(navigation, notice) {
+	if (!notice.read) markRead([notice.id]).catch((error) => error.isTemporary || showProblem(error));
+	navigation.navigate(...toNoticeTarget(notice));
+}
+
+/** Shows each push as a banner, and opens the order of an alarm that was tapped. */
+export function usePushes(navigation, isOn) {
+	useEffect(() => {
+		if (!isOn) return undefined;
+		const stopBanners = PushGateway.onReceive((notice) => {
+			const isOnScreen =
+				notice.thread_id && navigation.getState().routes.at(-1).params?.id === notice.thread_id;
+			if (isOnScreen) return;
+			showToast({
+				icon: "notifications",
+				text: [describeNotice(notice), notice.title].filter(Boolean).join(": "),
+				action: { label: t("Open"), onPress: () => openNotice(navigation, notice) },
+			});
+		});
+		const stopAlarms = alarms.onOpen((id) => navigation.navigate("Card", { id }));
+		return () => [stopBanners, stopAlarms].forEach((stop) => stop?.());
+	}, [navigation, isOn]);
+}
