@@ -1,114 +1,16 @@
-/** Every refusal that the server or a form can give, by its error code and reason. */
-const REASONS_BY_CODE = {
-	invalid: {
-		required: "This is required",
-		too_long: "Use at most {{maximum}} characters",
-		too_short: "Use at least {{minimum}} characters",
-		too_many_items: "At most {{maximum}} are allowed",
-		bad_value: "This is not valid: {{detail}}",
-		bad_characters: "This holds a character that cannot be stored",
-		bad_email: "Enter an email address such as name@example.com",
-		bad_handle: "Use only letters, digits and _",
-		unknown_time_zone: "Pick a time zone such as Europe/Berlin",
-		duplicate_name: "This name is already in the list",
-		duplicate_entry: "This is listed twice",
-		no_options: "Add at least one option",
-		not_a_number: "Enter a number of up to 15 digits, such as 12 or 2.5",
-		ambiguous_number: "This reads two ways. Leave out the thousands separator",
-		not_a_date: "Enter a date such as 2026-03-25",
-		ambiguous_date: "Day and month could be either way round. Write it as 2026-03-25",
-		not_an_option: "Pick one of the options",
-		not_hours: "Enter up to 1000 hours as 1.5, 1,5 or 1:30",
-		file_by_upload: "A file field is filled by uploading a file",
-		range_reversed: "The last day is before the first",
-		unknown_stage: "That stage is not on this board",
-		unknown_field: "That field is not on this board",
-		unknown_member: "That person is not a member of this workshop",
-		unknown_comment: "That is not a comment of yours on this order",
-		same_stage: "The order is already in that stage",
-		message_to_self: "Pick someone other than yourself",
-		no_file: "Send the file as a multipart part named file",
-		empty_file: "The file is empty",
-		upload_interrupted: "The upload was interrupted. Try again",
-		wrong_password: "That is not your current password",
-		wrong_setup_code: "That code is wrong. Try the current one from your authenticator app",
-		name_mismatch: "Type the workshop's name exactly",
-	},
-	unauthenticated: {
-		signed_out: "Sign in to continue",
-		wrong_credentials: "The email or password is wrong",
-		wrong_code: "That code is wrong or was already used",
-		challenge_expired: "That took too long. Sign in again",
-		reset_link_expired: "This link was used or has expired. Ask for a new one",
-	},
-	plan_limit: {
-		limit_boards: "The plan allows {{max}} boards, and {{used}} are in use",
-		limit_seats: "The plan allows {{max}} seats, and {{used}} are taken or invited",
-		limit_admins: "The trial allows {{max}} admin besides the owner, and has {{used}}",
-		plan_expired: "The plan has ended, so no new boards, orders, invites or admins can be added",
-	},
-	no_access: {
-		card_hidden: "No access to this order",
-		board_hidden: "No access to this board",
-		workshop_hidden: "No access to this workshop",
-		stage_hidden: "You have no access to that stage",
-		thread_hidden: "No access to this conversation",
-		admins_only: "Only an admin can do this",
-		owner_only: "Only the owner can do this",
-		owner_stays: "The owner cannot be removed or demoted. Hand the workshop over first",
-		not_yours: "Only the person who made this can change it",
-		invite_wrong_address: "This invite is for {{email}}. Sign in with that address",
-		link_expired: "This link has expired. Open the file again from its order",
-		sandbox_off: "Purchases are turned off on this server. Ask whoever runs it for a plan",
-	},
-	not_found: {
-		missing: "This does not exist, or was deleted",
-		unknown_code: "Code not recognised",
-		unknown_number: "No order has this number",
-		invite_unknown: "This invite was withdrawn or replaced, or the link is incomplete",
-	},
-	stale: {
-		changed_meanwhile: "Someone else changed this in the meantime",
-		moved_meanwhile: "Someone else has just moved this order",
-	},
-	conflict: {
-		email_taken: "This email already has an account. Sign in instead",
-		handle_taken: "Someone in this workshop already has that handle",
-		id_taken: "That id belongs to something else",
-		already_member: "That person is already in this workshop",
-		invite_used: "This invite has already been used",
-		invite_expired: "This invite has expired. Ask for a new one",
-		receipt_taken: "That receipt belongs to another workshop",
-		stage_has_cards: "{{stage}} cannot be deleted while it holds open orders ({{count}})",
-		last_stage: "A board needs at least one stage. Open orders on it: {{count}}",
-		values_cleared: "Values that do not fit the new type would be cleared: {{count}}",
-		board_archived: "This board is archived, so it is read-only",
-		card_closed: "This order is already done or cancelled",
-		card_open: "This order is still open",
-		undo_expired: "A move can be undone for 5 minutes, while the order has not moved on",
-		timer_running: "Stop the timer first",
-		two_factor_on: "Two-factor sign-in is already on",
-		two_factor_not_started: "Start the two-factor set-up first",
-	},
-	too_large: {
-		file_too_large: "A file can be at most 25 MB",
-		request_too_large: "The request is larger than 1 MB",
-	},
-	locked: { sign_in_locked: "Too many wrong codes. Sign-in is locked for 15 minutes" },
-	too_many: {
-		slow_down: "Too many requests. Wait a minute and try again",
-		too_many_attempts: "Too many wrong passwords. Try again in 15 minutes",
-	},
-	unavailable: {
-		database_down: "The server cannot reach its database. Try again shortly",
-		storage_down: "The server cannot reach its file storage. Try again shortly",
-		disk_full: "The server's disk is full. Tell whoever runs it",
-	},
-	internal: { server_fault: "Something went wrong on the server. Try again" },
-};
+import accounts from "./reasons/accounts.js";
+import boards from "./reasons/boards.js";
+import cards from "./reasons/cards.js";
+import contributions from "./reasons/contributions.js";
+import general from "./reasons/general.js";
+import server from "./reasons/server.js";
+import team from "./reasons/team.js";
 
+const SUBJECTS = [accounts, boards, cards, contributions, general, server, team];
+
+/** Every refusal that the server or a form can give. Each subject lists its own by error code. */
 export const REASONS = Object.fromEntries(
-	Object.entries(REASONS_BY_CODE).flatMap(([code, texts]) =>
+	SUBJECTS.flatMap(Object.entries).flatMap(([code, texts]) =>
 		Object.entries(texts).map(([reason, text]) => [reason, { code, text }]),
 	),
 );

@@ -17,7 +17,7 @@ const STATUS = {
 
 export const ERROR_CODES = Object.keys(STATUS);
 
-/** A request that is turned down for one of the reasons in rules/reasons.js. */
+/** A request that is turned down for one of the reasons in rules/reasons/. */
 export class Refusal extends Error {
 	constructor(reason, details = {}, options = undefined) {
 		const { code, text } = REASONS[reason];

@@ -46,7 +46,7 @@ export function settle(status, text, token = apiSettings.token) {
 }
 
 async function send(method, path, body, { timeLimit = TIME_LIMIT, asBytes = false } = {}) {
-	const { token } = link;
+	const { token } = apiSettings;
 	const abort = new AbortController();
 	const timer = setTimeout(() => abort.abort(), timeLimit);
 	const sentAt = Date.now();

@@ -8,6 +8,9 @@ import { confirmPassword, replacePassword } from "./passwords.js";
 import { endSession, renewSession } from "./sessions.js";
 import { signIn, signUp } from "./sign-in.js";
 import { answerChallenge, disableTwoFactor, enableTwoFactor } from "./two-factor.js";
+import { sessionShape, userShape } from "./shapes.js";
+import { workshopShape } from "../workshops/shapes.js";
+import { timeLogShape } from "../time/shapes.js";
 
 const { array, count, flag, object, text } = shapes;
 
@@ -16,7 +19,7 @@ export function accountRoutes(route, services) {
 
 	route(
 		"POST /auth/signup",
-		{ summary: "Create an account", open: true, body: inputs.signUpInput, gives: shapes.session },
+		{ summary: "Create an account", open: true, body: inputs.signUpInput, gives: sessionShape },
 		({ body }) => signUp(services, body),
 	);
 
@@ -26,7 +29,7 @@ export function accountRoutes(route, services) {
 			summary: "Sign in, or get a challenge where two-factor is on",
 			open: true,
 			body: inputs.signInInput,
-			gives: z.union([shapes.session, object({ totp_required: flag, challenge: text })]),
+			gives: z.union([sessionShape, object({ totp_required: flag, challenge: text })]),
 		},
 		({ body, ip }) => signIn(services, body, ip),
 	);
@@ -37,7 +40,7 @@ export function accountRoutes(route, services) {
 			summary: "Answer a challenge with a code or a recovery code",
 			open: true,
 			body: inputs.challengeInput,
-			gives: shapes.session,
+			gives: sessionShape,
 		},
 		({ body }) => answerChallenge(services, body),
 	);
@@ -101,9 +104,9 @@ export function accountRoutes(route, services) {
 		{
 			summary: "The user and their workshops",
 			gives: object({
-				user: shapes.user,
-				workshops: array(shapes.workshop),
-				running_timer: shapes.timeLog.nullable(),
+				user: userShape,
+				workshops: array(workshopShape),
+				running_timer: timeLogShape.nullable(),
 				unread_notices: count,
 				public_url: text.nullable(),
 				sandbox_billing: flag,
@@ -130,7 +133,7 @@ export function accountRoutes(route, services) {
 		{
 			summary: "Change the name, or which notices push",
 			body: inputs.profileInput,
-			gives: shapes.user,
+			gives: userShape,
 		},
 		({ db, body }) =>
 			db.transaction(async (tx) => {

@@ -6,6 +6,8 @@ import { wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
 import { changeBoard } from "./change-board.js";
 import { listBoards } from "./list-boards.js";
+import { layoutShape } from "./shapes.js";
+import { boardShape, summaryShape } from "../cards/shapes.js";
 
 const { array, count } = shapes;
 
@@ -17,7 +19,7 @@ export function boardRoutes(route, { now }) {
 				"The boards that the user can access, with counts of the open cards that they can see",
 			query: z.object({ include_archived: z.stringbool().default(false) }),
 			gives: shapes.list(
-				shapes.layout.extend({
+				layoutShape.extend({
 					card_count: count,
 					overdue_count: count,
 					due_soon_count: count,
@@ -33,7 +35,7 @@ export function boardRoutes(route, { now }) {
 		{
 			summary: "Create a board (admins). A repeated id creates it once",
 			body: boardInput,
-			gives: shapes.board,
+			gives: boardShape,
 		},
 		({ db, params, body: { id = randomUUID(), ...board } }) =>
 			db.transaction(async (tx) => {
@@ -44,7 +46,7 @@ export function boardRoutes(route, { now }) {
 
 	route(
 		"GET /boards/:id",
-		{ summary: "A board with its visible open cards", gives: shapes.board },
+		{ summary: "A board with its visible open cards", gives: boardShape },
 		({ db, params }) => db.json(relayed(sql`select app.read_board(${params.id})`)),
 	);
 
@@ -53,14 +55,14 @@ export function boardRoutes(route, { now }) {
 		{
 			summary: "Change a board (admins). A stage or field that is left out of its list is deleted",
 			body: boardChangeInput,
-			gives: shapes.board,
+			gives: boardShape,
 		},
 		({ db, params, body }) => changeBoard(db, params.id, body),
 	);
 
 	route(
 		"GET /workshops/:id/open-cards",
-		{ summary: "The visible open cards of all live boards", gives: shapes.list(shapes.summary) },
+		{ summary: "The visible open cards of all live boards", gives: shapes.list(summaryShape) },
 		async ({ db, params }) =>
 			wholeList(
 				await db.json(sql`

@@ -7,8 +7,9 @@ import { pageQuery } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
 import { listFinished, searchCards } from "./find-cards.js";
 import { changeCard, createCard } from "./save-card.js";
+import { cardShape, moveResultShape, summaryShape } from "./shapes.js";
 
-const listedCard = shapes.summary.extend({
+const listedCard = summaryShape.extend({
 	closed_at: shapes.instant.nullable(),
 	arrival: shapes.count.optional(),
 });
@@ -19,12 +20,12 @@ export function cardRoutes(route) {
 		{
 			summary: "Create a card. A repeated id creates it once",
 			body: cardInput,
-			gives: shapes.card,
+			gives: cardShape,
 		},
 		({ db, params, body }) => createCard(db, params.id, body),
 	);
 
-	route("GET /cards/:id", { summary: "A card", gives: shapes.card }, ({ db, params }) =>
+	route("GET /cards/:id", { summary: "A card", gives: cardShape }, ({ db, params }) =>
 		db.json(sql`select app.card_json(app.visible_card(${params.id}))`),
 	);
 
@@ -33,7 +34,7 @@ export function cardRoutes(route) {
 		{
 			summary: "Change a card. Values and schedule steps that are left out stay, and null clears",
 			body: cardChangeInput,
-			gives: z.union([shapes.card, shapes.object({ id: shapes.id, hidden: shapes.flag })]),
+			gives: z.union([cardShape, shapes.object({ id: shapes.id, hidden: shapes.flag })]),
 		},
 		({ db, params, body }) => changeCard(db, params.id, body),
 	);
@@ -43,7 +44,7 @@ export function cardRoutes(route) {
 }
 
 function moveRoutes(route) {
-	const gives = shapes.moveResult;
+	const gives = moveResultShape;
 
 	route(
 		"POST /cards/:id/moves",

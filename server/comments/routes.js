@@ -3,6 +3,7 @@ import { mentionedHandles } from "../../rules/mentions.js";
 import { sql } from "../database/sql.js";
 import { page, PAGE_SIZE, pageQuery } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
+import { commentShape } from "./shapes.js";
 
 export function commentRoutes(route) {
 	route(
@@ -10,7 +11,7 @@ export function commentRoutes(route) {
 		{
 			summary: "A card's thread, newest first",
 			query: pageQuery,
-			gives: shapes.list(shapes.comment),
+			gives: shapes.list(commentShape),
 		},
 		async ({ db, params, query }) =>
 			page(
@@ -27,7 +28,7 @@ export function commentRoutes(route) {
 		{
 			summary: "Post a comment. A repeated id posts it once",
 			body: messageInput,
-			gives: shapes.comment,
+			gives: commentShape,
 		},
 		({ db, params, body: { id, body, created_at: writtenAt } }) =>
 			db.json(
@@ -37,7 +38,7 @@ export function commentRoutes(route) {
 
 	route(
 		"PATCH /cards/:id/comments/:comment_id",
-		{ summary: "Edit one's own comment", body: messageBody, gives: shapes.comment },
+		{ summary: "Edit one's own comment", body: messageBody, gives: commentShape },
 		({ db, params, body: { body } }) =>
 			db.json(
 				sql`select app.edit_comment(${params.id}, ${params.comment_id}, ${body}, ${mentionedHandles(body)})`,

@@ -7,6 +7,7 @@ import * as shapes from "../http/shapes.js";
 import { isPreviewable } from "../../rules/files.js";
 import { checkLink, signedPath } from "./links.js";
 import { receiveUpload } from "./upload.js";
+import { attachmentShape } from "./shapes.js";
 
 export function fileRoutes(route, services) {
 	const withUrl = (attachment, userId, publicUrl) => ({
@@ -27,7 +28,7 @@ export function fileRoutes(route, services) {
 					filename: z.string().describe("In place of the part's own name"),
 				})
 				.partial(),
-			gives: shapes.attachment,
+			gives: attachmentShape,
 		},
 		async (request) => {
 			const attachment = await receiveUpload(request, services);
@@ -37,7 +38,7 @@ export function fileRoutes(route, services) {
 
 	route(
 		"GET /cards/:id/attachments",
-		{ summary: "A card's files, newest first", gives: shapes.list(shapes.attachment) },
+		{ summary: "A card's files, newest first", gives: shapes.list(attachmentShape) },
 		async ({ db, params, publicUrl }) => {
 			const { user, attachments } = await db.value(sql`
 				select json_build_object('user', request.user_id(), 'attachments', array(

@@ -4,11 +4,12 @@ import { messageInput } from "../../rules/inputs/cards.js";
 import { sql } from "../database/sql.js";
 import { page, PAGE_SIZE, pageQuery, wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
+import { messageShape, threadShape } from "./shapes.js";
 
 export function messageRoutes(route) {
 	route(
 		"GET /workshops/:id/threads",
-		{ summary: "The user's private conversations", gives: shapes.list(shapes.thread) },
+		{ summary: "The user's private conversations", gives: shapes.list(threadShape) },
 		async ({ db, params }) =>
 			wholeList(
 				await db.json(sql`
@@ -22,7 +23,7 @@ export function messageRoutes(route) {
 		{
 			summary: "Find or start the conversation with a member",
 			body: z.object({ user_id: id }),
-			gives: shapes.thread,
+			gives: threadShape,
 		},
 		({ db, params, body }) => db.json(sql`select app.open_thread(${params.id}, ${body.user_id})`),
 	);
@@ -32,7 +33,7 @@ export function messageRoutes(route) {
 		{
 			summary: "A conversation, newest first",
 			query: pageQuery,
-			gives: shapes.list(shapes.message).extend({ thread: shapes.thread }),
+			gives: shapes.list(messageShape).extend({ thread: threadShape }),
 		},
 		async ({ db, params, query }) => {
 			const { thread, messages } = await db.value(sql`
@@ -49,7 +50,7 @@ export function messageRoutes(route) {
 		{
 			summary: "Send a private message. A repeated id sends it once",
 			body: messageInput,
-			gives: shapes.message,
+			gives: messageShape,
 		},
 		({ db, params, body }) =>
 			db.json(

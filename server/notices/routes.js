@@ -4,6 +4,7 @@ import { sql } from "../database/sql.js";
 import { page, PAGE_SIZE, pageQuery } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
 import { listComingReminders } from "./reminders.js";
+import { noticeShape } from "./shapes.js";
 
 const { array, count, instant, object, text } = shapes;
 
@@ -13,7 +14,7 @@ export function noticeRoutes(route, { now }) {
 		{
 			summary: "The inbox, newest first",
 			query: pageQuery,
-			gives: shapes.list(shapes.notice).extend({ unread: count }),
+			gives: shapes.list(noticeShape).extend({ unread: count }),
 		},
 		async ({ db, query }) => {
 			const { notices, unread } = await db.value(sql`

@@ -2,13 +2,14 @@ import { purchaseInput } from "../../rules/inputs/workshops.js";
 import { sql } from "../database/sql.js";
 import { wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
+import { planShape } from "./shapes.js";
 
 const { count, id, instant, object, text } = shapes;
 
 export function planRoutes(route, { settings }) {
 	route(
 		"GET /workshops/:id/plan",
-		{ summary: "The plan and its use", gives: shapes.plan },
+		{ summary: "The plan and its use", gives: planShape },
 		({ db, params }) => db.json(sql`select app.read_plan(${params.id})`),
 	);
 
@@ -17,7 +18,7 @@ export function planRoutes(route, { settings }) {
 		{
 			summary: "Buy Pro in the sandbox (admins). A receipt counts once",
 			body: purchaseInput,
-			gives: shapes.plan,
+			gives: planShape,
 		},
 		({ db, body }) =>
 			db.json(

@@ -6,6 +6,7 @@ import { wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
 import { hashToken, randomToken } from "../tokens.js";
 import { wantedHandle } from "../workshops/workshops.js";
+import { inviteShape, memberShape } from "./shapes.js";
 
 const { object, text } = shapes;
 
@@ -17,7 +18,7 @@ export function teamRoutes(route, services) {
 function memberRoutes(route) {
 	route(
 		"GET /workshops/:id/members",
-		{ summary: "The active members", gives: shapes.list(shapes.member) },
+		{ summary: "The active members", gives: shapes.list(memberShape) },
 		async ({ db, params }) =>
 			wholeList(
 				await db.json(sql`
@@ -39,7 +40,7 @@ function memberRoutes(route) {
 		{
 			summary: "Change a role or stage access (admins)",
 			body: memberChangeInput,
-			gives: shapes.member,
+			gives: memberShape,
 		},
 		({ db, params, body }) =>
 			db.json(sql`select app.change_member(${params.id}, ${body.role}, ${body.stage_ids})`),
@@ -59,7 +60,7 @@ function memberRoutes(route) {
 
 	route(
 		"PUT /workshops/:id/handle",
-		{ summary: "Change one's own @handle", body: handleInput, gives: shapes.member },
+		{ summary: "Change one's own @handle", body: handleInput, gives: memberShape },
 		({ db, params, body }) => db.json(sql`select app.change_handle(${params.id}, ${body.handle})`),
 	);
 }
@@ -70,7 +71,7 @@ function inviteRoutes(route, { database }) {
 		{
 			summary: "Invite an email address, in place of any earlier invite for it (admins)",
 			body: inviteInput,
-			gives: shapes.invite.extend({ token: text, url: text }),
+			gives: inviteShape.extend({ token: text, url: text }),
 		},
 		async ({ db, params, body, publicUrl }) => {
 			const token = randomToken(24);
@@ -83,7 +84,7 @@ function inviteRoutes(route, { database }) {
 
 	route(
 		"GET /workshops/:id/invites",
-		{ summary: "The pending invites (admins)", gives: shapes.list(shapes.invite) },
+		{ summary: "The pending invites (admins)", gives: shapes.list(inviteShape) },
 		async ({ db, params }) =>
 			wholeList(
 				await db.json(sql`
@@ -113,7 +114,7 @@ function inviteRoutes(route, { database }) {
 
 	route(
 		"POST /invites/:token/accept",
-		{ summary: "Join a workshop", gives: shapes.member },
+		{ summary: "Join a workshop", gives: memberShape },
 		async ({ db, params }) =>
 			db.json(sql`select app.accept_invite(${hashToken(params.token)}, ${await wantedHandle(db)})`),
 	);

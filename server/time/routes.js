@@ -4,9 +4,10 @@ import { timeCorrectionInput, timeLogInput } from "../../rules/inputs/cards.js";
 import { sql } from "../database/sql.js";
 import { page, PAGE_SIZE, pageQuery, wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
+import { timeLogShape } from "./shapes.js";
 
 export function timeRoutes(route) {
-	const gives = shapes.timeLog;
+	const gives = timeLogShape;
 
 	route(
 		"POST /cards/:id/timer",

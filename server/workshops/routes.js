@@ -5,6 +5,7 @@ import { sql } from "../database/sql.js";
 import * as shapes from "../http/shapes.js";
 import { createWorkshop, deleteWorkshop, readOwnWorkshops } from "./workshops.js";
 import { requireZone, withZoneData, zoneNames } from "./zones.js";
+import { workshopShape } from "./shapes.js";
 
 export function workshopRoutes(route, services) {
 	route(
@@ -19,7 +20,7 @@ export function workshopRoutes(route, services) {
 
 	route(
 		"GET /workshops",
-		{ summary: "The user's workshops", gives: shapes.list(shapes.workshop) },
+		{ summary: "The user's workshops", gives: shapes.list(workshopShape) },
 		async ({ db }) => ({ items: await readOwnWorkshops(db), next: null }),
 	);
 
@@ -28,12 +29,12 @@ export function workshopRoutes(route, services) {
 		{
 			summary: "Create a workshop and start its trial",
 			body: inputs.workshopInput,
-			gives: shapes.workshop,
+			gives: workshopShape,
 		},
 		({ db, body }) => createWorkshop(db, body),
 	);
 
-	route("GET /workshops/:id", { summary: "A workshop", gives: shapes.workshop }, ({ db, params }) =>
+	route("GET /workshops/:id", { summary: "A workshop", gives: workshopShape }, ({ db, params }) =>
 		db.value(sql`select app.workshop_json(${params.id})`).then(withZoneData),
 	);
 
@@ -42,7 +43,7 @@ export function workshopRoutes(route, services) {
 		{
 			summary: "Change the name or time zone (admins)",
 			body: inputs.workshopChangeInput,
-			gives: shapes.workshop,
+			gives: workshopShape,
 		},
 		({ db, params, body: { name, time_zone: zone } }) =>
 			db
@@ -64,7 +65,7 @@ export function workshopRoutes(route, services) {
 		{
 			summary: "Hand the workshop over (owner)",
 			body: z.object({ user_id: id }),
-			gives: shapes.workshop,
+			gives: workshopShape,
 		},
 		({ db, params, body }) =>
 			db.value(sql`select app.hand_over(${params.id}, ${body.user_id})`).then(withZoneData),

@@ -1,7 +1,7 @@
 create function app.iso(instant timestamptz) returns text language sql stable
 return to_char(instant at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
--- Ends the transaction with one of the reasons in rules/reasons.js.
+-- Ends the transaction with one of the reasons in rules/reasons/.
 create function app.refuse(reason text, details jsonb default '{}') returns json
 language plpgsql as $$
 begin

@@ -1,0 +1,16 @@
+export default {
+	too_large: {
+		request_too_large: "The request is larger than 1 MB",
+	},
+	too_many: {
+		slow_down: "Too many requests. Wait a minute and try again",
+	},
+	unavailable: {
+		database_down: "The server cannot reach its database. Try again shortly",
+		storage_down: "The server cannot reach its file storage. Try again shortly",
+		disk_full: "The server's disk is full. Tell whoever runs it",
+	},
+	internal: {
+		server_fault: "Something went wrong on the server. Try again",
+	},
+};

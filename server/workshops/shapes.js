@@ -1,0 +1,18 @@
+import { array, count, id, instant, named, text } from "../http/shapes.js";
+import { planName, planShape } from "../plans/shapes.js";
+import { memberShape } from "../team/shapes.js";
+
+export const workshopShape = named("Workshop", {
+	id,
+	name: text,
+	time_zone: text,
+	zone_data: text.describe("The zone's offsets, in moment-timezone's packed form"),
+	created_at: instant,
+	plan: planName,
+	trial_ends_at: instant,
+	pro_expires_at: instant.nullable(),
+	max_boards: count,
+	max_seats: count,
+	plan_status: planShape,
+	people: array(memberShape).describe("Former members too, whose names stay on history"),
+});
