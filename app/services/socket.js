@@ -16,7 +16,8 @@ export function onLive(name, listener) {
 		);
 }
 
-const dispatch = (name, payload) => listeners.get(name)?.forEach((listener) => listener(payload));
+export const dispatchLive = (name, payload) =>
+	listeners.get(name)?.forEach((listener) => listener(payload));
 
 export function openSocket() {
 	const own = io(apiSettings.serverUrl, {
@@ -30,12 +31,12 @@ export function openSocket() {
 	socket = own;
 	// Socket.IO gives up where the server itself closed or refused the connection.
 	const retry = (delay) => setTimeout(() => socket === own && !own.active && own.connect(), delay);
-	own.onAny(dispatch);
-	own.on("connect", () => dispatch("connect"));
+	own.onAny(dispatchLive);
+	own.on("connect", () => dispatchLive("connect"));
 	own.on("disconnect", () => retry(0));
 	own.on("connect_error", (error) => {
 		if (error.data?.reason === "signed_out") return apiSettings.onSignedOut();
-		dispatch("disconnect");
+		dispatchLive("disconnect");
 		retry(ANSWER_TIME);
 	});
 }

@@ -1,5 +1,4 @@
 import { accountService } from "../services/accounts";
-import { onLive } from "../services/socket";
 import { createServerCache } from "./server-cache";
 import { setPreferences } from "./usePreferences";
 import { ownId } from "./useSession";
@@ -43,9 +42,3 @@ export async function changeProfile(change) {
 	const user = await accountService.change(change);
 	updateAccount(() => ({ user }));
 }
-
-onLive("plan.changed", applyPlan);
-onLive("member.changed", applyMember);
-onLive("time.changed", applyTimer);
-// A new time zone needs its data, which the event does not carry.
-onLive("workshop.changed", () => account.reload(ME));

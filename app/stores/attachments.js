@@ -1,6 +1,4 @@
 import { attachmentService } from "../services/attachments";
-import { onLive } from "../services/socket";
-import { onCardEvent } from "./card-events";
 import { withItem } from "./paged-cache";
 import { createServerCache } from "./server-cache";
 
@@ -18,5 +16,4 @@ export async function uploadFile(cardId, input, onProgress) {
 }
 
 // The event has no link, as each reader's is signed for them.
-onLive("attachment.new", ({ card_id: cardId }) => attachments.invalidate(cardId));
-onCardEvent((id, card) => card && !attachments.get(id) && attachments.invalidate(id));
+export const refetchAttachments = ({ card_id: cardId }) => attachments.invalidate(cardId);

@@ -1,6 +1,5 @@
 import { boardService } from "../services/boards";
-import { onLive } from "../services/socket";
-import { onCardEvent, reusing, withCard } from "./card-events";
+import { reusing, withCard } from "./card-events";
 import { createServerCache } from "./server-cache";
 import { throttled } from "./throttled";
 
@@ -30,7 +29,7 @@ export const changeBoard = (id, input) => boardService.change(id, input).then(ap
 
 const recount = throttled(boardLists.invalidateAll, 250);
 
-onCardEvent((id, card) => {
+export function placeOnBoards({ card_id: id, card }) {
 	recount();
 	if (card && !boards.get(card.board_id)) boards.invalidate(card.board_id);
 	boards.updateAll((board) => {
@@ -38,13 +37,13 @@ onCardEvent((id, card) => {
 			card && card.board_id !== board.id ? board.cards : withCard(board.cards, id, card);
 		return cards === board.cards ? board : { ...board, cards };
 	});
-});
+}
 
-onLive("board.changed", (layout) => {
+export function applyLayout(layout) {
 	boards.update(layout.id, (board) =>
 		board.version > layout.version ? board : { ...board, ...layout },
 	);
 	// Its cards may have changed with it: their later stages, or their holder.
 	boards.invalidate(layout.id);
 	boardLists.invalidate(layout.workshop_id);
-});
+}

@@ -1,18 +1,14 @@
-import { onLive } from "../services/socket";
-import { forget } from "./server-cache";
+import { dispatchLive } from "../services/socket";
+import { eachCache, forget } from "./server-cache";
 
-const listeners = [];
+/** The reply to the user's own action takes the same way as its live event, which may come later. */
+export const applyCardEvent = (event) => dispatchLive("card.changed", event);
 
-/** `listener` gets a card's id and its summary, which is missing once the card is out of sight. */
-export const onCardEvent = (listener) => listeners.push(listener);
-
-/** For live events, and for the replies to the user's own actions, which may come first. */
-export function applyCardEvent({ card_id: id, card }) {
-	if (!card) forget(id, "card_hidden");
-	for (const listener of listeners) listener(id, card);
+/** An event has no `card` once that is out of sight. One that comes back into sight loads again. */
+export function followCardAccess({ card_id: id, card }) {
+	if (card) eachCache((cache) => cache.get(id) || cache.invalidate(id));
+	else forget(id, "card_hidden");
 }
-
-for (const name of ["card.created", "card.changed", "card.moved"]) onLive(name, applyCardEvent);
 
 /** A list of open cards after an event. The same list comes back where nothing changed. */
 export function withCard(cards, id, card) {

@@ -1,6 +1,5 @@
 import { cardService } from "../services/cards";
-import { onLive } from "../services/socket";
-import { applyCardEvent, onCardEvent } from "./card-events";
+import { applyCardEvent } from "./card-events";
 import { createServerCache } from "./server-cache";
 
 /** By id: a card in full. */
@@ -42,7 +41,7 @@ export const changeCard = (card, change) =>
 		throw error;
 	});
 
-onCardEvent((id, summary) => {
+export function applySummary({ card_id: id, card: summary }) {
 	// A move is heard of twice, from its reply and from its event.
 	const isKnown = (card) => (card?.heardVersion ?? card?.version) >= summary.version;
 	if (!summary || isKnown(cards.get(id))) return;
@@ -54,14 +53,11 @@ onCardEvent((id, summary) => {
 			: { ...card, ...summary, version: card.version, heardVersion: summary.version },
 	);
 	cards.invalidate(id);
-});
+}
 
-onLive("board.changed", (board) => {
+export function applyLayoutToCards(board) {
 	for (const id of cards.keys().filter((key) => cards.get(key)?.board_id === board.id)) {
 		cards.update(id, (card) => ({ ...card, board }));
 		cards.invalidate(id);
 	}
-});
-
-// Who can read a card, and who gets it next, follow from the team.
-onLive("member.changed", cards.invalidateAll);
+}

@@ -1,19 +1,13 @@
 import { commentService } from "../services/comments";
-import { onLive } from "../services/socket";
-import { onCardEvent } from "./card-events";
 import { createPagedCache, withItem } from "./paged-cache";
 
 /** By card. */
 export const comments = createPagedCache({ keptAs: "comments", fetchPage: commentService.list });
 
-const applyComment = (comment) =>
+export const applyComment = (comment) =>
 	comments.update(comment.card_id, (thread) => withItem(thread, comment));
 
 export const postComment = (cardId, input) => commentService.post(cardId, input).then(applyComment);
 
 export const editComment = (comment, input) =>
 	commentService.edit(comment.card_id, comment.id, input).then(applyComment);
-
-onLive("comment.new", applyComment);
-onLive("comment.changed", applyComment);
-onCardEvent((id, card) => card && !comments.get(id) && comments.invalidate(id));

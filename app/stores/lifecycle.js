@@ -5,10 +5,11 @@ import { alarms } from "../services/device/alarms";
 import { environment } from "../services/device/environment";
 import { sessionVault } from "../services/device/session-vault";
 import { apiSettings } from "../services/http";
-import { closeSocket, onLive, openSocket } from "../services/socket";
+import { closeSocket, openSocket } from "../services/socket";
 import { offlineCopies, chooseAccount, draftShelf, flushCache } from "../services/storage";
 import { account, ME } from "./account";
 import { boards } from "./boards";
+import { followLiveEvents } from "./live-events";
 import { eachCache } from "./server-cache";
 import { wake } from "./sync";
 import { discardOutbox, restoreOutbox, useOutbox } from "./useOutbox";
@@ -19,6 +20,7 @@ import { useConnection, useSession } from "./useSession";
 const FIRST_DRAWING = 150;
 
 export async function startApp() {
+	followLiveEvents();
 	const [session] = await Promise.all([
 		sessionVault.read().catch(() => null),
 		restorePreferences(),
@@ -80,7 +82,6 @@ apiSettings.onReachable = (isReachable) => {
 	if (isReachable !== (lostAt === null))
 		useConnection.setState({ lostAt: isReachable ? null : serverNow() });
 };
-onLive("disconnect", () => apiSettings.onReachable(false));
 environment.onSleep(flushCache);
 environment.onWake(() => {
 	checkClock();

@@ -1,5 +1,4 @@
 import { messageService } from "../services/messages";
-import { onLive } from "../services/socket";
 import { createPagedCache, withItem } from "./paged-cache";
 import { createServerCache } from "./server-cache";
 
@@ -12,7 +11,7 @@ export const conversations = createPagedCache({
 	fetchPage: messageService.list,
 });
 
-function applyMessage(message) {
+export function applyMessage(message) {
 	conversations.update(message.thread_id, (conversation) => withItem(conversation, message));
 	threads.invalidate(message.workshop_id);
 }
@@ -25,18 +24,15 @@ export const sendMessage = (threadId, input) =>
 /** Where this fails the messages stay unread, and it is tried again when they are next shown. */
 export const markThreadRead = (threadId) => messageService.markRead(threadId).catch(() => {});
 
-onLive("dm.new", applyMessage);
-onLive(
-	"dm.read",
-	({ workshop_id: workshopId, thread_id: threadId, reader_id: readerId, read_at: readAt }) => {
-		conversations.update(threadId, (conversation) => ({
-			...conversation,
-			items: conversation.items.map((message) =>
-				message.read_at || message.sender_id === readerId
-					? message
-					: { ...message, read_at: readAt },
-			),
-		}));
-		threads.invalidate(workshopId);
-	},
-);
+export function applyThreadRead(event) {
+	const { workshop_id: workshopId, thread_id: threadId, reader_id: readerId } = event;
+	conversations.update(threadId, (conversation) => ({
+		...conversation,
+		items: conversation.items.map((message) =>
+			message.read_at || message.sender_id === readerId
+				? message
+				: { ...message, read_at: event.read_at },
+		),
+	}));
+	threads.invalidate(workshopId);
+}

@@ -1,7 +1,5 @@
 import { noticeService } from "../services/notices";
-import { onLive } from "../services/socket";
 import { account, ME, updateAccount } from "./account";
-import { onCardEvent } from "./card-events";
 import { createPagedCache, withItem } from "./paged-cache";
 import { throttled } from "./throttled";
 
@@ -23,22 +21,35 @@ const updateItems = (isAffected, change) =>
 			: inbox,
 	);
 
-function applyRead({ ids, unread }) {
+export function applyNoticesRead({ ids, unread }) {
 	updateItems((notice) => !ids || ids.includes(notice.id), { read: true });
 	updateAccount(() => ({ unread_notices: unread }));
 }
 
 /** With no ids, all of them. */
-export const markRead = (ids) => noticeService.markRead(ids).then(applyRead);
+export const markRead = (ids) => noticeService.markRead({ ids }).then(applyNoticesRead);
+
+/** Where this fails the mentions stay unread, and it is tried again when the thread is next shown. */
+export async function markMentionsRead(cardId) {
+	if (!account.get(ME)?.unread_notices) return;
+	await noticeService.markRead({ mentions_on: cardId }).then(applyNoticesRead, () => {});
+}
 
 // The badge is asked for and not counted up, as a reply may hold the new notice already.
 const recount = throttled(() => account.invalidate(ME), 100);
 
-onLive("notices.read", applyRead);
-onLive("notice.new", (notice) => {
+export function applyNotice(notice) {
 	notices.update(INBOX, (inbox) => withItem(inbox, notice));
 	recount();
-});
-onCardEvent((id, card) =>
-	updateItems((notice) => notice.card_id === id, { title: card?.title ?? null }),
-);
+}
+
+export function dropNotices({ ids }) {
+	notices.update(INBOX, (inbox) => ({
+		...inbox,
+		items: inbox.items.filter(({ id }) => !ids.includes(id)),
+	}));
+	recount();
+}
+
+export const retitleNotices = ({ card_id: id, card }) =>
+	updateItems((notice) => notice.card_id === id, { title: card?.title ?? null });

@@ -1,7 +1,6 @@
 import { boardService } from "../services/boards";
 import { cardService } from "../services/cards";
-import { onLive } from "../services/socket";
-import { onCardEvent, reusing, withCard } from "./card-events";
+import { reusing, withCard } from "./card-events";
 import { createPagedCache } from "./paged-cache";
 import { createServerCache } from "./server-cache";
 import { throttled } from "./throttled";
@@ -29,7 +28,7 @@ const lookAgain = throttled(
 	1_000,
 );
 
-onCardEvent((id, card) => {
+export function placeInLists({ card_id: id, card }) {
 	// A card of another workshop may land in this list too. The workload reads it by board.
 	openCards.updateAll((cards) => withCard(cards, id, card));
 	if (card && card.status !== "open") finishedCards.invalidate(card.board_id);
@@ -45,6 +44,4 @@ onCardEvent((id, card) => {
 		});
 	}
 	lookAgain();
-});
-
-onLive("board.changed", ({ workshop_id: workshopId }) => openCards.invalidate(workshopId));
+}

@@ -7,7 +7,6 @@ import { environment } from "../services/device/environment";
 import { newId } from "../services/device/ids";
 import { noticeService } from "../services/notices";
 import { PushGateway } from "../services/PushGateway";
-import { onCardEvent } from "./card-events";
 import { throttled } from "./throttled";
 import { setPreferences, usePreferences } from "./usePreferences";
 import { ownId } from "./useSession";
@@ -48,5 +47,6 @@ async function replaceAlarms() {
 	if (ownId() !== userId) await alarms.clear();
 }
 
-onCardEvent(throttled(refreshAlarms, 5_000));
+export const refreshAlarmsSoon = throttled(refreshAlarms, 5_000);
+
 environment.onSleep(refreshAlarms);

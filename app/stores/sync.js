@@ -1,6 +1,6 @@
 // Catching up after a gap in the live events, and dropping what the user may no longer read.
 import { cardService } from "../services/cards";
-import { isLive, joinWorkshops, onLive, reopenSocket } from "../services/socket";
+import { isLive, joinWorkshops, reopenSocket } from "../services/socket";
 import { offlineCopies } from "../services/storage";
 import { account, ME } from "./account";
 import { boards } from "./boards";
@@ -16,7 +16,7 @@ const MOST_CHECKED = 1_000;
 const workshopIds = () => account.get(ME)?.workshops.map(({ id }) => id) ?? [];
 
 /** Reads only after joining, so that nothing falls between a reply and the first event. */
-async function catchUp() {
+export async function catchUp() {
 	flushOutbox();
 	await joinWorkshops(workshopIds());
 	eachCache((cache) => cache !== account && cache.invalidateAll());
@@ -63,6 +63,3 @@ account.store.subscribe(async ({ [ME]: entry }, { [ME]: previous }) => {
 	if (isLive()) await joinWorkshops(workshopIds());
 	if (isLive() || previous?.data) eachCache((cache) => cache !== account && cache.invalidateAll());
 });
-
-onLive("connect", catchUp);
-onLive("access.changed", () => account.reload(ME));

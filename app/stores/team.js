@@ -1,4 +1,3 @@
-import { onLive } from "../services/socket";
 import { teamService } from "../services/team";
 import { workshopService } from "../services/workshops";
 import { account, applyMember, applyWorkshop, ME, selectWorkshop } from "./account";
@@ -48,8 +47,3 @@ export const invite = (workshopId, input) =>
 
 export const revokeInvite = (workshopId, id) =>
 	teamService.revokeInvite(workshopId, id).then(() => invites.invalidate(workshopId));
-
-onLive("member.changed", ({ workshop_id: workshopId }) => members.invalidate(workshopId));
-onLive("plan.changed", ({ workshop_id: workshopId }) =>
-	[invites, purchases].forEach((cache) => cache.invalidate(workshopId)),
-);

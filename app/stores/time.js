@@ -1,7 +1,5 @@
-import { onLive } from "../services/socket";
 import { timeService } from "../services/time";
 import { applyTimer } from "./account";
-import { onCardEvent } from "./card-events";
 import { createPagedCache, withItem } from "./paged-cache";
 import { createServerCache } from "./server-cache";
 
@@ -11,7 +9,7 @@ export const timeLogs = createServerCache({ keptAs: "time", fetch: timeService.l
 /** By workshop. */
 export const ownTimeLogs = createPagedCache({ fetchPage: timeService.listOwn });
 
-function applyEntry(entry) {
+export function applyEntry(entry) {
 	if (!entry) return;
 	applyTimer(entry);
 	timeLogs.update(entry.card_id, (list) => withItem(list, entry));
@@ -23,8 +21,5 @@ export const endTimer = (cardId, stop) => timeService.stop(cardId, stop).then(ap
 export const logTime = (cardId, input) => timeService.log(cardId, input).then(applyEntry);
 export const correctTime = (id, minutes) => timeService.correct(id, minutes).then(applyEntry);
 
-onLive("time.changed", applyEntry);
-onCardEvent((id, card) => {
-	if (!card) ownTimeLogs.invalidateAll();
-	else if (!timeLogs.get(id)) timeLogs.invalidate(id);
-});
+/** One's own entries keep only the number of an order that has left one's sight. */
+export const hideTimeLogTitles = ({ card }) => card || ownTimeLogs.invalidateAll();

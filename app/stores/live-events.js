@@ -1,0 +1,64 @@
+import { apiSettings } from "../services/http";
+import { onLive } from "../services/socket";
+import { account, applyMember, applyPlan, ME } from "./account";
+import { refetchAttachments } from "./attachments";
+import { applyLayout, placeOnBoards } from "./boards";
+import { followCardAccess } from "./card-events";
+import { applyLayoutToCards, applySummary, cards } from "./cards";
+import { applyComment } from "./comments";
+import { applyMessage, applyThreadRead } from "./messages";
+import { applyNotice, applyNoticesRead, dropNotices, retitleNotices } from "./notices";
+import { openCards, placeInLists } from "./orders";
+import { refreshAlarmsSoon } from "./push";
+import { catchUp } from "./sync";
+import { invites, members, purchases } from "./team";
+import { applyEntry, hideTimeLogTitles } from "./time";
+
+const reloadAccount = () => account.reload(ME);
+const invalidateByWorkshop = (cache) => (event) => cache.invalidate(event.workshop_id);
+
+const ON_CARD = [
+	followCardAccess,
+	applySummary,
+	placeOnBoards,
+	placeInLists,
+	retitleNotices,
+	hideTimeLogTitles,
+	refreshAlarmsSoon,
+];
+
+/** What each live event does to the stores, in order. */
+const LIVE_EVENTS = {
+	connect: [catchUp],
+	disconnect: [() => apiSettings.onReachable(false)],
+
+	"card.created": ON_CARD,
+	"card.changed": ON_CARD,
+	"card.moved": ON_CARD,
+	"board.changed": [applyLayout, applyLayoutToCards, invalidateByWorkshop(openCards)],
+
+	"comment.new": [applyComment],
+	"comment.changed": [applyComment],
+	"attachment.new": [refetchAttachments],
+	"time.changed": [applyEntry],
+
+	"dm.new": [applyMessage],
+	"dm.read": [applyThreadRead],
+
+	"notice.new": [applyNotice],
+	"notices.read": [applyNoticesRead],
+	"notices.withdrawn": [dropNotices],
+
+	// Who can read a card, and who gets it next, follow from the team.
+	"member.changed": [applyMember, invalidateByWorkshop(members), cards.invalidateAll],
+	"plan.changed": [applyPlan, invalidateByWorkshop(invites), invalidateByWorkshop(purchases)],
+	// A new time zone needs its data, which the event does not carry.
+	"workshop.changed": [reloadAccount],
+	"access.changed": [reloadAccount],
+};
+
+export function followLiveEvents() {
+	for (const [name, handlers] of Object.entries(LIVE_EVENTS)) {
+		for (const handler of handlers) onLive(name, handler);
+	}
+}
