@@ -19,7 +19,7 @@ export async function signUp({ database }, { email, password, display_name }) {
 }
 
 export async function signIn({ database, now }, { email, password }, address) {
-	const userId = await database.asUser(null).value(sql`select to_json(app.user_id_for(${email}))`);
+	const userId = await database.visitor.value(sql`select to_json(app.user_id_for(${email}))`);
 	const db = database.asUser(userId);
 	const passwordHash = await db.value(
 		sql`select to_json(password_hash) from credentials where user_id = request.user_id()`,

@@ -46,26 +46,44 @@ export function createDatabase(driver, { now, onEvents }) {
 		return { json, value: (statement) => json(statement).then(parse), transaction };
 	}
 
+	/** Under the row policies and the grants. Without a `userId`, the policies show no row. */
+	const restricted = (actor, { userId = "", tokenHash = "" } = {}) =>
+		scope(
+			() => sql`select set_config('role', 'pg_database_owner', true),
+				set_config('request.now', ${toIso(now())}, true),
+				set_config('request.actor', ${actor}, true),
+				set_config('request.user_id', ${userId}, true),
+				set_config('request.token_hash', ${tokenHash}, true)`,
+		);
+
 	return {
-		/** Under the row policies, as the owner of a session token. */
+		/** The user who owns a session token. */
 		asSession: (tokenHash, purpose = "session") =>
 			scope(() => {
 				if (!tokenHash) throw new Refusal("signed_out");
 				return sql`select set_config('role', 'pg_database_owner', true),
 					set_config('request.now', ${toIso(now())}, true),
+					set_config('request.actor', 'user', true),
 					set_config('request.user_id', app.session_user_id(${tokenHash}, ${purpose})::text, true)`;
 			}),
 
-		/** Under the row policies, as someone whom the server has identified itself, or as nobody. */
-		asUser: (userId) =>
-			scope(
-				() => sql`select set_config('role', 'pg_database_owner', true),
-					set_config('request.now', ${toIso(now())}, true),
-					set_config('request.user_id', ${userId ?? ""}, true)`,
-			),
+		/** A user whom the server has identified itself. */
+		asUser: (userId) => restricted("user", { userId: userId ?? "" }),
 
-		/** Past the row policies. For jobs and the command line, never for a request. */
-		operator: scope(() => sql`select set_config('request.now', ${toIso(now())}, true)`),
+		/** Whoever holds the token of a "link", "station" or "display". It reaches only its own routines. */
+		asBearer: (actor, tokenHash) => restricted(actor, { tokenHash }),
+
+		/** Someone who is not signed in. */
+		visitor: restricted("visitor"),
+
+		/** A scheduled job, which reaches only the routines for jobs. */
+		job: restricted("job"),
+
+		/** Past the row policies and the plan's limits. For the command line, backups and upgrades. */
+		operator: scope(
+			() => sql`select set_config('request.now', ${toIso(now())}, true),
+				set_config('request.actor', 'operator', true)`,
+		),
 
 		embedded: driver.embedded,
 		shareEvents: driver.shareEvents,

@@ -1,7 +1,7 @@
 import Postgrator from "postgrator";
 import { fileURLToPath } from "node:url";
 import { OperatorError } from "../errors.js";
-import { installRoutines } from "./routines.js";
+import { DROP_ROUTINES, installRoutines } from "./routines.js";
 
 const MIGRATIONS = fileURLToPath(new URL("migrations/*.sql", import.meta.url)).replaceAll(
 	"\\",
@@ -9,8 +9,27 @@ const MIGRATIONS = fileURLToPath(new URL("migrations/*.sql", import.meta.url)).r
 );
 const INSUFFICIENT_PRIVILEGE = "42501";
 
-/** Runs in one transaction, under a lock, so that servers starting together migrate once. */
+/** Brings the tables up to date, all migrations or none, and then the routines. */
 export async function migrate(runScript) {
+	await inTurn(runScript, migrateTables);
+	// A transaction of their own, as a new value of an enum cannot be used before it is committed.
+	await inTurn(runScript, installRoutines);
+}
+
+// The lock makes servers that start together do the work once.
+async function inTurn(runScript, work) {
+	await runScript("begin; select pg_advisory_xact_lock(0, 0)");
+	try {
+		await work(runScript);
+		await runScript("commit");
+	} catch (error) {
+		await runScript("rollback");
+		if (error.code !== INSUFFICIENT_PRIVILEGE) throw error;
+		throw new OperatorError(`The user in DATABASE_URL must own its database: ${error.message}`);
+	}
+}
+
+async function migrateTables(runScript) {
 	const postgrator = new Postgrator({
 		driver: "pg",
 		migrationPattern: MIGRATIONS,
@@ -19,17 +38,13 @@ export async function migrate(runScript) {
 		execQuery: runScript,
 	});
 
-	await runScript("begin; select pg_advisory_xact_lock(0, 0)");
-	try {
-		if ((await postgrator.getDatabaseVersion()) > (await postgrator.getMaxVersion())) {
-			throw new OperatorError("The database is from a newer release. Upgrade workshop-tracker.");
-		}
-		await postgrator.migrate();
-		await installRoutines(runScript);
-		await runScript("commit");
-	} catch (error) {
-		await runScript("rollback");
-		if (error.code !== INSUFFICIENT_PRIVILEGE) throw error;
-		throw new OperatorError(`The user in DATABASE_URL must own its database: ${error.message}`);
+	const installed = await postgrator.getDatabaseVersion();
+	const newest = await postgrator.getMaxVersion();
+	if (installed > newest) {
+		throw new OperatorError("The database is from a newer release. Upgrade workshop-tracker.");
 	}
+
+	// A table cannot be altered while a routine uses its row type or a check on it is deferred.
+	if (installed < newest) await runScript(`${DROP_ROUTINES}; set constraints all immediate`);
+	await postgrator.migrate();
 }

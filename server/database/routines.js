@@ -31,6 +31,11 @@ const CONSTANTS = {
 	flagged_entry_minutes: ["int", String(LIMITS.flaggedEntryMinutes)],
 };
 
+export const DROP_ROUTINES = "drop schema if exists app cascade";
+
+// A request may call only what its subject's grants.sql names.
+const CLOSE_ROUTINES = "revoke execute on all functions in schema app from public;";
+
 const FIX_SEARCH_PATHS = `do $$ declare routine regprocedure; begin
 	for routine in select oid from pg_proc where pronamespace = 'app'::regnamespace and prosecdef loop
 		execute format('alter function %s set search_path = public, pg_temp', routine);
@@ -42,14 +47,21 @@ end $$;`;
  * It is made anew whenever they change, so they are edited in place and need no migration.
  */
 export async function installRoutines(runScript) {
-	const script = [...constantFunctions(), ...(await readRoutines()), FIX_SEARCH_PATHS].join("\n");
+	const script = [
+		...constantFunctions(),
+		...(await readRoutines()),
+		CLOSE_ROUTINES,
+		FIX_SEARCH_PATHS,
+	].join("\n");
 	const checksum = hashToken(script);
 	const { rows } = await runScript(
 		"select obj_description(to_regnamespace('app'), 'pg_namespace') as checksum",
 	);
 	if (rows[0].checksum === checksum) return;
+
 	await runScript(`
-		drop schema if exists app cascade;
+		${DROP_ROUTINES};
+		delete from server_settings where name = 'caught_up';
 		create schema app;
 		grant usage on schema app to pg_database_owner;
 		comment on schema app is '${checksum}';
@@ -66,10 +78,13 @@ const constantFunctions = () =>
 async function readRoutines() {
 	const files = (await readdir(SERVER, { recursive: true }))
 		.filter((file) => path.basename(path.dirname(file)) === "sql")
-		.sort();
-	// The others' SQL bodies are checked against the basics, which therefore come first.
-	const basics = files.filter((file) => file.startsWith("database"));
-	return Promise.all(
-		[...new Set([...basics, ...files])].map((file) => readFile(path.join(SERVER, file), "utf8")),
-	);
+		.sort()
+		.sort((a, b) => turnOf(a) - turnOf(b));
+	return Promise.all(files.map((file) => readFile(path.join(SERVER, file), "utf8")));
+}
+
+// SQL bodies are checked against the basics, and grants against everything.
+function turnOf(file) {
+	if (path.basename(file) === "grants.sql") return 2;
+	return file.startsWith("database") ? 0 : 1;
 }

@@ -110,7 +110,7 @@ function serverRoutes(route, { database }) {
 			open: true,
 			gives: shapes.object({ ok: shapes.flag }),
 		},
-		() => database.asUser(null).json(sql`select json_build_object('ok', true)`),
+		() => database.visitor.json(sql`select json_build_object('ok', true)`),
 	);
 }
 

@@ -109,7 +109,7 @@ function inviteRoutes(route, { database }) {
 			gives: object({ workshop_name: text, email: text, role: text }),
 		},
 		({ params }) =>
-			database.asUser(null).json(sql`select app.preview_invite(${hashToken(params.token)})`),
+			database.visitor.json(sql`select app.preview_invite(${hashToken(params.token)})`),
 	);
 
 	route(

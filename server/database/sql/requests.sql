@@ -20,6 +20,13 @@ begin
 	end then kind || '_hidden' else 'missing' end);
 end $$;
 
+-- Opens each routine that is for a job, link, station or display. Gives the hash of its token.
+create function app.require_actor(wanted text) returns text language plpgsql as $$
+begin
+	if request.actor() <> wanted then perform app.refuse('missing'); end if;
+	return current_setting('request.token_hash', true);
+end $$;
+
 create function app.session_user_id(p_token_hash text, p_purpose text) returns uuid
 language plpgsql security definer as $$
 declare

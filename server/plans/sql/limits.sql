@@ -5,8 +5,8 @@ returns void language plpgsql as $$
 declare
 	refusal jsonb;
 begin
-	-- With no user it is the operator, who restores a workshop as it was.
-	if request.user_id() is null then return; end if;
+	-- The operator restores a workshop as it was.
+	if request.actor() = 'operator' then return; end if;
 	if thing <> 'card' then perform app.lock_workshop(p_workshop); end if;
 	refusal := app.plan(p_workshop, count_invites) -> 'refusals' -> thing;
 	if refusal <> 'null' then perform app.refuse(refusal ->> 'reason', refusal); end if;

@@ -1,0 +1,15 @@
+import { sql } from "../database/sql.js";
+import { numberRanges } from "./number-ranges.js";
+
+/**
+ * Works out again all that is derived from a workshop's orders, after an upgrade or a restore.
+ * Each step may run any number of times.
+ */
+export async function catchUp(db, workshopId) {
+	for await (const { after, upTo } of numberRanges(db, workshopId)) {
+		// Writing a card makes its trigger derive the summary.
+		await db.json(sql`
+			update cards set version = version
+			where workshop_id = ${workshopId} and number > ${after} and number <= ${upTo}`);
+	}
+}

@@ -1,0 +1,5 @@
+grant execute on function
+	app.comment_json,
+	app.edit_comment,
+	app.post_comment
+to pg_database_owner;

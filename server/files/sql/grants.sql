@@ -1,0 +1,4 @@
+grant execute on function
+	app.attach,
+	app.attachment_json
+to pg_database_owner;
