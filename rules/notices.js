@@ -1,11 +1,35 @@
-export const NOTICE_KINDS = ["due_morning", "due_6h", "mention", "stage_change", "dm"];
+export const NOTICE_KINDS = [
+	"due_morning",
+	"due_6h",
+	"mention",
+	"stage_change",
+	"dm",
+	"timer_stopped",
+	"removed",
+	"promise",
+	"customer",
+];
 
 /** By a notice's `wording`. None names an order's title, as the reader may lose sight of it. */
 export const NOTICE_TEXTS = {
 	due_morning: "Order #{{number}} is due today",
 	due_6h: "Order #{{number}} is due within 6 hours",
 	late: "Order #{{number}} is late",
-	mention: "You were mentioned on order #{{number}}",
+
 	stage_change: "Order #{{number}} moved to {{stage}}",
+	new_order: "New order #{{number}} in {{stage}}",
+	handed: "Order #{{number}} was handed to you in {{stage}}",
+	sent_back: "Order #{{number}} was sent back to {{stage}}: {{reason}}",
+	on_hold: "Order #{{number}} is on hold: {{reason}}",
+	hold_lifted: "Order #{{number}} is no longer on hold",
+	rush: "Order #{{number}} is now a rush",
+	promise_missed: "Order #{{number}} has missed its promise",
+
+	// Stored notices of 1.0.0 have no name.
+	mention: "You were mentioned on order #{{number}}",
+	mention_by: "{{name}} mentioned you on order #{{number}}",
 	dm: "New message from {{name}}",
+
+	timer_stopped: "Your timer on order #{{number}} was stopped after {{minutes}} min",
+	removed: "You were removed from {{workshop}}",
 };

@@ -2,6 +2,6 @@ import { http } from "./http";
 
 export const noticeService = {
 	list: (cursor) => http.get("/notices", { cursor }),
-	markRead: (ids) => http.post("/notices/read", { ids }),
+	markRead: (which) => http.post("/notices/read", which),
 	comingReminders: () => http.get("/me/reminders"),
 };

@@ -3,6 +3,7 @@ import { id } from "../../rules/inputs/basics.js";
 import { sql } from "../database/sql.js";
 import { page, PAGE_SIZE, pageQuery } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
+import { markAllRead } from "./mark-all-read.js";
 import { listComingReminders } from "./reminders.js";
 import { noticeShape } from "./shapes.js";
 
@@ -29,11 +30,14 @@ export function noticeRoutes(route, { now }) {
 	route(
 		"POST /notices/read",
 		{
-			summary: "Mark notices read, or all of them where no ids are given",
-			body: z.object({ ids: z.array(id).max(1_000).optional() }),
+			summary: "Mark some notices read, or the mentions on one card, or with neither all",
+			body: z.object({ ids: z.array(id).max(1_000), mentions_on: id }).partial(),
 			gives: object({ ids: array(shapes.id).nullable(), unread: count }),
 		},
-		({ db, body }) => db.json(sql`select app.mark_notices_read(${body.ids})`),
+		({ db, body: { ids, mentions_on: cardId } }) =>
+			ids || cardId
+				? db.json(sql`select app.mark_notices_read(${ids}, null, ${cardId})`)
+				: markAllRead(db),
 	);
 
 	route(

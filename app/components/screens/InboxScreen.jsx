@@ -19,6 +19,10 @@ const ICONS = {
 	mention: "at",
 	stage_change: "arrow-forward-circle-outline",
 	dm: "chatbubble-outline",
+	timer_stopped: "stopwatch-outline",
+	removed: "exit-outline",
+	promise: "flag-outline",
+	customer: "person-circle-outline",
 };
 
 export default function InboxScreen({ navigation }) {

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { NOTICE_KINDS } from "../../../rules/notices.js";
 import { useMutedKinds } from "../../hooks/notices/useMutedKinds";
 import { useSignOut } from "../../hooks/account/useSignOut";
 import { useAccount, useWorkshop } from "../../hooks/workshop/useWorkshop";
@@ -71,11 +70,14 @@ function Notifications() {
 		mention: t("Mentions"),
 		stage_change: t("Orders that reach my stage"),
 		dm: t("Private messages"),
+		timer_stopped: t("My timer being stopped"),
+		promise: t("Promises at risk or missed"),
+		customer: t("Answers from customers"),
 	};
 	return (
 		<Panel title={t("Notifications")} gap="xs">
 			<Text tone="muted">{t("The Inbox gets all of these either way.")}</Text>
-			{NOTICE_KINDS.map((kind) => (
+			{Object.keys(labels).map((kind) => (
 				<Toggle
 					key={kind}
 					label={labels[kind]}

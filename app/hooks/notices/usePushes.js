@@ -9,7 +9,7 @@ import { showProblem, showToast } from "../../stores/useOverlays";
 
 export function openNotice(navigation, notice) {
 	if (!notice.read) markRead([notice.id]).catch((error) => error.isTemporary || showProblem(error));
-	navigation.navigate(...toNoticeTarget(notice));
+	if (notice.card_id || notice.thread_id) navigation.navigate(...toNoticeTarget(notice));
 }
 
 /** Shows each push as a banner, and opens the order of an alarm that was tapped. */

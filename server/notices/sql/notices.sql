@@ -5,6 +5,15 @@ return jsonb_build_object(
 	'thread_id', n.thread_id, 'text', n.text, 'details', n.details, 'title', title,
 	'created_at', app.iso(n.created_at), 'read', n.read, 'arrival', n.arrival);
 
+-- Filled in one pass, so that braces in a stage's name or a reason stay as they were typed.
+create function app.notice_text(details jsonb) returns text language plpgsql immutable as $$
+begin
+	return (
+		select string_agg(case when place % 2 = 0 then details ->> piece else piece end, '' order by place)
+		from string_to_table(replace(app.notice_texts() ->> (details ->> 'wording'), '}}', '{{'), '{{')
+			with ordinality as pieces (piece, place));
+end $$;
+
 -- A muted kind still fills the inbox. It only comes without the push.
 create function app.notify(
 	p_workshop uuid, p_user uuid, p_kind notice_kind, p_details jsonb,
@@ -12,17 +21,15 @@ create function app.notify(
 returns void language plpgsql as $$
 declare
 	details jsonb := jsonb_build_object('wording', p_kind) || p_details;
-	wording text := app.notice_texts() ->> (details ->> 'wording');
-	placeholder text;
 	n notices;
 begin
-	foreach placeholder in array '{number,stage,name}'::text[] loop
-		wording := replace(wording, '{{' || placeholder || '}}', coalesce(details ->> placeholder, ''));
-	end loop;
 	insert into notices (workshop_id, user_id, kind, card_id, thread_id, text, details)
-	values (p_workshop, p_user, p_kind, p_card, p_thread, wording, details) returning * into n;
-	perform app.emit('notice.new', '{}', array[p_user], (app.notice_json(n, p_title)
-		|| jsonb_build_object('push', (select p_kind <> all (muted_kinds) from users where id = p_user)))::json);
+	values (p_workshop, p_user, p_kind, p_card, p_thread, app.notice_text(details), details)
+	returning * into n;
+
+	perform app.emit('notice.new', '{}', array[p_user], (
+		app.notice_json(n, p_title) || jsonb_build_object(
+			'push', (select p_kind <> all (muted_kinds) from users where id = p_user)))::json);
 end $$;
 
 create function app.notify_about_card(
@@ -39,21 +46,45 @@ begin
 	return (select count(*) from notices where user_id = request.user_id() and not read);
 end $$;
 
--- Runs under the row policies. With no ids and no thread, it marks all.
-create function app.mark_notices_read(p_ids uuid[], p_thread uuid default null) returns json
-language plpgsql as $$
+-- Takes back a card's unread notices whose details hold `matching`, such as those of one move.
+create function app.withdraw_notices(p_card uuid, matching jsonb) returns void language plpgsql as $$
+declare
+	withdrawn record;
+begin
+	for withdrawn in
+		with gone as (
+			delete from notices where card_id = p_card and not read and details @> matching
+			returning id, user_id)
+		select user_id, array_agg(id) as ids from gone group by user_id
+	loop
+		perform app.emit('notices.withdrawn', '{}', array[withdrawn.user_id],
+			json_build_object('ids', withdrawn.ids));
+	end loop;
+end $$;
+
+-- These run under the row policies. Null `ids` stand for all of the user's notices.
+create function app.announce_notices_read(ids uuid[]) returns json language plpgsql as $$
+declare
+	result json := json_build_object('ids', ids, 'unread', app.unread_notices());
+begin
+	if ids is distinct from '{}' then
+		perform app.emit('notices.read', '{}', array[request.user_id()], result);
+	end if;
+	return result;
+end $$;
+
+-- Marks the notices with these ids, those of a conversation, and the mentions on a card.
+create function app.mark_notices_read(
+	p_ids uuid[], p_thread uuid default null, mentions_on uuid default null)
+returns json language plpgsql as $$
 declare
 	marked uuid[];
-	result json;
 begin
 	with changed as (
 		update notices set read = true
 		where user_id = request.user_id() and not read
-			and (p_ids is null or id = any (p_ids)) and (p_thread is null or thread_id = p_thread)
+			and (id = any (p_ids) or thread_id = p_thread or card_id = mentions_on and kind = 'mention')
 		returning id)
 	select coalesce(array_agg(id), '{}') into marked from changed;
-	result := json_build_object('ids', case when p_ids is not null or p_thread is not null then marked end,
-		'unread', app.unread_notices());
-	if marked <> '{}' then perform app.emit('notices.read', '{}', array[request.user_id()], result); end if;
-	return result;
+	return app.announce_notices_read(marked);
 end $$;

@@ -8,5 +8,6 @@ export const ROUTES = {
 
 export const EVENTS = {
 	"notice.new": MEMBERS,
-	"notices.read": MEMBERS,
+	"notices.read": SIGNED_IN,
+	"notices.withdrawn": MEMBERS,
 };
