@@ -1,6 +1,6 @@
 // A backup is a .tar.gz of manifest.json, tables/NAME.jsonl (a row a line) and files/ATTACHMENT_ID.
 import { createHash } from "node:crypto";
-import { createReadStream } from "node:fs";
+import { createReadStream, existsSync } from "node:fs";
 import { mkdir, readdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { compose } from "node:stream";
@@ -15,9 +15,12 @@ const FOLDERS = ["tables", "files"];
 export const tableFile = (folder, table) => path.join(folder, "tables", `${table}.jsonl`);
 export const attachmentFile = (folder, id) => path.join(folder, "files", path.basename(id));
 
-// Node 24's readline also ends a line at U+2028, which a comment can hold.
-export const readLines = (folder, table) =>
-	compose(createReadStream(tableFile(folder, table)), split());
+/** A table that is newer than the backup has no lines. */
+export function readLines(folder, table) {
+	const file = tableFile(folder, table);
+	// Node 24's readline also ends a line at U+2028, which a comment can hold.
+	return existsSync(file) ? compose(createReadStream(file), split()) : [];
+}
 
 export const prepareFolder = (folder) =>
 	Promise.all(FOLDERS.map((name) => mkdir(path.join(folder, name))));
