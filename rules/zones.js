@@ -1,7 +1,7 @@
 // This build of moment-timezone has no zone data. The server loads all of it, and the app only
 // its workshops' zones, so both read a wall clock by the same table.
 import moment from "moment-timezone/moment-timezone.js";
-import { toMillis } from "./time.js";
+import { HOUR, MINUTE, toMillis } from "./time.js";
 
 const DAY_FORMAT = "YYYY-MM-DD";
 
@@ -15,9 +15,18 @@ export const minutesBehindUtc = (millis, zone) => moment.tz.zone(zone).utcOffset
 
 export const dayOf = (instant, zone) => inZone(instant, zone).format(DAY_FORMAT);
 
-/** An hour that the clocks skip becomes the next; one that happens twice is the first. */
-export const instantAt = (day, hour, zone) =>
-	moment.tz(`${day} ${hour}`, `${DAY_FORMAT} H`, zone).valueOf();
+/**
+ * The instant at which the zone's clocks show what UTC's show at `wallClock`. An hour that the
+ * clocks skip becomes the next; one that happens twice is the first.
+ */
+export const fromWallClock = (wallClock, zone) =>
+	wallClock + moment.tz.zone(zone).parse(wallClock) * MINUTE;
+
+export const instantAt = (day, hour, zone) => fromWallClock(Date.parse(day) + hour * HOUR, zone);
+
+/** Not every zone's hours begin with UTC's. */
+export const startOfHour = (millis, zone) =>
+	millis - ((millis - minutesBehindUtc(millis, zone) * MINUTE) % HOUR);
 
 export const addDays = (day, days) => moment.utc(day).add(days, "days").format(DAY_FORMAT);
 

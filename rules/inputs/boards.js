@@ -9,6 +9,12 @@ const stage = z.object({
 	id: id.optional(),
 	name: requiredText(LIMITS.stageName),
 	assignee_ids: z.array(id).max(100).optional(),
+	usual_hours: z
+		.number("not_usual_hours")
+		.min(0.1, "not_usual_hours")
+		.max(2_000, "not_usual_hours")
+		.nullish()
+		.describe("Working hours that an order usually spends here, waiting included"),
 });
 
 const field = z
@@ -18,6 +24,8 @@ const field = z
 		type: z.enum(FIELD_TYPES),
 		options: z.array(requiredText(LIMITS.fieldLabel)).max(LIMITS.fieldOptions).optional(),
 		required: z.boolean().optional(),
+		on_card: z.boolean().optional(),
+		admins_only: z.boolean().optional(),
 	})
 	// Nobody could enter an order on a board with such a field.
 	.refine(({ type, required, options }) => !(type === "choice" && required && !options?.length), {

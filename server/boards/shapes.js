@@ -8,6 +8,8 @@ const field = object({
 	type: z.enum(FIELD_TYPES),
 	options: array(text),
 	required: flag,
+	on_card: flag,
+	admins_only: flag,
 });
 
 export const layoutShape = named("BoardLayout", {
@@ -17,7 +19,7 @@ export const layoutShape = named("BoardLayout", {
 	version: count,
 	archived: flag,
 	position: count,
-	stages: array(object({ id, name: text, assignee_ids: ids })),
+	stages: array(object({ id, name: text, assignee_ids: ids, usual_hours: z.number().nullable() })),
 	deleted_stages: array(object({ id, name: text })),
 	fields: array(field),
 	deleted_fields: array(field),

@@ -1,6 +1,7 @@
 -- A field that is left out is deleted. Listing a deleted one again restores it with its values.
 create function app.save_fields(b boards, wanted jsonb) returns void language plpgsql as $$
 declare
+	were_on_card uuid[] := app.fields_on_card(b.id);
 	kept uuid[] := '{}';
 	field jsonb;
 	given field_defs;
@@ -11,21 +12,38 @@ begin
 		if given.id is not null then
 			update field_defs set
 				label = given.label, type = given.type, position = cardinality(kept), deleted_at = null,
-				options = coalesce(given.options, options), required = coalesce(given.required, required)
+				options = coalesce(given.options, options), required = coalesce(given.required, required),
+				on_card = coalesce(given.on_card, on_card),
+				admins_only = coalesce(given.admins_only, admins_only)
 			where id = given.id and board_id = b.id
 				and (deleted_at is null or deleted_at > request.now() - app.deleted_field_lifetime())
 			returning id into saved_id;
 			if not found then perform app.refuse('unknown_field'); end if;
 		else
-			insert into field_defs (workshop_id, board_id, label, type, options, required, position)
+			insert into field_defs (
+				workshop_id, board_id, label, type, options, required, on_card, admins_only, position)
 			values (b.workshop_id, b.id, given.label, given.type, coalesce(given.options, '{}'),
-				coalesce(given.required, false), cardinality(kept))
+				coalesce(given.required, false), coalesce(given.on_card, false),
+				coalesce(given.admins_only, false), cardinality(kept))
 			returning id into saved_id;
 		end if;
 		kept := kept || saved_id;
 	end loop;
 	update field_defs set deleted_at = request.now()
 	where board_id = b.id and deleted_at is null and id <> all (kept);
+
+	if app.fields_on_card(b.id) <> were_on_card then
+		update cards set version = version where board_id = b.id and status = 'open';
+	end if;
+end $$;
+
+-- A card's summary goes to everyone who sees the card, so it never holds a field for admins only.
+create function app.fields_on_card(p_board uuid) returns uuid[] language plpgsql stable as $$
+begin
+	return array(
+		select id from field_defs
+		where board_id = p_board and deleted_at is null and on_card and not admins_only
+		order by position);
 end $$;
 
 -- The fields whose type a save would change, each with its distinct values and their counts.

@@ -17,12 +17,16 @@ begin
 
 	for stage in select * from jsonb_array_elements(wanted) loop
 		if stage ? 'id' then
-			update stages set name = stage ->> 'name', position = cardinality(kept)
+			update stages s set
+				name = stage ->> 'name', position = cardinality(kept),
+				usual_hours = (jsonb_populate_record(s, stage)).usual_hours
 			where id = (stage ->> 'id')::uuid and id = any (before) returning id into saved_id;
 			if not found then perform app.refuse('unknown_stage'); end if;
 		else
-			insert into stages (workshop_id, board_id, name, position)
-			values (b.workshop_id, b.id, stage ->> 'name', cardinality(kept)) returning id into saved_id;
+			insert into stages (workshop_id, board_id, name, position, usual_hours)
+			values (b.workshop_id, b.id, stage ->> 'name', cardinality(kept),
+				(stage ->> 'usual_hours')::float8)
+			returning id into saved_id;
 		end if;
 		kept := kept || saved_id;
 		if stage ? 'assignee_ids' then
