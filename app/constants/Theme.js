@@ -12,9 +12,11 @@ const PALETTES = {
 		onBrand: "#0C0F17",
 		brandTint: "#0C2538",
 		good: "#34D399",
-		soon: "#F59E0B",
+		soon: "#FBBF24",
 		soonStrip: "#F59E0B",
-		soonTint: "#33270F",
+		// Any darkened amber is brown, so this is nearly grey, and the strip carries the colour.
+		soonTint: "#2A2923",
+		onSoon: "#0C0F17",
 		late: "#F87171",
 		lateStrip: "#EF4444",
 		lateTint: "#3A161B",
@@ -36,6 +38,7 @@ const PALETTES = {
 		soon: "#B45309",
 		soonStrip: "#F59E0B",
 		soonTint: "#FEF5D0",
+		onSoon: "#0F172A",
 		late: "#B91C1C",
 		lateStrip: "#DC2626",
 		lateTint: "#FEE2E2",
@@ -44,25 +47,42 @@ const PALETTES = {
 	},
 };
 
-const TYPE = { tiny: 11, small: 13, body: 15, lead: 17, heading: 20, title: 24, display: 30 };
+// A finger may be in a glove. A mouse at a desk needs less, and its user wants more in view.
+const SIZES = {
+	finger: {
+		touch: { main: 56, other: 48 },
+		type: { tiny: 11, small: 13, body: 15, lead: 17, heading: 20, title: 24, display: 30 },
+	},
+	mouse: {
+		touch: { main: 40, other: 36 },
+		type: { tiny: 11, small: 13, body: 14, lead: 15, heading: 18, title: 20, display: 28 },
+	},
+};
 
 const TEXT_SCALES = { normal: 1, large: 1.25 };
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32 };
 export const RADIUS = { sm: 6, md: 10, lg: 14, xl: 18, xxl: 24, round: 999 };
 /** Sized for gloves. */
-export const TOUCH = { main: 56, other: 48 };
+export const TOUCH = SIZES.finger.touch;
 export const WIDE_FROM = 600;
-export const READING_WIDTH = 760;
+export const DESK_FROM = 1100;
+/** How wide a screen's content may grow. */
+export const CONTENT_WIDTH = { reading: 760, broad: 1360, full: "100%" };
 /** A code scans only as dark on light, whatever the theme. */
 export const QR_COLORS = { ink: "#000000", paper: "#FFFFFF" };
 
-export function buildTheme(mode, textSize) {
+export function buildTheme({ mode, textSize, isWide, isDesk, hasMouse }) {
 	const scale = TEXT_SCALES[textSize];
+	const { touch, type } = isDesk && hasMouse ? SIZES.mouse : SIZES.finger;
+
 	return {
 		dark: mode === "dark",
+		isWide,
+		isDesk,
 		scale,
+		touch,
 		type: Object.fromEntries(
-			Object.entries(TYPE).map(([name, size]) => [name, Math.round(size * scale)]),
+			Object.entries(type).map(([name, size]) => [name, Math.round(size * scale)]),
 		),
 		colors: PALETTES[mode],
 	};

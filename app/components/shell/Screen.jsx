@@ -3,11 +3,11 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SPACE, TOUCH } from "../../constants/Theme";
+import { CONTENT_WIDTH, SPACE, TOUCH } from "../../constants/Theme";
 import { themedStyles, useIsWide } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { IconButton } from "../ui/Button";
-import { layout, Reading, Row, Stack } from "../ui/Layout";
+import { ContentWidth, layout, Reading, Row, Stack } from "../ui/Layout";
 import { KeyboardAvoidingView, View } from "../ui/primitives";
 import Text, { Heading } from "../ui/Text";
 import StatusLines from "./StatusLines";
@@ -15,6 +15,7 @@ import StatusLines from "./StatusLines";
 /**
  * A screen's frame. `entry` is what it shows, whose age is told when offline. A tab's first screen
  * `isHome` and has the menu in place of Back. `overTabs` says that the tab bar is below it.
+ * Content keeps to a width that reads well, unless the screen `isBroad` or `isFullWidth`.
  */
 export default function Screen({
 	title,
@@ -23,6 +24,7 @@ export default function Screen({
 	entry,
 	isHome,
 	overTabs = isHome,
+	isBroad,
 	isFullWidth,
 	children,
 }) {
@@ -32,7 +34,7 @@ export default function Screen({
 	const insets = useSafeAreaInsets();
 	const workshop = useWorkshop();
 	const hasTopBar = useIsWide() && Boolean(workshop);
-	const Width = isFullWidth ? Stack : Reading;
+	const width = isFullWidth ? "full" : isBroad ? "broad" : "reading";
 
 	useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -48,35 +50,37 @@ export default function Screen({
 			keyboardVerticalOffset={hasTopBar ? insets.top + TOUCH.main + SPACE.lg : 0}
 			style={layout.grow}
 		>
-			<View style={[layout.grow, clearOfBars]}>
-				<Width gap="none">
-					<Row gap="none" style={[styles.head, isHome && styles.homeHead]}>
-						{!isHome && (
-							<IconButton icon="arrow-back" label={t("Back")} onPress={navigation.goBack} />
-						)}
-						<Stack grow gap="none" style={!actions && styles.titleAlone}>
-							<Heading level={1} size={isHome ? "title" : "heading"} lines={2}>
-								{title || " "}
-							</Heading>
-							{subtitle ? (
-								<Text size="small" tone="muted" lines={1}>
-									{subtitle}
-								</Text>
+			<ContentWidth value={CONTENT_WIDTH[width]}>
+				<View style={[layout.grow, clearOfBars]}>
+					<Reading gap="none">
+						<Row gap="none" style={[styles.head, isHome && styles.homeHead]}>
+							{!isHome && (
+								<IconButton icon="arrow-back" label={t("Back")} onPress={navigation.goBack} />
+							)}
+							<Stack grow gap="none" style={!actions && styles.titleAlone}>
+								<Heading level={1} size={isHome ? "title" : "heading"} lines={2}>
+									{title || " "}
+								</Heading>
+								{subtitle ? (
+									<Text size="small" tone="muted" lines={1}>
+										{subtitle}
+									</Text>
+								) : null}
+							</Stack>
+							{actions}
+							{isHome && workshop && !hasTopBar ? (
+								<IconButton
+									icon="menu"
+									label={t("Menu")}
+									onPress={() => navigation.navigate("Menu")}
+								/>
 							) : null}
-						</Stack>
-						{actions}
-						{isHome && workshop && !hasTopBar ? (
-							<IconButton
-								icon="menu"
-								label={t("Menu")}
-								onPress={() => navigation.navigate("Menu")}
-							/>
-						) : null}
-					</Row>
-					<StatusLines entry={entry} />
-				</Width>
-				{children}
-			</View>
+						</Row>
+						<StatusLines entry={entry} />
+					</Reading>
+					{children}
+				</View>
+			</ContentWidth>
 		</KeyboardAvoidingView>
 	);
 }
@@ -107,9 +111,9 @@ export function Footer({ children }) {
 	);
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, touch }) => ({
 	head: {
-		minHeight: TOUCH.main + SPACE.sm,
+		minHeight: touch.other + SPACE.lg,
 		paddingHorizontal: SPACE.xs,
 		paddingVertical: SPACE.xs,
 	},

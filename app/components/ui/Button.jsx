@@ -1,5 +1,5 @@
 import { ActivityIndicator } from "react-native";
-import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
+import { RADIUS, SPACE } from "../../constants/Theme";
 import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
 import Icon from "./Icon";
 import { View } from "./primitives";
@@ -52,7 +52,7 @@ export function IconButton({ icon, tone = "text", kind, ...props }) {
 	const styles = useStyles();
 	return (
 		<Touchable style={[styles.iconButton, kind && [styles[kind], styles.large]]} {...props}>
-			<Icon name={icon} size={24} tone={kind ? TONES[kind] : tone} />
+			<Icon name={icon} size={22} tone={kind ? TONES[kind] : tone} />
 		</Touchable>
 	);
 }
@@ -68,32 +68,32 @@ export function FloatingAdd(props) {
 
 const centred = { alignItems: "center", justifyContent: "center" };
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, touch }) => ({
 	button: {
 		...centred,
 		flexDirection: "row",
 		gap: SPACE.sm,
 		maxWidth: "100%",
-		minHeight: TOUCH.other,
+		minHeight: touch.other,
 		paddingHorizontal: SPACE.lg,
 		paddingVertical: SPACE.xs,
-		borderRadius: RADIUS.lg,
+		borderRadius: RADIUS.md,
 	},
 	words: { flexShrink: 1 },
 	grow: { flexGrow: 1, flexShrink: 1 },
-	main: { minHeight: TOUCH.main, backgroundColor: colors.brand },
-	other: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.line },
+	main: { minHeight: touch.main, backgroundColor: colors.brand },
+	other: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.edge },
 	quiet: { paddingHorizontal: SPACE.md },
 	danger: { borderWidth: 1, borderColor: colors.late },
-	iconButton: { ...centred, width: TOUCH.other, height: TOUCH.other, borderRadius: RADIUS.lg },
-	large: { width: TOUCH.main, height: TOUCH.main },
+	iconButton: { ...centred, width: touch.other, height: touch.other, borderRadius: RADIUS.md },
+	large: { width: touch.main, height: touch.main },
 	floating: {
 		...centred,
 		position: "absolute",
 		right: SPACE.lg,
 		bottom: SPACE.lg,
-		width: 64,
-		height: 64,
+		width: touch.main + SPACE.sm,
+		height: touch.main + SPACE.sm,
 		borderRadius: RADIUS.round,
 		backgroundColor: colors.brand,
 		boxShadow: `0 4px 12px ${colors.backdrop}`,

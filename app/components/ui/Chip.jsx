@@ -1,5 +1,5 @@
 import { Platform } from "react-native";
-import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
+import { RADIUS, SPACE } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/theme/useTheme";
 import Icon from "./Icon";
 import { Row, Stack } from "./Layout";
@@ -14,7 +14,7 @@ const STATE_OF = {
 	radio: "aria-checked",
 };
 
-/** A pill that is on or off. */
+/** A filter or a choice, which is on or off. It is round, where a button is square. */
 export default function Chip({
 	icon,
 	iconTone,
@@ -38,7 +38,7 @@ export default function Chip({
 		>
 			{icon ? <Icon name={icon} size={18} tone={iconTone ?? (isOn ? "brand" : "muted")} /> : null}
 			{label ? (
-				<Text bold lines={1} tone={isOn ? "brand" : "text"}>
+				<Text bold={isOn} lines={1} tone={isOn ? "brand" : "text"}>
 					{label}
 				</Text>
 			) : null}
@@ -81,20 +81,19 @@ export function CountBadge({ count, style }) {
 	);
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, touch }) => ({
 	chip: {
 		flexDirection: "row",
 		alignItems: "center",
 		justifyContent: "center",
 		gap: SPACE.xs + 2,
-		minHeight: TOUCH.other,
-		minWidth: TOUCH.other,
+		minHeight: touch.other,
+		minWidth: touch.other,
 		maxWidth: "100%",
 		paddingHorizontal: SPACE.md,
-		borderRadius: RADIUS.xl,
+		borderRadius: RADIUS.round,
 		borderWidth: 1,
 		borderColor: colors.line,
-		backgroundColor: colors.raised,
 	},
 	on: { borderColor: colors.brand, backgroundColor: colors.brandTint },
 	badge: {

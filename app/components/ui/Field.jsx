@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput } from "react-native-paper";
-import { RADIUS, TOUCH } from "../../constants/Theme";
+import { RADIUS } from "../../constants/Theme";
 import { usePaperTheme } from "../../hooks/theme/usePaperTheme";
 import { themedStyles } from "../../hooks/theme/useTheme";
 import { IconButton } from "./Button";
@@ -71,9 +71,9 @@ export function PasswordField({ isNew, ...props }) {
 	);
 }
 
-const useStyles = themedStyles(({ colors, type }) => ({
+const useStyles = themedStyles(({ colors, type, touch }) => ({
 	input: { flex: 1, minWidth: 0, fontSize: type.lead, backgroundColor: colors.card },
-	oneLine: { height: TOUCH.other },
+	oneLine: { height: touch.other },
 	manyLines: { paddingTop: 12, paddingBottom: 12, maxHeight: 160 },
 	outline: { borderRadius: RADIUS.md },
 }));

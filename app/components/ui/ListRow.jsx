@@ -1,5 +1,5 @@
-import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
-import { themedStyles } from "../../hooks/theme/useTheme";
+import { RADIUS, SPACE } from "../../constants/Theme";
+import { themedStyles, useIsDesk } from "../../hooks/theme/useTheme";
 import Avatar from "./Avatar";
 import Icon from "./Icon";
 import { Stack } from "./Layout";
@@ -7,7 +7,10 @@ import { View } from "./primitives";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-/** A line of a list, which leads with a `person`'s avatar or an `icon`. `isCard` sets it on a page. */
+/**
+ * A line of a list, which leads with a `person`'s avatar or an `icon`. `isCard` sets it on a page,
+ * where at a desk its title and detail share one line.
+ */
 export default function ListRow({
 	icon,
 	iconTone,
@@ -21,18 +24,19 @@ export default function ListRow({
 	...props
 }) {
 	const styles = useStyles();
+	const isOneLine = useIsDesk() && isCard && !children;
 	const Frame = props.onPress ? Touchable : View;
 	return (
 		<Frame style={[styles.row, isCard && styles.card]} {...props}>
 			{person ? (
-				<Avatar name={person} size="large" />
+				<Avatar name={person} size={isOneLine ? "small" : "large"} />
 			) : (
 				icon && <Icon name={icon} size={22} tone={iconTone} />
 			)}
-			<Stack grow gap="none">
+			<Stack grow gap="none" style={isOneLine && styles.oneLine}>
 				<Text bold={!isQuiet}>{title}</Text>
 				{detail ? (
-					<Text size="small" tone="muted" lines={3}>
+					<Text size="small" tone="muted" lines={isOneLine ? 1 : 3} grow={isOneLine}>
 						{detail}
 					</Text>
 				) : null}
@@ -47,12 +51,14 @@ export default function ListRow({
 	);
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-	row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, minHeight: TOUCH.other },
+const useStyles = themedStyles(({ colors, isDesk, touch }) => ({
+	row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, minHeight: touch.other },
+	oneLine: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
 	card: {
-		padding: SPACE.md,
-		minHeight: TOUCH.main,
-		borderRadius: RADIUS.lg,
+		paddingHorizontal: SPACE.md,
+		paddingVertical: isDesk ? SPACE.xs : SPACE.md,
+		minHeight: touch.main,
+		borderRadius: isDesk ? RADIUS.md : RADIUS.lg,
 		borderWidth: 1,
 		borderColor: colors.line,
 		backgroundColor: colors.card,

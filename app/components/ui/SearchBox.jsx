@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput } from "react-native";
 import { LIMITS } from "../../../rules/limits.js";
-import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
+import { RADIUS, SPACE } from "../../constants/Theme";
 import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
 import { IconButton } from "./Button";
 import Icon from "./Icon";
@@ -37,10 +37,10 @@ export default function SearchBox({ label, value, onChange, style, ...props }) {
 	);
 }
 
-const useStyles = themedStyles(({ colors, type }) => ({
+const useStyles = themedStyles(({ colors, type, touch }) => ({
 	box: {
 		paddingLeft: SPACE.md,
-		borderRadius: RADIUS.xl,
+		borderRadius: RADIUS.md,
 		borderWidth: 1,
 		borderColor: colors.line,
 		backgroundColor: colors.card,
@@ -49,7 +49,7 @@ const useStyles = themedStyles(({ colors, type }) => ({
 	input: {
 		flex: 1,
 		minWidth: 0,
-		height: TOUCH.other,
+		height: touch.other - 2,
 		outlineStyle: "solid",
 		outlineWidth: 0,
 		fontSize: type.lead,

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { fold } from "../../../rules/text.js";
-import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
+import { RADIUS, SPACE } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/theme/useTheme";
 import Icon from "./Icon";
 import Labelled from "./Labelled";
@@ -98,12 +98,12 @@ export default function Select({ options, value, onChange, ...props }) {
 	);
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, touch }) => ({
 	box: {
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACE.xs,
-		minHeight: TOUCH.other,
+		minHeight: touch.other,
 		paddingHorizontal: SPACE.md,
 		borderRadius: RADIUS.md,
 		borderWidth: 1,

@@ -1,7 +1,7 @@
 import { themedStyles } from "../../hooks/theme/useTheme";
 import { Text as NativeText } from "./primitives";
 
-const TONES = ["text", "muted", "brand", "onBrand", "good", "soon", "late", "onLate"];
+const TONES = ["text", "muted", "brand", "onBrand", "good", "soon", "onSoon", "late", "onLate"];
 
 export default function Text({
 	size = "body",

@@ -7,6 +7,7 @@ export const environment = {
 	locale: new Intl.DateTimeFormat().resolvedOptions().locale,
 	canChooseServer: true,
 	canUseCamera: true,
+	hasMouse: false,
 	openSettings: () => Linking.openSettings(),
 	/** A buzz that gloves can feel. A phone without one is no fault. */
 	confirmByTouch: () =>

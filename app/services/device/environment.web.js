@@ -9,6 +9,7 @@ export const environment = {
 	locale: navigator.language,
 	canChooseServer: false,
 	canUseCamera: isSecureContext,
+	hasMouse: !matchMedia("(pointer: coarse)").matches,
 	openSettings: null,
 	confirmByTouch() {},
 	reload: () => location.reload(),
