@@ -10,17 +10,17 @@ const MIGRATIONS = fileURLToPath(new URL("migrations/*.sql", import.meta.url)).r
 const INSUFFICIENT_PRIVILEGE = "42501";
 
 /** Brings the tables up to date, all migrations or none, and then the routines. */
-export async function migrate(runScript) {
-	await inTurn(runScript, migrateTables);
+export async function migrate(runScript, migrationPattern = MIGRATIONS) {
+	await inTurn(runScript, () => migrateTables(runScript, migrationPattern));
 	// A transaction of their own, as a new value of an enum cannot be used before it is committed.
-	await inTurn(runScript, installRoutines);
+	await inTurn(runScript, () => installRoutines(runScript));
 }
 
 // The lock makes servers that start together do the work once.
 async function inTurn(runScript, work) {
 	await runScript("begin; select pg_advisory_xact_lock(0, 0)");
 	try {
-		await work(runScript);
+		await work();
 		await runScript("commit");
 	} catch (error) {
 		await runScript("rollback");
@@ -29,10 +29,10 @@ async function inTurn(runScript, work) {
 	}
 }
 
-async function migrateTables(runScript) {
+async function migrateTables(runScript, migrationPattern) {
 	const postgrator = new Postgrator({
 		driver: "pg",
-		migrationPattern: MIGRATIONS,
+		migrationPattern,
 		schemaTable: "public.schema_version",
 		newline: "LF",
 		execQuery: runScript,

@@ -1,9 +1,11 @@
 // What earlier releases stored has to open for good. Mend the server, and never a fixture.
 import assert from "node:assert/strict";
-import { readFile } from "node:fs/promises";
+import { cp, readFile, writeFile } from "node:fs/promises";
 import { test } from "node:test";
 import { fileURLToPath } from "node:url";
 import { start } from "../../database/embedded.js";
+import { migrate } from "../../database/migrate.js";
+import { connect } from "../../database/postgres.js";
 import { client, PASSWORD } from "../support/client.js";
 import { emptyInstallation, onCluster } from "../support/databases.js";
 import { runCommand } from "../support/process.js";
@@ -95,4 +97,39 @@ test("a backup of 1.0.0 restores, with its files", async (t) => {
 	assert.equal(stdout, "Restored Test Works as it was at 2027-01-04T09:00:00.000Z.", stderr);
 	const { url } = await assertFirstShop(await serve(t, { installation }));
 	assert.equal(await (await fetch(url)).text(), "drawing \0 bytes");
+});
+
+test("an ordinary migration runs on a database of 1.0.0", async (t) => {
+	const { environment, remove } = await emptyInstallation();
+	await loadDump(environment, await readFile(fixture("1.0.0/database.sql"), "utf8"));
+
+	const migrations = `${environment.DATA_DIR}/migrations`;
+	await cp(new URL("../../database/migrations", import.meta.url), migrations, { recursive: true });
+	const tables = ["cards", "stage_moves", "time_logs", "notices", "stage_deadlines"];
+	await writeFile(
+		`${migrations}/999.do.later.sql`,
+		`alter type move_kind add value 'later';
+		update stage_deadlines set card_id = card_id;
+		${tables.map((table) => `alter table ${table} add added text not null default '';`).join("")}
+		alter table cards alter title type varchar(500);`,
+	);
+
+	const { DATABASE_URL, DATA_DIR } = environment;
+	const driver = await (DATABASE_URL ? connect(DATABASE_URL, console) : start(DATA_DIR, console));
+	t.after(() => driver.close().then(remove));
+	const { rows } = await driver.withScripts(async (runScript) => {
+		await migrate(runScript, `${migrations}/*.sql`);
+		return runScript("select count(added)::int from cards where app.iso(created_at) > ''");
+	});
+	assert.deepEqual(rows, [{ count: 3 }]);
+});
+
+test("summaries are derived again when the routines have changed", async (t) => {
+	const installation = await emptyInstallation();
+	const dump = await readFile(fixture("1.0.0/database.sql"), "utf8");
+	await loadDump(
+		installation.environment,
+		`${dump}; alter table public.cards disable trigger derive; update public.cards set summary = '{}'`,
+	);
+	await assertFirstShop(await serve(t, { installation, environment: { LOG_LEVEL: "silent" } }));
 });
