@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { DAY, HOUR, MINUTE } from "../rules/time.js";
+import { eventually } from "../server/tests/support/eventually.js";
 import { openShop } from "../server/tests/support/shop.js";
 import { isColoured } from "./support/page.js";
 import { useStage } from "./support/stage.js";
@@ -19,7 +20,7 @@ story(
 			prepare,
 			timezoneId: "Australia/Sydney",
 		});
-		await user.reads("card-1", /Due in 25 h\s+Wed 12 Mar, 14:45 UTC\+05:45/);
+		await user.reads("card-1", /Wed 12 Mar, 14:45 UTC\+05:45/);
 		await user.context.setOffline(true);
 
 		for (const [passes, colour] of [
@@ -34,6 +35,43 @@ story(
 		await user.page.getByRole("img", { name: "1 late" }).waitFor();
 	},
 );
+
+story("a device's clock is put right with a board open, and no colour changes", async () => {
+	server.setTime(MORNING);
+	const { owner, board, cut, addCard } = await openShop(server);
+	await addCard({ schedule: [dueIn(server, cut, -0.5)] });
+	await addCard({ schedule: [dueIn(server, cut, 0.5)] });
+	const prepare = (page) => page.clock.install({ time: server.now() + HOUR });
+	const user = await open(owner, `boards/${board.id}`, { prepare });
+	await user.isLive();
+
+	async function setDeviceClock(error) {
+		await user.page.clock.setSystemTime(server.now() + error);
+		await user.page.clock.runFor(11_000);
+		await isColoured(user.card(1), "red");
+		await isColoured(user.card(2), "amber");
+	}
+	await setDeviceClock(0);
+	await setDeviceClock(3 * HOUR);
+	await user.context.setOffline(true);
+	await setDeviceClock(-HOUR);
+	await setDeviceClock(0);
+});
+
+story("offline, My jobs and Workload show the orders of a board that was opened", async () => {
+	const { an, board } = await shopWithEveryColour();
+	const user = await open(an, `boards/${board.id}`);
+	await user.isLive();
+	await eventually(async () => assert.match(await user.stored(), /board-lists/));
+	await user.page.route(/\/(me|boards|workshops)\b/, (route) =>
+		route.request().resourceType() === "fetch" ? route.abort() : route.continue(),
+	);
+
+	await user.go("jobs");
+	await user.lists(null, [4, 2]);
+	await user.go("workload");
+	await user.reads("load-Cut", /4$/);
+});
 
 story(
 	"on the real clock a card turns red by itself, and joins the late filter and the Boards tab's count",

@@ -1,6 +1,11 @@
 import { DAY, HOUR, MINUTE, toMillis } from "./time.js";
 
 const DUE_SOON_WINDOW = 24 * HOUR;
+const UNITS = [
+	{ unit: "d", length: DAY },
+	{ unit: "h", length: HOUR },
+	{ unit: "min", length: MINUTE },
+];
 
 /** The colour of a deadline: "normal", "soon" (amber) or "late" (red). */
 export function deadlineState(dueAt, now) {
@@ -34,13 +39,17 @@ export function countStates(deadlines, now) {
 	return counts;
 }
 
-/** The distance between two instants, in the unit that a person would say it in. */
+/**
+ * The time between two instants, rounded down. A lone hour or day would hide too much, so what is
+ * over comes with it as `rest`.
+ */
 export function distance(from, to) {
-	const span = Math.abs(toMillis(to) - toMillis(from));
-	const minutes = Math.max(1, Math.round(span / MINUTE));
-	if (minutes < 60) return { amount: minutes, unit: "min" };
-	if (span < 2 * DAY) return { amount: Math.round(span / HOUR), unit: "h" };
-	return { amount: Math.round(span / DAY), unit: "d" };
+	const span = Math.max(MINUTE, Math.abs(toMillis(to) - toMillis(from)));
+	const [largest, next] = UNITS.filter(({ length }) => length <= span);
+	const amount = Math.floor(span / largest.length);
+	const over = next && amount === 1 ? Math.floor((span - largest.length) / next.length) : 0;
+
+	return { amount, unit: largest.unit, rest: over ? { amount: over, unit: next.unit } : null };
 }
 
 /** Earliest deadline first, undated cards last, then by number. */

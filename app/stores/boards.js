@@ -1,4 +1,5 @@
 import { boardService } from "../services/boards";
+import { offlineCopies } from "../services/storage";
 import { reusing, withCard } from "./card-events";
 import { createServerCache } from "./server-cache";
 import { throttled } from "./throttled";
@@ -15,6 +16,19 @@ export const boards = createServerCache({
 		return { ...sameLayout, cards: reusing(shown?.cards, board.cards) };
 	},
 });
+
+/** The first open order on this device that `isWanted`, as `{ card, board }`. It needs no connection. */
+export async function findOnDevice(isWanted) {
+	const kept = (await offlineCopies.keys()).filter((key) => key.startsWith("boards/"));
+	const ids = new Set([...boards.keys(), ...kept.map((key) => key.split("/")[1])]);
+
+	for (const id of ids) {
+		const board = boards.get(id) ?? (await offlineCopies.read(`boards/${id}`))?.data;
+		const card = board?.cards.find((each) => isWanted(each, board));
+		if (card) return { card, board };
+	}
+	return null;
+}
 
 function applyBoard(board) {
 	boards.set(board.id, board);

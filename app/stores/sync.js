@@ -1,9 +1,10 @@
 // Catching up after a gap in the live events, and dropping what the user may no longer read.
 import { cardService } from "../services/cards";
+import { onClockJump } from "../services/clock";
 import { isLive, joinWorkshops, reopenSocket } from "../services/socket";
 import { offlineCopies } from "../services/storage";
 import { account, ME } from "./account";
-import { boards } from "./boards";
+import { boardLists, boards } from "./boards";
 import { INBOX, notices } from "./notices";
 import { refreshAlarms, registerForPush } from "./push";
 import { eachCache, forget } from "./server-cache";
@@ -30,6 +31,8 @@ const tendInBackground = () =>
 
 export const wake = () => (isLive() ? catchUp() : reopenSocket());
 
+onClockJump(() => ownId() && wake());
+
 /** Keeps offline copies fresh, and drops cards that left the user's sight while they were away. */
 async function refreshCache() {
 	const keys = (await offlineCopies.keys()).map((key) => key.split("/"));
@@ -39,6 +42,8 @@ async function refreshCache() {
 	const { ids: visible } = cardIds.length ? await cardService.stillVisible(cardIds) : {};
 	for (const id of cardIds) if (!visible.includes(id)) forget(id, "card_hidden");
 	for (const id of idsOf("boards")) if (!boards.isShown(id)) await boards.load(id);
+	// Without its list, a board that was opened by a link could not be found again offline.
+	for (const id of workshopIds()) if (!boardLists.get(id)) await boardLists.load(id);
 }
 
 const grantsOf = (me) =>

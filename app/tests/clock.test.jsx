@@ -110,6 +110,19 @@ test("a deadline that passed while the phone slept shows on waking", async () =>
 	expect(screen.getByText("2 h late")).toBeOnTheScreen();
 });
 
+test.each([
+	["fast", HOUR],
+	["slow", -HOUR],
+])("a clock that was an hour %s is put right, and no colour changes", async (_, error) => {
+	setClocks(NOW + error);
+	await show([NOW - HOUR / 2, NOW + HOUR / 2]);
+
+	jest.setSystemTime(NOW);
+	await act(() => jest.advanceTimersByTimeAsync(20_000));
+	expect(screen.getByText("30 min late")).toBeOnTheScreen();
+	expect(screen.getByText("Due in 29 min")).toBeOnTheScreen();
+});
+
 test("the server's time is known after a restart with no connection", async () => {
 	setClocks(NOW + 3 * HOUR);
 	await jest.advanceTimersByTimeAsync(0);

@@ -66,17 +66,21 @@ test("counts follow the colours", () => {
 	assert.deepEqual(countStates(deadlines, at(DUE)), { normal: 2, soon: 1, late: 1 });
 });
 
-test("a distance is said in minutes, hours or days", () => {
-	for (const [from, amount, unit] of [
-		["2026-03-10T15:00:00.001Z", 1, "min"],
-		["2026-03-10T14:01:00Z", 59, "min"],
-		["2026-03-10T14:00:20Z", 1, "h"],
-		["2026-03-10T10:00:00Z", 5, "h"],
-		["2026-03-10T17:00:00Z", 2, "h"],
-		["2026-03-08T16:00:00Z", 47, "h"],
-		["2026-03-08T15:00:00Z", 2, "d"],
+test("a distance never overstates, and a plain card never reads 24 h", () => {
+	const said = (gap) => (gap ? `${gap.amount} ${gap.unit} ${said(gap.rest)}`.trim() : "");
+	for (const [from, words] of [
+		["2026-03-10T15:00:00.001Z", "1 min"],
+		["2026-03-10T14:00:20Z", "59 min"],
+		["2026-03-10T14:00:00Z", "1 h"],
+		["2026-03-10T13:29:00Z", "1 h 31 min"],
+		["2026-03-10T09:01:00Z", "5 h"],
+		["2026-03-10T17:00:00Z", "2 h"],
+		["2026-03-09T15:00:01Z", "23 h"],
+		["2026-03-09T14:40:00Z", "1 d"],
+		["2026-03-08T16:00:00Z", "1 d 23 h"],
+		["2026-03-07T16:00:00Z", "2 d"],
 	])
-		assert.deepEqual(distance(from, DUE), { amount, unit }, from);
+		assert.equal(said(distance(from, DUE)), words, from);
 });
 
 test("a column sorts by deadline, undated cards last, then by number", () => {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { byDeadline } from "../../../rules/deadlines.js";
-import { useOpenCards } from "../../hooks/workload/useWorkload";
+import { useOpenCards } from "../../hooks/board/useOpenCards";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import OrderList from "../board/OrderList";
 import Screen from "../shell/Screen";

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useOpenCards, useWorkload } from "../../hooks/workload/useWorkload";
+import { useOpenCards } from "../../hooks/board/useOpenCards";
+import { useWorkload } from "../../hooks/workload/useWorkload";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import OrderList from "../board/OrderList";
 import Screen, { Page } from "../shell/Screen";
