@@ -93,7 +93,7 @@ describe.each([
 });
 
 test("one timer serves thirty cards, and only the one that turns is redrawn", async () => {
-	await show(Array.from({ length: 30 }, (_, index) => NOW + 15_000 + index * 72 * HOUR));
+	await show(Array.from({ length: 30 }, (_, index) => NOW + 15_000 + index * 72.001 * HOUR));
 	expect(jest.getTimerCount()).toBe(1);
 	pass(15_000);
 	expect(drawn).toEqual([]);
