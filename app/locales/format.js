@@ -29,7 +29,8 @@ export function formatInstant(instant, zone) {
 
 export const formatSpan = (from, to) => formatDistance(distance(from, to));
 
-export function formatDistance({ amount, unit }) {
+export function formatDistance({ amount, unit, rest }) {
+	if (rest) return `${formatDistance({ amount, unit })} ${formatDistance(rest)}`;
 	if (unit === "min") return t("{{amount}} min", { amount });
 	return unit === "h" ? t("{{amount}} h", { amount }) : t("{{amount}} d", { amount });
 }

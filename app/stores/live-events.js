@@ -8,7 +8,7 @@ import { applyLayoutToCards, applySummary, cards } from "./cards";
 import { applyComment } from "./comments";
 import { applyMessage, applyThreadRead } from "./messages";
 import { applyNotice, applyNoticesRead, dropNotices, retitleNotices } from "./notices";
-import { openCards, placeInLists } from "./orders";
+import { placeInLists } from "./orders";
 import { refreshAlarmsSoon } from "./push";
 import { catchUp } from "./sync";
 import { invites, members, purchases } from "./team";
@@ -35,7 +35,7 @@ const LIVE_EVENTS = {
 	"card.created": ON_CARD,
 	"card.changed": ON_CARD,
 	"card.moved": ON_CARD,
-	"board.changed": [applyLayout, applyLayoutToCards, invalidateByWorkshop(openCards)],
+	"board.changed": [applyLayout, applyLayoutToCards],
 
 	"comment.new": [applyComment],
 	"comment.changed": [applyComment],
