@@ -22,8 +22,8 @@ export function unreachable() {
 	return new ApiError(0, { reason: "offline", message: "The server cannot be reached" });
 }
 
-export const authorization = () =>
-	apiSettings.token ? { authorization: `Bearer ${apiSettings.token}` } : {};
+export const authorization = (token = apiSettings.token) =>
+	token ? { authorization: `Bearer ${token}` } : {};
 
 export function withQuery(path, query) {
 	const given = Object.entries(query).filter(([, value]) => value != null);
@@ -45,8 +45,7 @@ export function settle(status, text, token = apiSettings.token) {
 	throw new ApiError(status, body);
 }
 
-async function send(method, path, body, { timeLimit = TIME_LIMIT, asBytes = false } = {}) {
-	const { token } = apiSettings;
+async function send(token, method, path, body, { timeLimit = TIME_LIMIT, asBytes = false } = {}) {
 	const abort = new AbortController();
 	const timer = setTimeout(() => abort.abort(), timeLimit);
 	const sentAt = Date.now();
@@ -55,7 +54,7 @@ async function send(method, path, body, { timeLimit = TIME_LIMIT, asBytes = fals
 	try {
 		response = await fetch(apiSettings.serverUrl + path, {
 			method,
-			headers: { ...authorization(), ...(body && { "content-type": "application/json" }) },
+			headers: { ...authorization(token), ...(body && { "content-type": "application/json" }) },
 			body: body && JSON.stringify(body),
 			signal: abort.signal,
 		});
@@ -70,11 +69,21 @@ async function send(method, path, body, { timeLimit = TIME_LIMIT, asBytes = fals
 	return settle(response.status, text, token);
 }
 
-export const http = {
-	get: (path, query = {}) => send("GET", withQuery(path, query)),
-	post: (path, body = {}) => send("POST", path, body),
-	put: (path, body) => send("PUT", path, body),
-	patch: (path, body) => send("PATCH", path, body),
-	delete: (path, body) => send("DELETE", path, body),
-	download: (path) => send("GET", path, undefined, { timeLimit: 20 * TIME_LIMIT, asBytes: true }),
-};
+const requestsWith = (tokenNow) => ({
+	get token() {
+		return tokenNow();
+	},
+	get: (path, query = {}) => send(tokenNow(), "GET", withQuery(path, query)),
+	post: (path, body = {}) => send(tokenNow(), "POST", path, body),
+	put: (path, body) => send(tokenNow(), "PUT", path, body),
+	patch: (path, body) => send(tokenNow(), "PATCH", path, body),
+	delete: (path, body) => send(tokenNow(), "DELETE", path, body),
+	download: (path) =>
+		send(tokenNow(), "GET", path, undefined, { timeLimit: 20 * TIME_LIMIT, asBytes: true }),
+});
+
+/** Requests as whoever is signed in. */
+export const http = requestsWith(() => apiSettings.token);
+
+/** Requests with another token, such as a station's or that of someone who has left it. */
+export const httpAs = (token) => requestsWith(() => token);

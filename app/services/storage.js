@@ -16,8 +16,8 @@ export function chooseAccount(userId) {
 	waiting.clear();
 }
 
-function shelf(name) {
-	const prefix = () => `${account}/${name}/`;
+function shelf(name, userId) {
+	const prefix = () => `${userId ?? account}/${name}/`;
 	const fullKeys = async (start = prefix()) =>
 		(await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(start));
 	return {
@@ -40,6 +40,7 @@ function shelf(name) {
 }
 
 export const outboxShelf = shelf("outbox");
+export const outboxShelfOf = (userId) => shelf("outbox", userId);
 export const draftShelf = shelf("drafts");
 export const receiptShelf = shelf("receipts");
 const cacheShelf = shelf("cache");

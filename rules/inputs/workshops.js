@@ -5,6 +5,7 @@ import { PRO_MONTHS } from "../plans.js";
 import { fold } from "../text.js";
 import { email } from "./accounts.js";
 import { day, id, requiredText } from "./basics.js";
+import { calendarInput } from "./calendar.js";
 
 const name = requiredText(LIMITS.name);
 const role = z.enum(["admin", "member"]);
@@ -12,7 +13,10 @@ const stageIds = z.array(id).max(5_000);
 
 export const workshopInput = z.object({ id: id.optional(), name, time_zone: requiredText(64) });
 
-export const workshopChangeInput = workshopInput.omit({ id: true }).partial();
+export const workshopChangeInput = workshopInput
+	.omit({ id: true })
+	.extend({ calendar: calendarInput })
+	.partial();
 
 export const workshopDeletionInput = z.object({ name });
 

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { readdir } from "node:fs/promises";
 import { test } from "node:test";
+import { DEFAULT_CALENDAR } from "../../rules/calendar.js";
 import { DAY } from "../../rules/time.js";
 import { client, fileForm, signUp } from "./support/client.js";
 import { useServer } from "./support/server.js";
@@ -137,4 +138,17 @@ test("the owner deletes a workshop by typing its name, and nothing of it stays",
 			table,
 		);
 	assert.ok(!(await readdir(server.services.files.locate("workshops"))).includes(id));
+});
+
+test("a calendar starts as Monday to Friday, is changed by admins, and outlasts other changes", async () => {
+	const { owner, path } = await openShop(server);
+	assert.deepEqual((await owner.call(`GET ${path}`)).calendar, DEFAULT_CALENDAR);
+
+	const calendar = { days: [2, 6], opens: "07:30", closes: "15:00", closed_days: ["2027-03-10"] };
+	await owner.call(`PATCH ${path}`, { calendar });
+	await owner.refused("400 invalid closes_too_early", `PATCH ${path}`, {
+		calendar: { ...calendar, closes: "07:00" },
+	});
+
+	assert.deepEqual((await owner.call(`PATCH ${path}`, { name: "Renamed" })).calendar, calendar);
 });

@@ -3,8 +3,8 @@ import { id } from "../../rules/inputs/basics.js";
 import * as inputs from "../../rules/inputs/workshops.js";
 import { sql } from "../database/sql.js";
 import * as shapes from "../http/shapes.js";
-import { createWorkshop, deleteWorkshop, readOwnWorkshops } from "./workshops.js";
-import { requireZone, withZoneData, zoneNames } from "./zones.js";
+import { changeWorkshop, createWorkshop, deleteWorkshop, readOwnWorkshops } from "./workshops.js";
+import { withZoneData, zoneNames } from "./zones.js";
 import { workshopShape } from "./shapes.js";
 
 export function workshopRoutes(route, services) {
@@ -41,14 +41,11 @@ export function workshopRoutes(route, services) {
 	route(
 		"PATCH /workshops/:id",
 		{
-			summary: "Change the name or time zone (admins)",
+			summary: "Change the name, time zone or calendar (admins)",
 			body: inputs.workshopChangeInput,
 			gives: workshopShape,
 		},
-		({ db, params, body: { name, time_zone: zone } }) =>
-			db
-				.value(sql`select app.change_workshop(${params.id}, ${name}, ${zone && requireZone(zone)})`)
-				.then(withZoneData),
+		({ db, params, body }) => changeWorkshop(db, params.id, body),
 	);
 
 	route(

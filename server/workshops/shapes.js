@@ -1,4 +1,4 @@
-import { array, count, id, instant, named, text } from "../http/shapes.js";
+import { array, count, id, instant, named, object, text } from "../http/shapes.js";
 import { planName, planShape } from "../plans/shapes.js";
 import { memberShape } from "../team/shapes.js";
 
@@ -7,6 +7,12 @@ export const workshopShape = named("Workshop", {
 	name: text,
 	time_zone: text,
 	zone_data: text.describe("The zone's offsets, in moment-timezone's packed form"),
+	calendar: object({
+		days: array(count).describe("1 is Monday and 7 is Sunday"),
+		opens: text,
+		closes: text,
+		closed_days: array(text),
+	}),
 	created_at: instant,
 	plan: planName,
 	trial_ends_at: instant,

@@ -27,6 +27,11 @@ export async function createWorkshop(db, { id = randomUUID(), name, time_zone })
 	);
 }
 
+export async function changeWorkshop(db, id, { name, time_zone: zone, calendar }) {
+	const change = JSON.stringify({ name, time_zone: zone && requireZone(zone), calendar });
+	return withZoneData(await db.value(sql`select app.change_workshop(${id}, ${change})`));
+}
+
 export async function deleteWorkshop(db, { files, archives, log }, id, typedName) {
 	await db.json(sql`select app.delete_workshop(${id}, ${typedName})`);
 	// The workshop is gone either way, so a storage fault is the operator's to see.

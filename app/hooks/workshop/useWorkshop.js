@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { createContext, use, useEffect, useMemo } from "react";
 import { useStore } from "zustand";
+import { calendarOf } from "../../../rules/calendar.js";
 import { addZone } from "../../../rules/zones.js";
 import { account, ME, selectWorkshop } from "../../stores/account";
 import { showLimit } from "../../stores/useOverlays";
@@ -34,6 +35,7 @@ function describeWorkshop(userId, workshop, zones) {
 		id: workshop.id,
 		name: workshop.name,
 		zone: workshop.time_zone,
+		calendar: calendarOf(workshop),
 		plan,
 		me,
 		isAdmin,

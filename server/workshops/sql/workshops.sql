@@ -25,12 +25,14 @@ end $$;
 create function app.workshop_json(p_workshop uuid) returns json language plpgsql as $$
 begin
 	perform app.require_role(p_workshop, 'member');
+
 	return (
 		select json_build_object(
-			'id', w.id, 'name', w.name, 'time_zone', w.time_zone, 'created_at', app.iso(w.created_at),
+			'id', w.id, 'name', w.name, 'time_zone', w.time_zone, 'calendar', w.calendar,
+			'created_at', app.iso(w.created_at),
 			'trial_ends_at', app.iso(w.trial_ends_at), 'pro_expires_at', app.iso(w.pro_expires_at),
-			'plan', plan -> 'plan', 'max_boards', plan -> 'boards' -> 'max', 'max_seats', plan -> 'seats' -> 'max',
-			'plan_status', plan,
+			'plan', plan -> 'plan', 'plan_status', plan,
+			'max_boards', plan -> 'boards' -> 'max', 'max_seats', plan -> 'seats' -> 'max',
 			'people', (select json_agg(member order by m.joined_at, m.handle)
 				from memberships m, app.member_json(m) member where m.workshop_id = w.id))
 		from workshops w, app.read_plan(w.id) plan where w.id = p_workshop);
@@ -50,14 +52,19 @@ begin
 	return app.workshop_json(p_id);
 end $$;
 
-create function app.change_workshop(p_id uuid, p_name text, p_time_zone text) returns json
+create function app.change_workshop(p_id uuid, change jsonb) returns json
 language plpgsql security definer as $$
 declare
 	changed json;
 begin
 	perform app.claim_workshop(p_id, 'admin');
-	update workshops set name = coalesce(p_name, name), time_zone = coalesce(p_time_zone, time_zone)
+
+	update workshops set
+		name = coalesce(change ->> 'name', name),
+		time_zone = coalesce(change ->> 'time_zone', time_zone),
+		calendar = coalesce(change -> 'calendar', calendar)
 	where id = p_id;
+
 	changed := app.workshop_json(p_id);
 	perform app.emit('workshop.changed', array[p_id], app.member_ids(p_id), changed);
 	return changed;
