@@ -25,5 +25,7 @@ export const LIMITS = {
 };
 
 export const UNDO_WINDOW = 5 * MINUTE;
+/** How long comments and files still arrive after their order has left the sender's sight. */
+export const LATE_WINDOW = 7 * 24 * HOUR;
 export const INVITE_LIFETIME = 7 * 24 * HOUR;
 export const DELETED_FIELD_LIFETIME = 30 * 24 * HOUR;

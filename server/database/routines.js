@@ -5,6 +5,7 @@ import pg from "pg";
 import {
 	DELETED_FIELD_LIFETIME,
 	INVITE_LIFETIME,
+	LATE_WINDOW,
 	LIMITS,
 	UNDO_WINDOW,
 } from "../../rules/limits.js";
@@ -26,6 +27,7 @@ const CONSTANTS = {
 	trial_length: interval(TRIAL_LENGTH),
 	invite_lifetime: interval(INVITE_LIFETIME),
 	undo_window: interval(UNDO_WINDOW),
+	late_window: interval(LATE_WINDOW),
 	deleted_field_lifetime: interval(DELETED_FIELD_LIFETIME),
 	final_reminder_lead: interval(FINAL_REMINDER_LEAD),
 	flagged_entry_minutes: ["int", String(LIMITS.flaggedEntryMinutes)],
