@@ -1,7 +1,7 @@
 import { toIso } from "../../rules/time.js";
 import { Refusal } from "../errors.js";
 import { explainFailure } from "./failures.js";
-import { sql } from "./sql.js";
+import { asRows, sql } from "./sql.js";
 import { BEGIN, COMMIT, rolledBackOnFailure } from "./transactions.js";
 
 const BEGIN_SNAPSHOT = sql`begin isolation level repeatable read`;
@@ -10,10 +10,16 @@ const TAKE_EVENTS = sql`select current_setting('request.events', true)`;
 const parse = (text) => (text ? JSON.parse(text) : null);
 const explain = (error) => Promise.reject(explainFailure(error));
 
+const readers = (json) => ({
+	json,
+	value: (statement) => json(statement).then(parse),
+	rows: (statement) => json(asRows(statement)).then(parse),
+});
+
 /**
  * The ways into the database, over either driver. Each gives a scope with `json` (one statement,
- * its JSON as text), `value` (the same, parsed) and `transaction`. Live events that a transaction
- * queued go to `onEvents` once it has committed.
+ * its one cell of JSON as text), `value` (the same, parsed), `rows` (a query's rows as objects) and
+ * `transaction`. Live events that a transaction queued go to `onEvents` once it has committed.
  */
 export function createDatabase(driver, { now, onEvents }) {
 	const announce = (events) => events && onEvents(JSON.parse(`[${events.slice(1)}]`));
@@ -33,8 +39,7 @@ export function createDatabase(driver, { now, onEvents }) {
 					rolledBackOnFailure(send, async () => {
 						await send([snapshot ? BEGIN_SNAPSHOT : BEGIN, enter()]);
 						const step = async (statement) => (await send([statement]))[0];
-						const value = (statement) => step(statement).then(parse);
-						const outcome = await work({ json: step, value });
+						const outcome = await work(readers(step));
 						return [outcome, ...(await send([TAKE_EVENTS, COMMIT]))];
 					}),
 				)
@@ -43,17 +48,17 @@ export function createDatabase(driver, { now, onEvents }) {
 			return result;
 		}
 
-		return { json, value: (statement) => json(statement).then(parse), transaction };
+		return { ...readers(json), transaction };
 	}
 
 	/** Under the row policies and the grants. Without a `userId`, the policies show no row. */
 	const restricted = (actor, { userId = "", tokenHash = "" } = {}) =>
 		scope(
-			() => sql`select set_config('role', 'pg_database_owner', true),
+			() => sql`select array[set_config('role', 'pg_database_owner', true),
 				set_config('request.now', ${toIso(now())}, true),
 				set_config('request.actor', ${actor}, true),
 				set_config('request.user_id', ${userId}, true),
-				set_config('request.token_hash', ${tokenHash}, true)`,
+				set_config('request.token_hash', ${tokenHash}, true)]`,
 		);
 
 	return {
@@ -61,10 +66,11 @@ export function createDatabase(driver, { now, onEvents }) {
 		asSession: (tokenHash, purpose = "session") =>
 			scope(() => {
 				if (!tokenHash) throw new Refusal("signed_out");
-				return sql`select set_config('role', 'pg_database_owner', true),
+				return sql`select array[set_config('role', 'pg_database_owner', true),
 					set_config('request.now', ${toIso(now())}, true),
 					set_config('request.actor', 'user', true),
-					set_config('request.user_id', app.session_user_id(${tokenHash}, ${purpose})::text, true)`;
+					set_config('request.user_id',
+						app.session_user_id(${tokenHash}, ${purpose})::text, true)]`;
 			}),
 
 		/** A user whom the server has identified itself. */
@@ -81,8 +87,8 @@ export function createDatabase(driver, { now, onEvents }) {
 
 		/** Past the row policies and the plan's limits. For the command line, backups and upgrades. */
 		operator: scope(
-			() => sql`select set_config('request.now', ${toIso(now())}, true),
-				set_config('request.actor', 'operator', true)`,
+			() => sql`select array[set_config('request.now', ${toIso(now())}, true),
+				set_config('request.actor', 'operator', true)]`,
 		),
 
 		embedded: driver.embedded,
