@@ -12,6 +12,10 @@ export const LIMITS = {
 	customer: 200,
 	phone: 40,
 	note: 2_000,
+	reference: 60,
+	description: 10_000,
+	reason: 200,
+	cardsAtOnce: 200,
 	message: 10_000,
 	handle: 30,
 	email: 254,
@@ -25,6 +29,7 @@ export const LIMITS = {
 };
 
 export const UNDO_WINDOW = 5 * MINUTE;
+export const PROMISE_CORRECTION_WINDOW = 15 * MINUTE;
 /** How long comments and files still arrive after their order has left the sender's sight. */
 export const LATE_WINDOW = 7 * 24 * HOUR;
 export const INVITE_LIFETIME = 7 * 24 * HOUR;

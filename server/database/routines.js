@@ -7,6 +7,7 @@ import {
 	INVITE_LIFETIME,
 	LATE_WINDOW,
 	LIMITS,
+	PROMISE_CORRECTION_WINDOW,
 	UNDO_WINDOW,
 } from "../../rules/limits.js";
 import { NOTICE_TEXTS } from "../../rules/notices.js";
@@ -27,6 +28,7 @@ const CONSTANTS = {
 	trial_length: interval(TRIAL_LENGTH),
 	invite_lifetime: interval(INVITE_LIFETIME),
 	undo_window: interval(UNDO_WINDOW),
+	promise_correction_window: interval(PROMISE_CORRECTION_WINDOW),
 	late_window: interval(LATE_WINDOW),
 	deleted_field_lifetime: interval(DELETED_FIELD_LIFETIME),
 	final_reminder_lead: interval(FINAL_REMINDER_LEAD),
