@@ -6,12 +6,16 @@ const READINGS = [
 	{ decimal: ",", pattern: /^[+-]?(\d*|[1-9]\d{0,2}([. ']\d{3})+)(,\d+)?$/ },
 ];
 
+// A sign such as € or US$, or the letters that stand for one, at either end.
+const SIGN = String.raw`(?:[A-Z]{0,2}\p{Sc}|EUR|USD|GBP|CHF|VND|VNĐ|đ|kr\.?|zł|Kč)`;
+const CURRENCY = new RegExp(String.raw`^([+−-]?)${SIGN}\s*|${SIGN}$`, "iu");
+
 /**
- * Reads a number as people type it, into `{ value }` or `{ reason }`. Text such as 1,234 reads
+ * Reads a number or an amount as people type it, into `{ value }` or `{ reason }`. 1,234 reads
  * two ways, and is taken only where its separator is the device's `decimalSeparator`.
  */
 export function readNumber(input, decimalSeparator) {
-	const text = input.normalize("NFKC").trim().replace("−", "-");
+	const text = withoutCurrency(plain(input)).replace("−", "-");
 	const digits = text.replace(/\D/g, "").length;
 	const readings = READINGS.filter(({ pattern }) => digits > 0 && pattern.test(text)).map(
 		({ decimal }) => ({
@@ -30,10 +34,7 @@ export function readNumber(input, decimalSeparator) {
 
 /** Reads hours typed as 1.5, 1,5 or 1:30 into `{ value }` in minutes, or `{ reason }`. */
 export function readHours(input) {
-	const text = input
-		.normalize("NFKC")
-		.replace(/\s*h?\s*$/i, "")
-		.trim();
+	const text = plain(input).replace(/\s*h$/i, "");
 	const clock = /^(\d+)\s*[:h]\s*([0-5]\d)$/i.exec(text);
 	const decimal = /^\d*[.,]?\d+$/.test(text) && Number(text.replace(",", "."));
 	// toFixed drops the binary residue that would round 4.15 h up to 250 minutes.
@@ -42,3 +43,9 @@ export function readHours(input) {
 		? { value: minutes }
 		: { reason: "not_hours" };
 }
+
+/** Full-width digits and odd spaces become plain ones. 5² and ½ stay, and so are no number. */
+const plain = (text) => text.replace(/\P{No}+/gu, (run) => run.normalize("NFKC")).trim();
+
+/** An amount without its currency, as in €12, 12,50 EUR or -$5. */
+const withoutCurrency = (text) => text.trim().replace(CURRENCY, "$1").trim();

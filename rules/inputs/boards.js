@@ -17,12 +17,19 @@ const stage = z.object({
 		.describe("Working hours that an order usually spends here, waiting included"),
 });
 
+const option = requiredText(LIMITS.fieldLabel);
+
 const field = z
 	.object({
 		id: id.optional(),
 		label: requiredText(LIMITS.fieldLabel),
 		type: z.enum(FIELD_TYPES),
-		options: z.array(requiredText(LIMITS.fieldLabel)).max(LIMITS.fieldOptions).optional(),
+		options: z.array(option).max(LIMITS.fieldOptions).optional(),
+		renamed_options: z
+			.array(z.object({ from: option, to: option }))
+			.max(LIMITS.fieldOptions)
+			.optional()
+			.describe("Orders follow these. Left out, an option in the place of a dropped one renames it"),
 		required: z.boolean().optional(),
 		on_card: z.boolean().optional(),
 		admins_only: z.boolean().optional(),
@@ -57,5 +64,5 @@ export const boardChangeInput = z.object({
 	clear_values: z
 		.boolean()
 		.optional()
-		.describe("Agrees to clear values that a new type cannot hold"),
+		.describe("Agrees to clear or rewrite values that a new type cannot hold as they are"),
 });

@@ -18,7 +18,7 @@ test("hours are typed as a decimal or as a clock, and round up to a minute", () 
 });
 
 test("anything else is not hours", () => {
-	for (const text of ["", "0", "0:00", "-1", "1:75", "1:5", "1.2.3", "1e2", "soon", "1000.1"])
+	for (const text of ["", "0", "0:00", "-1", "1:75", "1:5", "1.2.3", "1e2", "soon", "5²", "1000.1"])
 		assert.deepEqual(readHours(text), { reason: "not_hours" }, text);
 });
 
@@ -35,6 +35,12 @@ test("a number that reads one way is taken on any device", () => {
 		["1,234,567", 1234567],
 		["1 234", 1234],
 		["１２", 12],
+		["€12", 12],
+		["1.250,00\u00a0€", 1250],
+		["-$1,250.50", -1250.5],
+		["US$ 5", 5],
+		["12,50 EUR", 12.5],
+		["1.500.000đ", 1500000],
 	])
 		assert.deepEqual(readNumber(text), { value }, text);
 });
@@ -48,6 +54,6 @@ test("a number that reads two ways is taken only with the device's decimal separ
 });
 
 test("words, and more digits than stay exact, are not a number", () => {
-	for (const text of ["", "-", "12 kg", "1e3", "1,2,3", "Infinity", "1234567890123456"])
+	for (const text of ["", "-", "12 kg", "5²", "1½", "€", "$5€", "1$2", "1e3", "1,2,3", "Infinity", "1234567890123456"])
 		assert.deepEqual(readNumber(text, "."), { reason: "not_a_number" }, text);
 });

@@ -4,14 +4,14 @@ import { boardChangeInput, boardInput } from "../../rules/inputs/boards.js";
 import { relayed, sql } from "../database/sql.js";
 import { wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
-import { changeBoard } from "./change-board.js";
+import { changeBoard, previewChange } from "./change-board.js";
 import { listBoards } from "./list-boards.js";
-import { layoutShape } from "./shapes.js";
+import { effectsShape, layoutShape } from "./shapes.js";
 import { boardShape, summaryShape } from "../cards/shapes.js";
 
 const { array, count } = shapes;
 
-export function boardRoutes(route, { now }) {
+export function boardRoutes(route, { database, now }) {
 	route(
 		"GET /workshops/:id/boards",
 		{
@@ -57,7 +57,17 @@ export function boardRoutes(route, { now }) {
 			body: boardChangeInput,
 			gives: boardShape,
 		},
-		({ db, params, body }) => changeBoard(db, params.id, body),
+		({ db, params, body }) => changeBoard(database, db, params.id, body),
+	);
+
+	route(
+		"POST /boards/:id/preview",
+		{
+			summary: "What a change to a board would do to its orders (admins). Nothing is saved",
+			body: boardChangeInput,
+			gives: effectsShape,
+		},
+		({ db, params, body }) => previewChange(database, db, params.id, body),
 	);
 
 	route(

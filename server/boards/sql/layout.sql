@@ -23,7 +23,8 @@ language sql stable as $$
 	) stages, (
 		select
 			json_agg(app.field_json(f) order by position) filter (where deleted_at is null) as live,
-			json_agg(app.field_json(f) order by deleted_at)
+			json_agg(app.field_json(f)::jsonb || jsonb_build_object('replaced_by', replaced_by)
+				order by deleted_at)
 				filter (where deleted_at > request.now() - app.deleted_field_lifetime()) as deleted
 		from field_defs f
 		where board_id = b.id and (not admins_only

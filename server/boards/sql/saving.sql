@@ -27,10 +27,18 @@ begin
 	return b;
 end $$;
 
+create function app.board_to_change(p_id uuid, p_version int) returns json
+language plpgsql security definer as $$
+begin
+	return app.board_json(app.claim_board(p_id, p_version));
+end $$;
+
 create function app.change_board(p_id uuid, input jsonb, conversions jsonb) returns void
 language plpgsql security definer as $$
 declare
 	before boards := app.claim_board(p_id, (input ->> 'version')::int);
+	stages_before uuid[] := app.stage_order(p_id);
+	on_card_before uuid[] := app.fields_on_card(p_id);
 	b boards;
 begin
 	update boards set
@@ -38,14 +46,26 @@ begin
 		archived = coalesce((input ->> 'archived')::boolean, archived),
 		version = version + 1
 	where id = p_id returning * into b;
+
 	if before.archived and b.archived and input ?| '{name,stages,fields}' then
 		perform app.refuse('board_archived');
 	end if;
 
+	perform app.keep_field_copy((conversion ->> 'id')::uuid, (conversion ->> 'keptIn')::uuid)
+	from jsonb_array_elements(conversions) conversion where conversion ? 'keptIn';
+
 	if input ? 'stages' then perform app.save_stages(b, input -> 'stages'); end if;
 	if input ? 'fields' then perform app.save_fields(b, input -> 'fields'); end if;
-	perform app.convert_values(b, conversions);
+
+	if conversions <> '[]'
+		or (app.stage_order(p_id), app.fields_on_card(p_id)) <> (stages_before, on_card_before)
+	then
+		perform app.start_sweep(b, jsonb_strip_nulls(
+			jsonb_build_object('conversions', nullif(conversions, '[]'), 'stages', stages_before)));
+	end if;
+
 	perform app.announce_board(b.id);
+
 	if b.archived <> before.archived then
 		perform app.stop_stranded_timers(b.workshop_id);
 		perform app.announce_plan(b.workshop_id);

@@ -1,6 +1,35 @@
 create function app.stage_order(p_board uuid) returns uuid[] language plpgsql stable as $$
 begin
-	return array(select id from stages where board_id = p_board and deleted_at is null order by position);
+	return array(
+		select id from stages where board_id = p_board and deleted_at is null order by position);
+end $$;
+
+-- How many open orders would lose a planned step, pass a stage by or meet one again, if the board's
+-- present stages became `wanted`.
+create function app.stage_effects(p_board uuid, wanted uuid[]) returns json
+language plpgsql stable as $$
+declare
+	before uuid[] := app.stage_order(p_board);
+begin
+	return (
+		with changes as (
+			select here,
+				array_agg(other) filter (where was_ahead and is_ahead is null) as deleted,
+				array_agg(other) filter (where was_ahead and not is_ahead) as passed,
+				array_agg(other) filter (where not was_ahead and is_ahead) as repeated
+			from unnest(wanted) here, unnest(before) other, lateral (select
+				array_position(before, other) > array_position(before, here) as was_ahead,
+				array_position(wanted, other) > array_position(wanted, here) as is_ahead) places
+			group by here)
+		select json_build_object(
+			'losing_a_step', count(*) filter (where deleted is not null and (
+				select true from stage_deadlines d
+				where d.card_id = c.id and d.stage_id = any (deleted)
+					and (d.due_at is not null or d.holder_id is not null) limit 1)),
+			'passing_a_stage', count(*) filter (where passed is not null),
+			'repeating_a_stage', count(*) filter (where repeated is not null))
+		from cards c join changes on here = c.stage_id
+		where c.board_id = p_board and c.status = 'open');
 end $$;
 
 create function app.save_stages(b boards, wanted jsonb) returns void language plpgsql as $$
@@ -36,8 +65,6 @@ begin
 	end loop;
 
 	perform app.delete_stage(s) from stages s where id = any (before) and id <> all (kept);
-	-- Which stages count as later ones has changed, and the trigger works that out again.
-	if kept <> before then update cards set version = version where board_id = b.id and status = 'open'; end if;
 end $$;
 
 create function app.set_assignees(b boards, p_stage uuid, user_ids uuid[]) returns void
@@ -47,7 +74,10 @@ declare
 begin
 	perform app.require_members(b.workshop_id, user_ids);
 	delete from stage_assignees where stage_id = p_stage;
-	for m in select * from memberships where workshop_id = b.workshop_id and user_id = any (user_ids) loop
+
+	for m in
+		select * from memberships where workshop_id = b.workshop_id and user_id = any (user_ids)
+	loop
 		insert into stage_assignees values (b.workshop_id, p_stage, m.user_id);
 		insert into stage_access values (b.workshop_id, m.id, p_stage) on conflict do nothing;
 		if found then perform app.announce_member(m.id); end if;
@@ -56,12 +86,15 @@ end $$;
 
 create function app.delete_stage(s stages) returns void language plpgsql as $$
 declare
-	held int := (select count(*) from cards where board_id = s.board_id and status = 'open' and stage_id = s.id);
+	held int := (
+		select count(*) from cards where board_id = s.board_id and status = 'open' and stage_id = s.id);
 	lost memberships;
 begin
 	if held > 0 then
-		perform app.refuse('stage_has_cards', jsonb_build_object('stage', s.name, 'stage_id', s.id, 'count', held));
+		perform app.refuse('stage_has_cards',
+			jsonb_build_object('stage', s.name, 'stage_id', s.id, 'count', held));
 	end if;
+
 	update stages set deleted_at = request.now() where id = s.id;
 	delete from stage_assignees where stage_id = s.id;
 	for lost in

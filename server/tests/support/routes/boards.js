@@ -17,6 +17,11 @@ export const ROUTES = {
 		})),
 		spoils: true,
 	},
+	"POST /boards/:id/preview": onBoard(ADMINS, ({ board }) => ({
+		version: board.version,
+		stages: board.stages.toReversed(),
+		fields: board.fields.map((field) => ({ ...field, type: "date" })),
+	})),
 	"GET /workshops/:id/open-cards": inWorkshop(MEMBERS),
 };
 
