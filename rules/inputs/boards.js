@@ -29,7 +29,9 @@ const field = z
 			.array(z.object({ from: option, to: option }))
 			.max(LIMITS.fieldOptions)
 			.optional()
-			.describe("Orders follow these. Left out, an option in the place of a dropped one renames it"),
+			.describe(
+				"Orders follow these. Left out, an option in the place of a dropped one renames it",
+			),
 		required: z.boolean().optional(),
 		on_card: z.boolean().optional(),
 		admins_only: z.boolean().optional(),

@@ -21,7 +21,8 @@ export default {
 	conflict: {
 		stage_has_cards: "{{stage}} cannot be deleted while it holds open orders ({{count}})",
 		last_stage: "A board needs at least one stage. Open orders on it: {{count}}",
-		values_cleared: "The new type of {{labels}} would change values. Cleared: {{count}}, rewritten: {{rewritten}}",
+		values_cleared:
+			"The new type of {{labels}} would change values. Cleared: {{count}}, rewritten: {{rewritten}}",
 		board_archived: "This board is archived, so it is read-only",
 	},
 };

@@ -54,6 +54,19 @@ test("a number that reads two ways is taken only with the device's decimal separ
 });
 
 test("words, and more digits than stay exact, are not a number", () => {
-	for (const text of ["", "-", "12 kg", "5²", "1½", "€", "$5€", "1$2", "1e3", "1,2,3", "Infinity", "1234567890123456"])
+	for (const text of [
+		"",
+		"-",
+		"12 kg",
+		"5²",
+		"1½",
+		"€",
+		"$5€",
+		"1$2",
+		"1e3",
+		"1,2,3",
+		"Infinity",
+		"1234567890123456",
+	])
 		assert.deepEqual(readNumber(text, "."), { reason: "not_a_number" }, text);
 });

@@ -15,7 +15,9 @@ export async function changeBoard(database, db, boardId, change) {
 	const keepingOldValues = conversions.map((conversion) =>
 		conversion.renames ? conversion : { ...conversion, keptIn: randomUUID() },
 	);
-	await db.json(sql`select app.change_board(${boardId}, ${change}, ${JSON.stringify(keepingOldValues)})`);
+	await db.json(
+		sql`select app.change_board(${boardId}, ${change}, ${JSON.stringify(keepingOldValues)})`,
+	);
 	await sweepBoard(database, boardId);
 
 	return db.json(sql`select app.read_board(${boardId})`);
@@ -43,7 +45,13 @@ async function settledBoard(database, db, boardId, version) {
 /** The fields whose change of type would clear or rewrite values, with the newest such orders. */
 async function lossesOf(db, board, conversions) {
 	const retyped = conversions.filter(({ renames }) => !renames);
-	const losses = retyped.map(({ id, label }) => ({ id, label, cleared: 0, rewritten: 0, orders: [] }));
+	const losses = retyped.map(({ id, label }) => ({
+		id,
+		label,
+		cleared: 0,
+		rewritten: 0,
+		orders: [],
+	}));
 
 	for await (const { number, values } of valuesOf(db, board, retyped)) {
 		retyped.forEach((conversion, index) => {
@@ -52,7 +60,10 @@ async function lossesOf(db, board, conversions) {
 
 			const field = losses[index];
 			field[loss] += 1;
-			field.orders = [{ number, from: values[field.id], to: value }, ...field.orders].slice(0, NAMED_ORDERS);
+			field.orders = [{ number, from: values[field.id], to: value }, ...field.orders].slice(
+				0,
+				NAMED_ORDERS,
+			);
 		});
 	}
 

@@ -24,7 +24,9 @@ export const layoutShape = named("BoardLayout", {
 	fields: array(field),
 	deleted_fields: array(
 		field.extend({
-			replaced_by: id.nullable().describe("The field whose values these were, before its type changed"),
+			replaced_by: id
+				.nullable()
+				.describe("The field whose values these were, before its type changed"),
 		}),
 	),
 });
@@ -41,7 +43,9 @@ export const effectsShape = object({
 			label: text,
 			cleared: count,
 			rewritten: count,
-			orders: array(object({ number: count, from: value, to: value.nullable() })).describe("The newest 20"),
+			orders: array(object({ number: count, from: value, to: value.nullable() })).describe(
+				"The newest 20",
+			),
 		}),
 	),
 });

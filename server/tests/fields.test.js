@@ -38,7 +38,11 @@ test("a change of type first names the field and the orders that it would clear 
 	const { owner, board, field, values, change } = await shopWithValues({ type: "text" }, TYPED);
 	const input = { version: 1, fields: [{ ...field, type: "number" }] };
 
-	const refusal = await owner.refused("409 conflict values_cleared", `PATCH /boards/${board.id}`, input);
+	const refusal = await owner.refused(
+		"409 conflict values_cleared",
+		`PATCH /boards/${board.id}`,
+		input,
+	);
 	assert.match(refusal.message, /Size.*Cleared: 2, rewritten: 2/);
 	assert.deepEqual(refusal.fields[0].orders, [
 		{ number: 6, from: "+4917155501", to: 4917155501 },
@@ -46,7 +50,10 @@ test("a change of type first names the field and the orders that it would clear 
 		{ number: 4, from: "5²", to: null },
 		{ number: 3, from: "1,234", to: null },
 	]);
-	assert.deepEqual((await owner.call(`POST /boards/${board.id}/preview`, input)).fields, refusal.fields);
+	assert.deepEqual(
+		(await owner.call(`POST /boards/${board.id}/preview`, input)).fields,
+		refusal.fields,
+	);
 	assert.deepEqual(await values(), TYPED);
 
 	await change({ type: "number" });
@@ -54,7 +61,10 @@ test("a change of type first names the field and the orders that it would clear 
 });
 
 test("changing the type back restores the old values, except where a newer one was entered", async () => {
-	const { owner, board, field, cards, values, change } = await shopWithValues({ type: "text" }, TYPED);
+	const { owner, board, field, cards, values, change } = await shopWithValues(
+		{ type: "text" },
+		TYPED,
+	);
 
 	await change({ type: "number" });
 	await owner.edit(await owner.call(`GET /cards/${cards[3].id}`), { values: { [field.id]: 25 } });
@@ -70,7 +80,9 @@ test("after 30 days the old values are gone", async () => {
 
 	server.advance(30 * DAY);
 	await purge();
-	assert.deepEqual(await server.sql('select "values" from cards where id = $1', cards[0].id), { [field.id]: 742 });
+	assert.deepEqual(await server.sql('select "values" from cards where id = $1', cards[0].id), {
+		[field.id]: 742,
+	});
 
 	await change({ type: "text" });
 	assert.deepEqual(await values(), ["742"]);
@@ -110,7 +122,8 @@ test("a change of type that is cut short goes on from where it stopped", async (
 test("a member's board and its events leave out a field for admins only", async () => {
 	const { owner, board, cut, hire } = await openShop(server);
 	const bao = await hire("Bảo", { stages: [cut] });
-	const live = await bao.connect({ workshop_id: board.workshop_id });
+	const live = await bao.listen({ workshop_id: board.workshop_id });
+	const announced = live.next("board.changed");
 
 	await owner.editBoard(board, {
 		fields: [
@@ -120,7 +133,7 @@ test("a member's board and its events leave out a field for admins only", async 
 	});
 
 	const labels = ({ fields }) => fields.map(({ label }) => label);
-	assert.deepEqual(labels(await live.next("board.changed")), ["Quantity"]);
+	assert.deepEqual(labels(await announced), ["Quantity"]);
 	assert.deepEqual(labels(await bao.call(`GET /boards/${board.id}`)), ["Quantity"]);
 	assert.deepEqual(labels(await owner.call(`GET /boards/${board.id}`)), ["Price", "Quantity"]);
 });
