@@ -13,6 +13,7 @@ import {
 import { NOTICE_TEXTS } from "../../rules/notices.js";
 import { PLAN_LIMITS, PRO_MONTHS, TRIAL_LENGTH } from "../../rules/plans.js";
 import { FINAL_REMINDER_LEAD } from "../../rules/reminders.js";
+import { CLOCK_TOLERANCE } from "../../rules/time.js";
 import { hashToken } from "../tokens.js";
 
 const SERVER = fileURLToPath(new URL("..", import.meta.url));
@@ -32,6 +33,7 @@ const CONSTANTS = {
 	late_window: interval(LATE_WINDOW),
 	deleted_field_lifetime: interval(DELETED_FIELD_LIFETIME),
 	final_reminder_lead: interval(FINAL_REMINDER_LEAD),
+	clock_tolerance: interval(CLOCK_TOLERANCE),
 	flagged_entry_minutes: ["int", String(LIMITS.flaggedEntryMinutes)],
 };
 
