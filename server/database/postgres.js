@@ -1,7 +1,8 @@
 import { createAdapter } from "@socket.io/postgres-adapter";
 import pg from "pg";
 import { OperatorError, Refusal } from "../errors.js";
-import { PLANNER_SETTINGS, statementName } from "./sql.js";
+import { toParameter } from "./parameters.js";
+import { onlyCell, PLANNER_SETTINGS, statementName } from "./sql.js";
 import { BEGIN, COMMIT, rolledBackOnFailure } from "./transactions.js";
 
 const OLDEST_VERSION = 150000;
@@ -66,12 +67,19 @@ async function requireUsableServer(pool) {
 async function send(client, statements) {
 	const results = await Promise.allSettled(
 		statements.map(({ text, values }) =>
-			client.query({ name: statementName(text), text, values, rowMode: "array", types: AS_TEXT }),
+			client.query({
+				name: statementName(text),
+				text,
+				values: values.map(toParameter),
+				rowMode: "array",
+				types: AS_TEXT,
+			}),
 		),
 	);
 	const failure = results.find(({ status }) => status === "rejected");
 	if (failure) rethrow(failure.reason);
-	return results.map(({ value }) => value.rows[0]?.[0] ?? null);
+
+	return results.map(({ value }, n) => onlyCell(value.rows.flat(), statements[n]));
 }
 
 function rethrow(error) {
