@@ -3,9 +3,20 @@ import { LIMITS } from "../limits.js";
 import { NOTICE_KINDS } from "../notices.js";
 import { requiredText, storable } from "./basics.js";
 
-export const email = requiredText(LIMITS.email)
-	.toLowerCase()
-	.regex(z.regexes.unicodeEmail, "bad_email");
+const ADDRESS = /^[^\s@"<>()[\],;:\\]{1,64}@[\p{L}\p{N}\p{M}_-]+(\.[\p{L}\p{N}\p{M}_-]+)*$/u;
+
+/** An address without what copying brings along, as in "Bob <mailto:bob@example.com>,". */
+export const bareAddress = (typed) =>
+	typed
+		.replace(/[\p{Default_Ignorable_Code_Point}\p{Cc}]/gu, "")
+		.replace(/^[^<@]*<([^<>]*)>/, "$1")
+		.replace(/^\s*mailto:([^?]*).*/, "$1")
+		.replace(/[\s,;.]+$/, "")
+		.trim();
+
+const typedEmail = requiredText(LIMITS.email).toLowerCase();
+
+export const email = typedEmail.overwrite(bareAddress).regex(ADDRESS, "bad_email");
 
 // Keyboards differ in how they compose an accented letter, and the password must not.
 const password = storable.normalize("NFC").min(1, "required").max(LIMITS.passwordMax);
@@ -19,7 +30,12 @@ export const signUpInput = z.object({
 	password: newPassword,
 });
 
-export const signInInput = z.object({ email, password });
+export const signInInput = z.object({
+	email: typedEmail.includes("@", "bad_email"),
+	password,
+});
+
+export const changeEmailInput = z.object({ email, password });
 
 export const codeInput = z.object({ code });
 

@@ -6,11 +6,15 @@ export const id = z.guid().toLowerCase();
 
 export const storable = z.string().refine((text) => !/[\0\p{Cs}]/u.test(text), "bad_characters");
 
-/** Trimmed and in NFC, with its length counted in characters. */
+// The last is the empty Braille pattern, which Unicode counts as a symbol.
+const INVISIBLE = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+
+/** Trimmed and in NFC, with its length counted in characters. What shows nothing counts as empty. */
 export const text = (maximum) =>
 	storable
 		.trim()
 		.normalize("NFC")
+		.overwrite((value) => (INVISIBLE.test(value) ? "" : value))
 		.refine((value) => [...value].length <= maximum, { error: "too_long", params: { maximum } })
 		.meta({ maxLength: maximum });
 

@@ -26,7 +26,9 @@ export const inviteInput = z.object({
 	stage_ids: stageIds.default([]),
 });
 
-export const memberChangeInput = z.object({ role, stage_ids: stageIds }).partial();
+export const memberChangeInput = z
+	.object({ role, stage_ids: stageIds, add_stage_ids: stageIds, remove_stage_ids: stageIds })
+	.partial();
 
 export const handleInput = z.object({
 	handle: requiredText(LIMITS.handle)

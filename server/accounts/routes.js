@@ -3,19 +3,17 @@ import * as inputs from "../../rules/inputs/accounts.js";
 import { sql } from "../database/sql.js";
 import * as shapes from "../http/shapes.js";
 import { hashToken } from "../tokens.js";
-import { readOwnWorkshops } from "../workshops/workshops.js";
 import { confirmPassword, replacePassword } from "./passwords.js";
-import { endSession, renewSession } from "./sessions.js";
+import { profileRoutes } from "./profile-routes.js";
+import { endSession } from "./sessions.js";
 import { signIn, signUp } from "./sign-in.js";
-import { answerChallenge, disableTwoFactor, enableTwoFactor } from "./two-factor.js";
-import { sessionShape, userShape } from "./shapes.js";
-import { workshopShape } from "../workshops/shapes.js";
-import { timeLogShape } from "../time/shapes.js";
+import { answerChallenge, disableTwoFactor, enableTwoFactor, renewRecoveryCodes } from "./two-factor.js";
+import { sessionShape } from "./shapes.js";
 
-const { array, count, flag, object, text } = shapes;
+const { array, flag, object, text } = shapes;
 
 export function accountRoutes(route, services) {
-	const { database, live, now, settings } = services;
+	const { database, live, now } = services;
 
 	route(
 		"POST /auth/signup",
@@ -59,6 +57,19 @@ export function accountRoutes(route, services) {
 	);
 
 	route(
+		"POST /auth/totp/recovery-codes",
+		{
+			summary: "Make new recovery codes, in place of the old ones",
+			body: inputs.passwordInput,
+			gives: object({ recovery_codes: array(text) }),
+		},
+		async ({ db, body }) => {
+			await confirmPassword(db, body.password);
+			return renewRecoveryCodes(db);
+		},
+	);
+
+	route(
 		"POST /auth/totp/disable",
 		{ summary: "Turn two-factor off", body: inputs.passwordInput },
 		async ({ db, body }) => {
@@ -77,6 +88,15 @@ export function accountRoutes(route, services) {
 			await confirmPassword(db, body.password);
 			await replacePassword(db, live, body.new_password, tokenHash);
 		},
+	);
+
+	route(
+		"GET /auth/reset/:token",
+		{ summary: "Whose password a reset link sets", open: true, gives: object({ email: text }) },
+		({ params }) =>
+			database
+				.asSession(hashToken(params.token), "reset")
+				.json(sql`select json_build_object('email', app.user_json() -> 'email')`),
 	);
 
 	route(
@@ -99,60 +119,5 @@ export function accountRoutes(route, services) {
 		},
 	);
 
-	route(
-		"GET /me",
-		{
-			summary: "The user and their workshops",
-			gives: object({
-				user: userShape,
-				workshops: array(workshopShape),
-				running_timer: timeLogShape.nullable(),
-				unread_notices: count,
-				public_url: text.nullable(),
-				sandbox_billing: flag,
-			}),
-		},
-		({ db, tokenHash }) =>
-			db.transaction(async (tx) => {
-				await renewSession(tx, tokenHash);
-				const account = await tx.value(sql`
-					select json_build_object('user', app.user_json(), 'unread_notices', app.unread_notices(),
-						'running_timer', (select app.time_log_json(t) from time_logs t
-							where user_id = request.user_id() and ended_at is null))`);
-				return {
-					...account,
-					workshops: await readOwnWorkshops(tx),
-					public_url: settings.PUBLIC_URL ?? null,
-					sandbox_billing: settings.SANDBOX_BILLING,
-				};
-			}),
-	);
-
-	route(
-		"PATCH /me",
-		{
-			summary: "Change the name, or which notices push",
-			body: inputs.profileInput,
-			gives: userShape,
-		},
-		({ db, body }) =>
-			db.transaction(async (tx) => {
-				await tx.json(sql`
-					update users set display_name = coalesce(${body.display_name}, display_name),
-						muted_kinds = coalesce(${body.muted_kinds}, muted_kinds)
-					where id = request.user_id()`);
-				if (body.display_name) await tx.json(sql`select app.announce_own_memberships()`);
-				return tx.json(sql`select app.user_json()`);
-			}),
-	);
-
-	route(
-		"POST /me/push-token",
-		{ summary: "Save this session's push token", body: inputs.pushTokenInput },
-		({ db, body, tokenHash }) =>
-			db.json(sql`
-				insert into push_tokens values (${tokenHash}, request.user_id(), ${body.token})
-				on conflict (session_hash) do update set token = excluded.token
-				where push_tokens.token <> excluded.token`),
-	);
+	profileRoutes(route, services);
 }

@@ -24,6 +24,13 @@ export const renewSession = (tx, tokenHash) =>
 		sql`select app.renew_session(${tokenHash}, make_interval(secs => ${LIFETIMES.session / 1000}))`,
 	);
 
+/** Whoever waits out a lock at the code form can then still answer it. */
+export const holdChallengesUntil = (tx, instant) =>
+	tx.json(sql`
+		update sessions
+		set expires_at = ${instant}::timestamptz + make_interval(secs => ${LIFETIMES.challenge / 1000})
+		where user_id = request.user_id() and purpose = 'challenge' and expires_at > request.now()`);
+
 export const endSession = (db, tokenHash) =>
 	db.json(sql`delete from sessions where token_hash = ${tokenHash}`);
 

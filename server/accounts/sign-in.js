@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { bareAddress } from "../../rules/inputs/accounts.js";
 import { sql } from "../database/sql.js";
 import { Refusal } from "../errors.js";
 import { hashPassword, isRightPassword, readCredentials } from "./passwords.js";
@@ -19,12 +20,15 @@ export async function signUp({ database }, { email, password, display_name }) {
 }
 
 export async function signIn({ database, now }, { email, password }, address) {
-	const userId = await database.visitor.value(sql`select to_json(app.user_id_for(${email}))`);
+	// 1.0.0 stored addresses with whatever was typed around them, so the exact one is tried first.
+	const userId = await database.visitor.value(sql`
+		select to_json(coalesce(app.user_id_for(${email}), app.user_id_for(${bareAddress(email)})))`);
+
 	const db = database.asUser(userId);
 	const passwordHash = await db.value(
 		sql`select to_json(password_hash) from credentials where user_id = request.user_id()`,
 	);
-	if (!(await isRightPassword(db, passwordHash, password, `${email} ${address}`))) {
+	if (!(await isRightPassword(db, passwordHash, password, `${bareAddress(email)} ${address}`))) {
 		throw new Refusal("wrong_credentials");
 	}
 

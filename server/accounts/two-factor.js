@@ -5,7 +5,7 @@ import { sql } from "../database/sql.js";
 import { Refusal } from "../errors.js";
 import { hashToken } from "../tokens.js";
 import { readCredentials } from "./passwords.js";
-import { endSession, openSession } from "./sessions.js";
+import { endSession, holdChallengesUntil, openSession } from "./sessions.js";
 
 const WRONG_CODES_TO_LOCK = 5;
 const LOCK_TIME = 15 * MINUTE;
@@ -42,13 +42,22 @@ async function confirmSecret(tx, { totp_secret: secret }, code, now) {
 	const step = stepOf(secret, code, now);
 	if (step === null) throw new Refusal("wrong_setup_code", { field: "code" });
 
+	await tx.json(sql`
+		update credentials set totp_enabled = true, totp_last_step = ${step}
+		where user_id = request.user_id()`);
+	return renewRecoveryCodes(tx);
+}
+
+export async function renewRecoveryCodes(db) {
 	const codes = Array.from({ length: RECOVERY_CODES }, () =>
 		randomBytes(8).toString("hex").match(/.{4}/g).join("-"),
 	);
-	await tx.json(sql`
-		update credentials set totp_enabled = true, totp_last_step = ${step},
-			recovery_hashes = ${codes.map((recovery) => hashToken(plain(recovery)))}
-		where user_id = request.user_id()`);
+
+	const isSaved = await db.value(sql`
+		update credentials set recovery_hashes = ${codes.map((code) => hashToken(plain(code)))}
+		where user_id = request.user_id() and totp_enabled returning 'true'::json`);
+	if (!isSaved) throw new Refusal("two_factor_not_started");
+
 	return { recovery_codes: codes };
 }
 
@@ -97,5 +106,8 @@ async function countWrongCode(tx, credentials, now) {
 	await tx.json(sql`
 		update credentials set totp_failures = ${failures}, locked_until = ${until}
 		where user_id = request.user_id()`);
-	return until ? lockedUntil(until) : new Refusal("wrong_code", { field: "code" });
+	if (!until) return new Refusal("wrong_code", { field: "code" });
+
+	await holdChallengesUntil(tx, until);
+	return lockedUntil(until);
 }

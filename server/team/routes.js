@@ -24,7 +24,8 @@ function memberRoutes(route) {
 				await db.json(sql`
 					select to_json(array(
 						select member || jsonb_build_object(
-							'email', (select email from users where id = m.user_id and w = any (request.admin_workshop_ids())),
+							'email', (select email from users
+								where id = m.user_id and w = any (request.admin_workshop_ids())),
 							'held_count', coalesce(held.count, 0))
 						from memberships m cross join app.member_json(m) member left join (
 							select c.holder_id, count(*) from boards b join cards c on c.board_id = b.id
@@ -43,7 +44,9 @@ function memberRoutes(route) {
 			gives: memberShape,
 		},
 		({ db, params, body }) =>
-			db.json(sql`select app.change_member(${params.id}, ${body.role}, ${body.stage_ids})`),
+			db.json(sql`
+				select app.change_member(${params.id}, ${body.role}, ${body.stage_ids},
+					${body.add_stage_ids}, ${body.remove_stage_ids})`),
 	);
 
 	route(
@@ -75,9 +78,9 @@ function inviteRoutes(route, { database }) {
 		},
 		async ({ db, params, body, publicUrl }) => {
 			const token = randomToken(24);
-			const invite = await db.value(
-				sql`select app.invite(${params.id}, ${body.email}, ${body.role}, ${body.stage_ids}, ${hashToken(token)})`,
-			);
+			const invite = await db.value(sql`
+				select app.invite(
+					${params.id}, ${body.email}, ${body.role}, ${body.stage_ids}, ${hashToken(token)})`);
 			return { ...invite, token, url: `${publicUrl}/app/invite/${token}` };
 		},
 	);
@@ -90,7 +93,8 @@ function inviteRoutes(route, { database }) {
 				await db.json(sql`
 					select to_json(array(
 						select app.invite_json(i) from invites i
-						where workshop_id = w and accepted_at is null and expires_at > request.now() order by email))
+						where workshop_id = w and accepted_at is null and expires_at > request.now()
+						order by email))
 					from app.require_role(${params.id}, 'admin') w`),
 			),
 	);

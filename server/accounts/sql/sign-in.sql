@@ -15,7 +15,9 @@ begin
 		insert into password_attempts as a values (p_key, 1, request.now() + interval '15 minutes')
 		on conflict (key) do update set count = a.count + 1;
 	end if;
-	return coalesce((select count from password_attempts where key = p_key and resets_at > request.now()), 0);
+
+	return coalesce(
+		(select count from password_attempts where key = p_key and resets_at > request.now()), 0);
 end $$;
 
 create function app.user_json() returns json language plpgsql stable as $$

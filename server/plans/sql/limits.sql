@@ -39,7 +39,8 @@ for each row when (new.active and new.role <> 'owner')
 execute function app.hold_limit('seat', 'reserved');
 
 create trigger limit_1_activated before update on memberships
-for each row when (new.active and not old.active) execute function app.hold_limit('seat', 'reserved');
+for each row when (new.active and not old.active)
+execute function app.hold_limit('seat', 'reserved');
 
 create trigger limit_2_joined_admin before insert on memberships
 for each row when (new.active and new.role = 'admin')
@@ -49,7 +50,10 @@ create trigger limit_2_activated_admin before update on memberships
 for each row when (new.active and not old.active and new.role = 'admin')
 execute function app.hold_limit('admin', 'reserved');
 
--- A member who is handed the workshop counts too, as the former owner stays on as an admin.
 create trigger limit_promoted before update on memberships
-for each row when (old.active and old.role = 'member' and new.role <> 'member')
+for each row when (old.active and old.role = 'member' and new.role = 'admin')
 execute function app.hold_limit('admin');
+
+create trigger limit_handed_over before update on memberships
+for each row when (old.role = 'member' and new.role = 'owner')
+execute function app.hold_limit('owner');

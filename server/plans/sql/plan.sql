@@ -30,15 +30,18 @@ begin
 		when 'trial' then w.trial_ends_at else coalesce(w.pro_expires_at, w.trial_ends_at) end;
 
 	limits := app.plan_limits() -> plan;
-	max_boards := coalesce(case when plan <> 'expired' then w.max_boards end, (limits ->> 'boards')::int);
-	max_seats := coalesce(case when plan <> 'expired' then w.max_seats end, (limits ->> 'seats')::int);
+	max_boards := coalesce(
+		case when plan <> 'expired' then w.max_boards end, (limits ->> 'boards')::int);
+	max_seats := coalesce(
+		case when plan <> 'expired' then w.max_seats end, (limits ->> 'seats')::int);
 	max_admins := limits ->> 'admins';
 
 	select count(*) into boards from public.boards where workshop_id = w.id and not archived;
 	select count(*), count(*) filter (where role <> 'member') - 1 into seats, admins
 	from memberships where workshop_id = w.id and active;
-	select count(*), count(*) filter (where role = 'admin') into invited, invited_admins from invites
-	where count_invites and workshop_id = w.id and accepted_at is null and expires_at > request.now();
+	select count(*), count(*) filter (where role = 'admin') into invited, invited_admins
+	from invites where count_invites and workshop_id = w.id
+		and accepted_at is null and expires_at > request.now();
 
 	ended := case plan when 'expired' then '{"reason": "plan_expired"}'::jsonb else '{}' end;
 	board_limit := jsonb_build_object('reason', 'limit_boards', 'limit', 'boards',
@@ -62,7 +65,11 @@ begin
 			'card', over,
 			'board', case when boards >= max_boards then board_limit else over end,
 			'seat', case when seats + invited >= max_seats then seat_limit else over end,
-			'admin', case when admins + invited_admins >= max_admins then admin_limit else over end));
+			'admin', case when admins + invited_admins >= max_admins then admin_limit else over end,
+			-- A member who is handed the workshop takes an admin's place, as the former owner stays one.
+			-- Only the trial counts those, and a workshop whose plan has ended can still change hands.
+			'owner', case when plan = 'trial' and admins + invited_admins >= max_admins
+				then admin_limit end));
 end $$;
 
 create function app.read_plan(p_workshop uuid) returns jsonb
@@ -74,5 +81,6 @@ end $$;
 
 create function app.announce_plan(p_workshop uuid) returns void language plpgsql as $$
 begin
-	perform app.emit('plan.changed', array[p_workshop], app.member_ids(p_workshop), app.plan(p_workshop)::json);
+	perform app.emit('plan.changed', array[p_workshop], app.member_ids(p_workshop),
+		app.plan(p_workshop)::json);
 end $$;

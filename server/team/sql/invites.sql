@@ -15,10 +15,13 @@ begin
 	if (select id from users where email = p_email) = any (app.member_ids(p_workshop)) then
 		perform app.refuse('already_member', '{"field": "email"}');
 	end if;
+
 	delete from invites where workshop_id = p_workshop and email = p_email and accepted_at is null;
-	insert into invites (workshop_id, email, role, stage_ids, token_hash, expires_at)
-	values (p_workshop, p_email, p_role, p_stage_ids, p_token_hash, request.now() + app.invite_lifetime())
+	insert into invites (workshop_id, email, role, stage_ids, token_hash, invited_by, expires_at)
+	values (p_workshop, p_email, p_role, p_stage_ids, p_token_hash, request.user_id(),
+		request.now() + app.invite_lifetime())
 	returning * into i;
+
 	perform app.announce_plan(p_workshop);
 	return app.invite_json(i);
 end $$;
@@ -29,6 +32,14 @@ begin
 	perform app.claim_workshop(p_workshop, 'admin');
 	delete from invites where id = p_id and workshop_id = p_workshop and accepted_at is null;
 	perform app.announce_plan(p_workshop);
+end $$;
+
+-- For an admin who is about to stop being one. An invite with no known sender may be theirs too.
+create function app.withdraw_invites_of(m memberships) returns void language plpgsql as $$
+begin
+	delete from invites
+	where m.role = 'admin' and workshop_id = m.workshop_id and accepted_at is null
+		and coalesce(invited_by = m.user_id, true);
 end $$;
 
 create function app.usable_invite(p_token_hash text) returns invites language plpgsql as $$
@@ -65,13 +76,15 @@ begin
 	update invites set accepted_at = request.now() where id = i.id;
 
 	update memberships set active = true, role = i.role, rehired_order = nextval('arrival_order')
-	where workshop_id = i.workshop_id and user_id = request.user_id() and not active returning * into m;
+	where workshop_id = i.workshop_id and user_id = request.user_id() and not active
+	returning * into m;
 	if not found then
 		insert into memberships (workshop_id, user_id, role, handle)
 		values (i.workshop_id, request.user_id(), i.role, app.free_handle(i.workshop_id, p_handle))
 		returning * into m;
 	end if;
 	perform app.set_stage_access(m, i.stage_ids);
+
 	perform app.announce_access(m.workshop_id, array[m.user_id]);
 	perform app.announce_plan(m.workshop_id);
 	return app.announce_member(m.id);

@@ -1,8 +1,9 @@
-create function app.member_ids(p_workshop uuid, at_least member_role default 'member') returns uuid[]
-language plpgsql stable as $$
+create function app.member_ids(p_workshop uuid, at_least member_role default 'member')
+returns uuid[] language plpgsql stable as $$
 begin
 	return array(
-		select user_id from memberships where workshop_id = p_workshop and active and role <= at_least);
+		select user_id from memberships
+		where workshop_id = p_workshop and active and role <= at_least);
 end $$;
 
 create function app.require_members(p_workshop uuid, user_ids uuid[]) returns void
@@ -29,7 +30,9 @@ declare
 begin
 	select * into m from memberships where id = p_membership;
 	select * into member from app.member_json(m);
-	perform app.emit('member.changed', array[m.workshop_id], app.member_ids(m.workshop_id), member::json);
+
+	perform app.emit('member.changed', array[m.workshop_id], app.member_ids(m.workshop_id),
+		member::json);
 	return member;
 end $$;
 

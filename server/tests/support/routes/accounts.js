@@ -20,6 +20,16 @@ export const ROUTES = {
 		body: () => ({ token: "t", new_password: PASSWORD }),
 		answers: "reset_link_expired",
 	},
+	"GET /auth/reset/:token": { who: ANYONE, token: () => "t", answers: "reset_link_expired" },
+	"POST /auth/totp/recovery-codes": {
+		who: SIGNED_IN,
+		body: () => ({ password: PASSWORD }),
+		answers: "two_factor_not_started",
+	},
+	"PUT /me/email": {
+		who: SIGNED_IN,
+		body: (_shop, caller) => ({ email: caller.email ?? email(), password: PASSWORD }),
+	},
 	"POST /auth/totp/enable": { who: SIGNED_IN, body: () => ({}) },
 	"POST /auth/totp/disable": { who: SIGNED_IN, body: () => ({ password: PASSWORD }) },
 	"POST /auth/password": {
