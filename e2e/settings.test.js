@@ -3,7 +3,9 @@ import { TOTP } from "otpauth";
 import { backUpDueWorkshops } from "../server/backups/schedule.js";
 import { COMMANDS } from "../server/operator/commands.js";
 import { PASSWORD } from "../server/tests/support/client.js";
+import { eventually } from "../server/tests/support/eventually.js";
 import { openShop } from "../server/tests/support/shop.js";
+import { personAt } from "./support/page.js";
 import { useStage } from "./support/stage.js";
 import { dueIn, MORNING, signIn } from "./support/steps.js";
 
@@ -19,6 +21,9 @@ atBothSizes("two-factor is set up, asked for at sign-in, and turned off", async 
 	await user.type("Verification code", new TOTP({ secret }).generate({ timestamp: server.now() }));
 	await user.press("Turn on");
 	const [recoveryCode] = (await user.byId("recovery-codes").innerText()).split("\n");
+	await user.press("Back");
+	await user.sees("Leave without your recovery codes?");
+	await user.press("Stay");
 
 	const other = await openAt(null, "settings/two-factor");
 	await signIn(other, owner, PASSWORD);
@@ -27,6 +32,7 @@ atBothSizes("two-factor is set up, asked for at sign-in, and turned off", async 
 	await other.sees("That code is wrong");
 	await other.type("Code", recoveryCode);
 	await other.press("Verify");
+	await other.press("Turn off");
 	await other.type("Current password", PASSWORD);
 	await other.press("Turn off");
 	await other.sees("Two-factor sign-in is off");
@@ -50,8 +56,10 @@ story("profile, notifications, workshop, theme and language are changed in Setti
 			.waitFor();
 	}
 	await user.press(/^Time zone/);
-	await user.type("Search", "ho chi");
-	await user.press("Asia/Ho Chi Minh");
+	await user.type("Search", "hanoi");
+	await user.press(/^Asia\/Ho Chi Minh\s*Tue 15:00 · Vietnam/);
+	await user.sees("one that reads Tue 09:00 will read Tue 15:00");
+	await user.press("Change time zone");
 	await user.sees(/Tue 11 Mar, 15:00 UTC\+07:00/);
 	await user.tick("6 hours before a deadline");
 	await user.page
@@ -83,6 +91,7 @@ story(
 		await elsewhere.input("Email").waitFor();
 
 		await elsewhere.go((await COMMANDS.resetPassword(server.services, owner)).split("/app/")[1]);
+		await elsewhere.sees(owner.email);
 		await elsewhere.type("New password", "the third one");
 		await elsewhere.press("Save");
 		await signIn(elsewhere, owner, "the third one");
@@ -90,3 +99,52 @@ story(
 		await user.input("Email").waitFor();
 	},
 );
+
+story("the calendar takes hours as people type them, and a run of closed days", async () => {
+	server.setTime(MORNING);
+	const { owner, path } = await openShop(server);
+	const user = await open(owner, "settings");
+
+	await user.press(/^Working hours/);
+	await user.press("Sat");
+	await user.type("Opens", "7.30");
+	await user.type("Closes", "4 pm");
+	await user.press("Save");
+	await user.sees("Mon, Tue, Wed, Thu, Fri, Sat · 07:30–16:00");
+
+	await user.press(/^Add closed days/);
+	for (const [end, day] of [
+		[/^First day/, /\b20\b/],
+		[/^Last day/, /\b21\b/],
+	]) {
+		await user.press(end);
+		await user.press(day);
+	}
+	await user.press("Save");
+	await user.sees("Thu 20 Mar 2031 – Fri 21 Mar 2031");
+	assert.deepEqual((await owner.call(`GET ${path}`)).calendar.closed_days, [
+		"2031-03-20",
+		"2031-03-21",
+	]);
+
+	await user.press(/^Remove: Thu 20/);
+	await user.seesNo("Thu 20 Mar 2031");
+});
+
+story("signing out offline reaches another tab at once, and the server when it can", async () => {
+	const { owner } = await openShop(server);
+	const user = await open(owner, "settings");
+	const otherTab = personAt(await user.context.newPage(), server.url);
+	await otherTab.go("boards");
+	await otherTab.isLive();
+
+	const isApi = ({ pathname }) => !pathname.startsWith("/app/");
+	await user.context.route(isApi, (route) => route.abort());
+	await user.press("Sign out");
+	await otherTab.input("Email").waitFor();
+	await owner.call("GET /me");
+
+	await user.context.unroute(isApi);
+	await user.page.evaluate(() => dispatchEvent(new Event("online")));
+	await eventually(() => owner.refused("401 unauthenticated signed_out", "GET /me"));
+});

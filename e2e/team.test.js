@@ -47,6 +47,7 @@ atBothSizes(
 		await admin.press("Remove from the workshop");
 		await admin.press("Remove");
 		await bao.sees("Were you invited?");
+		await bao.sees("You were removed from Test Works");
 		await admin.reads("meter-seats", /1\/3$/);
 	},
 );
@@ -92,7 +93,7 @@ story(
 		await user.press("Leave");
 		await user.sees("Were you invited?");
 
-		const heir = await open(ada, "team");
+		const heir = await open(ada, "settings");
 		await heir.press("Delete workshop");
 		await heir.press("Delete for good");
 		await heir.sees("This is required");
@@ -146,3 +147,65 @@ story(
 		await member.sees("The plan allows 1 boards, and 2 are in use");
 	},
 );
+
+story("a member's page shows another admin's change, and saving keeps it", async () => {
+	const { owner, board, path, cut, weld, paint, hire } = await openShop(server);
+	const an = await hire("An", { stages: [cut, weld] });
+	const user = await open(owner, `team/${an.membership.id}`);
+	await user.isLive();
+	await user.tick("Orders: Paint");
+
+	await owner.call(`PATCH /members/${an.membership.id}`, { stage_ids: [weld.id] });
+	await owner.editBoard(board, { stages: [cut, paint] });
+	await user.page.getByRole("checkbox", { name: "Orders: Cut", checked: false }).waitFor();
+	await user.press("Save");
+
+	await eventually(async () =>
+		assert.deepEqual((await owner.list(`${path}/members`))[1].stage_ids, [paint.id]),
+	);
+});
+
+story("an open question goes with its workshop, and never turns to the next one", async () => {
+	const alpha = await openShop(server, { name: "Alpha" });
+	const an = await alpha.hire("An");
+	await an.call("POST /workshops", { name: "Beta", time_zone: "UTC" });
+	const user = await open(an, "settings");
+	await user.isLive();
+	await user.press("Leave workshop");
+	await user.sees("Leave Alpha?");
+
+	await alpha.owner.call(`DELETE /members/${an.membership.id}`);
+	await user.sees("You were removed from Alpha");
+	await user.sees("Create your first board");
+	assert.equal(await user.page.getByRole("dialog").count(), 0);
+});
+
+story("a purchase whose reply was lost counts once, and not in place of a later one", async () => {
+	server.setTime(MORNING);
+	const { owner, path } = await openShop(server);
+	const user = await open(owner, "plan");
+	const purchases = async () => (await owner.list(`${path}/purchases`)).length;
+
+	async function buy({ losesReply }) {
+		const lose = (route) => route.fetch().then(() => route.abort());
+		if (losesReply) await user.page.route("**/workshop/plan", lose, { times: 1 });
+		await user.press("Pro, 6 months");
+		await user.press("Confirm purchase");
+		await user.sees(losesReply ? "This needs a connection" : "The workshop is on Pro");
+	}
+
+	await buy({ losesReply: true });
+	await buy({ losesReply: false });
+	assert.equal(await purchases(), 1);
+
+	await buy({ losesReply: true });
+	for (let visit = 0; visit < 4; visit++) {
+		server.advance(150 * DAY);
+		await owner.call("GET /me");
+	}
+	await user.page.reload();
+	await user.sees("Expired");
+	await buy({ losesReply: false });
+	assert.equal(await purchases(), 3);
+	await user.sees("Pro runs until");
+});

@@ -1,7 +1,7 @@
 import { http } from "./http";
 
 export const workshopService = {
-	timeZones: () => http.get("/time-zones"),
+	places: (language) => http.get("/time-zones/places", { language }),
 	create: (input) => http.post("/workshops", input),
 	change: (id, input) => http.patch(`/workshops/${id}`, input),
 	delete: (id, input) => http.delete(`/workshops/${id}`, input),

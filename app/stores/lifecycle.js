@@ -3,21 +3,24 @@ import { accountService } from "../services/accounts";
 import { checkClock, restoreClock, serverNow } from "../services/clock";
 import { alarms } from "../services/device/alarms";
 import { environment } from "../services/device/environment";
-import { sessionVault } from "../services/device/session-vault";
+import { createVault } from "../services/device/session-vault";
 import { apiSettings } from "../services/http";
 import { closeSocket, openSocket } from "../services/socket";
 import { offlineCopies, chooseAccount, draftShelf, flushCache } from "../services/storage";
 import { account, ME } from "./account";
 import { boards } from "./boards";
+import { endLeftSessions, leaveSession } from "./left-sessions";
 import { followLiveEvents } from "./live-events";
 import { eachCache } from "./server-cache";
 import { wake } from "./sync";
 import { discardOutbox, restoreOutbox, useOutbox } from "./useOutbox";
 import { hideToast } from "./useOverlays";
 import { restorePreferences } from "./usePreferences";
-import { useConnection, useSession } from "./useSession";
+import { ownId, useConnection, useSession } from "./useSession";
 
 const FIRST_DRAWING = 150;
+
+const sessionVault = createVault("session");
 
 export async function startApp() {
 	followLiveEvents();
@@ -26,18 +29,22 @@ export async function startApp() {
 		restorePreferences(),
 		restoreClock(),
 	]);
+
 	if (session) begin(session);
 	useSession.setState({ started: true });
+	endLeftSessions();
 }
 
 function begin({ token, userId }) {
 	apiSettings.token = token;
 	chooseAccount(userId);
 	account.load(ME);
+
 	// A page that opens on a board asks for it now, and not after its first drawing.
 	const boardId = environment.linkedBoardId();
 	if (boardId) boards.load(boardId);
 	restoreOutbox();
+
 	// The first screen is drawn first. Whatever happens meanwhile is caught up with on connecting.
 	setTimeout(() => apiSettings.token === token && openSocket(), FIRST_DRAWING);
 	useSession.setState({ userId });
@@ -45,6 +52,7 @@ function begin({ token, userId }) {
 
 async function enter(reply) {
 	if (reply.totp_required) return reply;
+
 	const session = { token: reply.token, userId: reply.user.id };
 	await sessionVault.write(session);
 
@@ -56,26 +64,37 @@ export const signUp = (input) => accountService.signUp(input).then(enter);
 export const signIn = (input) => accountService.signIn(input).then(enter);
 export const answerChallenge = (input) => accountService.answerChallenge(input).then(enter);
 
-/** With no connection the device forgets the session all the same, as the next person may be waiting. */
+/** The device forgets the session at once, as the next person may be waiting. The server follows. */
 export async function signOut() {
-	await Promise.all([discardOutbox(), draftShelf.clear()]);
-	closeSocket();
-	await accountService.signOut().catch(() => {});
+	const session = { token: apiSettings.token, userId: ownId() };
+
+	await Promise.all([discardOutbox(), draftShelf.clear(), leaveSession(session)]);
 	await end();
+	endLeftSessions();
 }
 
 /** A session that the server ended keeps what is unsent, for when its user signs in again. */
-async function end() {
-	if (!apiSettings.token) return;
+const end = () => apiSettings.token && Promise.all([forgetUser(), sessionVault.clear()]);
+
+function forgetUser() {
 	apiSettings.token = null;
 	closeSocket();
+
 	useSession.setState({ userId: null });
 	useOutbox.setState({ items: [] });
 	hideToast();
 	eachCache((cache) => cache.drop(() => true));
-	await Promise.all([sessionVault.clear(), offlineCopies.clear(), alarms.clear()]);
+	return Promise.all([offlineCopies.clear(), alarms.clear()]);
 }
 
+/** A browser's tabs share one session, so each follows another's signing in or out. */
+async function followOtherTab() {
+	const session = await sessionVault.read();
+	if (apiSettings.token && session?.token !== apiSettings.token) await forgetUser();
+	if (session && !apiSettings.token) begin(session);
+}
+
+sessionVault.onChangeElsewhere(followOtherTab);
 apiSettings.onSignedOut = end;
 apiSettings.onReachable = (isReachable) => {
 	const { lostAt } = useConnection.getState();
@@ -85,5 +104,6 @@ apiSettings.onReachable = (isReachable) => {
 environment.onSleep(flushCache);
 environment.onWake(() => {
 	checkClock();
+	endLeftSessions();
 	if (apiSettings.token) wake();
 });

@@ -1,7 +1,14 @@
 import { accountService } from "../services/accounts";
-import { account, ME } from "./account";
+import { account, ME, updateAccount } from "./account";
+import { createServerCache } from "./server-cache";
 
-export const { changePassword, resetPassword } = accountService;
+/** By token. */
+export const resetPreviews = createServerCache({ fetch: accountService.previewReset });
+
+export const { changePassword, renewRecoveryCodes, resetPassword } = accountService;
+
+export const changeEmail = (input) =>
+	accountService.changeEmail(input).then((user) => updateAccount(() => ({ user })));
 
 export const offerTwoFactor = () => accountService.enableTwoFactor({});
 

@@ -12,7 +12,8 @@ export const backups = createServerCache({ fetch: workshopService.backups });
 /** By token. */
 export const invitePreviews = createServerCache({ fetch: teamService.previewInvite });
 
-export const timeZones = createServerCache({ fetch: workshopService.timeZones });
+/** By language. */
+export const places = createServerCache({ fetch: workshopService.places });
 
 async function enter(workshopId) {
 	await selectWorkshop(workshopId);

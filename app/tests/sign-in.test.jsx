@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { sessionVault } from "../services/device/session-vault";
+import { createVault } from "../services/device/session-vault";
 import { signOut } from "../stores/lifecycle";
 import { openApp, press, signInAs, type } from "./support/app";
 import { phone } from "./support/phone";
@@ -62,7 +62,7 @@ test("signing out leaves nothing of the account, and keeps the address", async (
 
 test("a session that the keychain kept through a reinstall is not used", async () => {
 	await signInAs(DEMO_OWNER);
-	expect(await sessionVault.read()).toHaveProperty("token");
+	expect(await createVault("session").read()).toHaveProperty("token");
 	await phone.storage.clear();
-	expect(await sessionVault.read()).toBeNull();
+	expect(await createVault("session").read()).toBeNull();
 });

@@ -7,7 +7,12 @@ import { confirmPassword, replacePassword } from "./passwords.js";
 import { profileRoutes } from "./profile-routes.js";
 import { endSession } from "./sessions.js";
 import { signIn, signUp } from "./sign-in.js";
-import { answerChallenge, disableTwoFactor, enableTwoFactor, renewRecoveryCodes } from "./two-factor.js";
+import {
+	answerChallenge,
+	disableTwoFactor,
+	enableTwoFactor,
+	renewRecoveryCodes,
+} from "./two-factor.js";
 import { sessionShape } from "./shapes.js";
 
 const { array, flag, object, text } = shapes;

@@ -20,5 +20,11 @@ export const planShape = named("Plan", {
 	boards: object({ used: count, max: count }),
 	seats: object({ used: count, invited: count, max: count }),
 	admins: object({ used: count, invited: count, max: count.nullable() }),
-	refusals: object({ card: refusal, board: refusal, seat: refusal, admin: refusal, owner: refusal }),
+	refusals: object({
+		card: refusal,
+		board: refusal,
+		seat: refusal,
+		admin: refusal,
+		owner: refusal,
+	}),
 });

@@ -101,6 +101,7 @@ test("the operator's reset link works once and is no session", async () => {
 		.split("/")
 		.at(-1);
 	await client(server, token).refused(SIGNED_OUT, "GET /me");
+	assert.equal((await nobody.call(`GET /auth/reset/${token}`)).email, an.email);
 	await nobody.call("POST /auth/reset", { token, new_password: "a new password" });
 	await nobody.refused("401 unauthenticated reset_link_expired", "POST /auth/reset", {
 		token,
@@ -189,7 +190,7 @@ test("the fifth wrong code locks sign-in for 15 minutes, over several sign-ins a
 		password: PASSWORD,
 	});
 	server.advance(1);
-	assert.equal((await answer(code())).status, 200);
+	assert.ok((await nobody.call("POST /auth/totp/verify", { challenge, code: code() })).token);
 });
 
 test("a reset lets in someone who had run out of tries", async () => {
@@ -204,4 +205,62 @@ test("a reset lets in someone who had run out of tries", async () => {
 	const token = (await COMMANDS.resetPassword(server.services, { email })).split("/").at(-1);
 	await nobody.call("POST /auth/reset", { token, new_password: "a new password" });
 	assert.ok((await nobody.call("POST /auth/login", { email, password: "a new password" })).token);
+});
+
+test("an address is stored without what was copied around it, and one from 1.0.0 still signs in", async () => {
+	const typings = ["<#>", "Bob Ray <#>", "mailto:#?subject=Hi", "#,", "#\u200b", "\u202a#\u202c;"];
+
+	for (const [index, typing] of typings.entries()) {
+		const address = `bob${index}@example.com`;
+		const bob = await signUp(server, "Bob", typing.replace("#", address));
+		assert.equal((await bob.call("GET /me")).user.email, address);
+		assert.equal((await signIn(bob)).user.id, bob.id);
+	}
+
+	for (const email of ["a@example.com, b@example.com", "a@example..com", "<a@example.com"]) {
+		await nobody.refused("400 invalid bad_email", "POST /auth/signup", {
+			email,
+			password: PASSWORD,
+			display_name: "A",
+		});
+	}
+
+	const old = await signUp(server, "Old");
+	await server.sql("update users set email = '<old@example.com>' where id = $1", old.id);
+	assert.equal((await signIn({ email: "<old@example.com>" })).user.id, old.id);
+});
+
+test("a name of only invisible characters is no name", async () => {
+	const an = await signUp(server, "An");
+
+	for (const name of ["\u200b\u200d", "\u3164", "\u2800 \u00ad", "\u0007"]) {
+		await an.refused("400 invalid required", "PATCH /me", { display_name: name });
+	}
+	assert.equal(
+		(await an.call("PATCH /me", { display_name: "👩\u200d🔧" })).display_name,
+		"👩\u200d🔧",
+	);
+});
+
+test("an address is changed with the password, to one that is free", async () => {
+	const [an, other] = [await signUp(server, "An"), await signUp(server, "Other")];
+	const change = { email: "right@example.com", password: PASSWORD };
+
+	await an.refused("400 invalid wrong_password", "PUT /me/email", { ...change, password: "no" });
+	await an.refused("409 conflict email_taken", "PUT /me/email", { ...change, email: other.email });
+	await an.call("PUT /me/email", change);
+
+	assert.equal((await signIn(change)).user.id, an.id);
+	await nobody.refused("401 unauthenticated wrong_credentials", "POST /auth/login", {
+		email: an.email,
+		password: PASSWORD,
+	});
+});
+
+test("new recovery codes replace the old ones", async () => {
+	const { an, recovery, answer } = await withTwoFactor();
+	const renewed = await an.call("POST /auth/totp/recovery-codes", { password: PASSWORD });
+
+	assert.equal((await answer(recovery[0])).status, 401);
+	assert.equal((await answer(renewed.recovery_codes[0])).status, 200);
 });

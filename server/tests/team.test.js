@@ -80,7 +80,10 @@ test("removal ends access and the connection, frees the seat, stops the timer an
 	await owner.call(`DELETE /members/${an.membership.id}?reassign_to=${bao.id}`);
 	assert.equal(await dropped, "io server disconnect");
 	await an.refused("403 no_access card_hidden", `GET /cards/${card.id}`);
-	assert.deepEqual(await an.list("/notices"), []);
+	assert.deepEqual(
+		(await an.list("/notices")).map(({ text }) => text),
+		["You were removed from Test Works"],
+	);
 	assert.equal((await plan()).seats.used, 2);
 	assert.equal((await bao.call(`GET /cards/${card.id}`)).holder_id, bao.id);
 	assert.deepEqual(

@@ -3,9 +3,10 @@ import { id } from "../../rules/inputs/basics.js";
 import * as inputs from "../../rules/inputs/workshops.js";
 import { sql } from "../database/sql.js";
 import * as shapes from "../http/shapes.js";
+import { listPlaces } from "./places.js";
 import { changeWorkshop, createWorkshop, deleteWorkshop, readOwnWorkshops } from "./workshops.js";
 import { withZoneData, zoneNames } from "./zones.js";
-import { workshopShape } from "./shapes.js";
+import { placeShape, workshopShape } from "./shapes.js";
 
 export function workshopRoutes(route, services) {
 	route(
@@ -16,6 +17,22 @@ export function workshopRoutes(route, services) {
 			gives: shapes.list(shapes.text),
 		},
 		() => ({ items: zoneNames, next: null }),
+	);
+
+	route(
+		"GET /time-zones/places",
+		{
+			summary: "Today's time zones, with their country and large cities",
+			open: true,
+			query: z.object({
+				language: z
+					.string()
+					.regex(/^[a-z]{2}$/)
+					.default("en"),
+			}),
+			gives: shapes.list(placeShape),
+		},
+		({ query }) => ({ items: listPlaces(query.language, services.now()), next: null }),
 	);
 
 	route(

@@ -22,3 +22,10 @@ export const workshopShape = named("Workshop", {
 	plan_status: planShape,
 	people: array(memberShape).describe("Former members too, whose names stay on history"),
 });
+
+export const placeShape = object({
+	time_zone: text,
+	utc_offset: count.describe("In minutes, at present"),
+	country_names: array(text).describe("In the language that was asked for, and in English"),
+	cities: array(text).describe("The largest first"),
+});

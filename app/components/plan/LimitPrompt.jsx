@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { PLAN_LIMITS } from "../../../rules/plans.js";
 import { useFreshPlan } from "../../hooks/plan/useFreshPlan";
@@ -12,7 +13,12 @@ import Text from "../ui/Text";
 /** The one prompt for every limit. */
 export default function LimitPrompt({ navigation }) {
 	const limit = useOverlays((overlays) => overlays.limit);
+	const { id } = useWorkshop();
 	useFreshPlan();
+
+	// The prompt, and what was to follow an upgrade, go with their workshop.
+	useEffect(() => () => showLimit(null), [id]);
+
 	return limit ? <Prompt limit={limit} navigation={navigation} /> : null;
 }
 

@@ -9,6 +9,7 @@ import { awaitLink } from "../../navigation/awaited";
 import { toTab } from "../../navigation/targets";
 import { acceptInvite, invitePreviews } from "../../stores/team";
 import { SignInForm, SignUpForm } from "../account/AccountForms";
+import LanguageChoice from "../account/LanguageChoice";
 import Welcome from "../account/Welcome";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
@@ -34,6 +35,7 @@ export default function InviteScreen({ navigation, route }) {
 				</Loaded>
 			)}
 			<Button kind="quiet" label={t("Not now")} onPress={navigation.goBack} />
+			<LanguageChoice />
 		</Welcome>
 	);
 }

@@ -10,7 +10,7 @@ import PlanMeters from "../plan/PlanMeters";
 import Screen, { Page } from "../shell/Screen";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
-import { Panel, Row } from "../ui/Layout";
+import { Panel, Row, SideBySide } from "../ui/Layout";
 import ListRow from "../ui/ListRow";
 import Pill from "../ui/Pill";
 import Text from "../ui/Text";
@@ -24,19 +24,25 @@ export default function PlanScreen() {
 		<Pill look="brand" label={t("{{count}} days left", { count: plan.days_left })} />
 	);
 	return (
-		<Screen title={t("Plan")} subtitle={name}>
+		<Screen isBroad title={t("Plan")} subtitle={name}>
 			<Page>
-				<Panel testID="plan" title={title} action={daysLeft}>
-					<Text tone="muted">{text}</Text>
-					<PlanMeters things={["boards", "seats", "admins"]} />
-				</Panel>
-				<Comparison />
-				{isAdmin ? (
-					<Offers />
-				) : (
-					<Banner text={t("Only an admin can buy Pro: {{names}}.", { names: adminNames })} />
-				)}
-				{isAdmin && <PurchaseHistory />}
+				<SideBySide>
+					<>
+						<Panel testID="plan" title={title} action={daysLeft}>
+							<Text tone="muted">{text}</Text>
+							<PlanMeters things={["boards", "seats", "admins"]} />
+						</Panel>
+						<Comparison />
+					</>
+					{isAdmin ? (
+						<>
+							<Offers />
+							<PurchaseHistory />
+						</>
+					) : (
+						<Banner text={t("Only an admin can buy Pro: {{names}}.", { names: adminNames })} />
+					)}
+				</SideBySide>
 			</Page>
 		</Screen>
 	);
@@ -65,7 +71,9 @@ function Offers() {
 				))}
 			</Row>
 			<Banner text={t("Sandbox: no money is charged.")} />
-			<Button label={t("Restore purchases")} isBusy={isRestoring} onPress={restore} />
+			<Row>
+				<Button label={t("Restore purchases")} isBusy={isRestoring} onPress={restore} />
+			</Row>
 		</Panel>
 	);
 }

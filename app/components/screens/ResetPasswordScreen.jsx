@@ -1,15 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { resetPasswordInput } from "../../../rules/inputs/accounts.js";
+import { useEntry } from "../../hooks/common/useEntry";
 import { useForm } from "../../hooks/forms/useForm";
-import { resetPassword } from "../../stores/security";
+import { resetPassword, resetPreviews } from "../../stores/security";
 import { showToast } from "../../stores/useOverlays";
 import Welcome from "../account/Welcome";
 import Button from "../ui/Button";
 import { PasswordField } from "../ui/Field";
 import FormFooter from "../ui/FormFooter";
+import Loaded from "../ui/Loaded";
 
 export default function ResetPasswordScreen({ navigation, route }) {
 	const { t } = useTranslation();
+	const preview = useEntry(resetPreviews, route.params.token);
+
 	const form = useForm({
 		initialValues: { new_password: "" },
 		schema: resetPasswordInput.omit({ token: true }),
@@ -19,16 +23,23 @@ export default function ResetPasswordScreen({ navigation, route }) {
 			navigation.goBack();
 		},
 	});
+
 	return (
-		<Welcome title={t("Choose a new password")}>
-			<PasswordField
-				isNew
-				autoFocus
-				label={t("New password")}
-				onSubmit={form.submit}
-				{...form.field("new_password")}
-			/>
-			<FormFooter form={form} label={t("Save")} />
+		<Welcome title={t("Choose a new password")} text={preview.data?.email}>
+			<Loaded entry={preview}>
+				{() => (
+					<>
+						<PasswordField
+							isNew
+							autoFocus
+							label={t("New password")}
+							onSubmit={form.submit}
+							{...form.field("new_password")}
+						/>
+						<FormFooter form={form} label={t("Save")} />
+					</>
+				)}
+			</Loaded>
 			<Button kind="quiet" label={t("Back")} onPress={navigation.goBack} />
 		</Welcome>
 	);

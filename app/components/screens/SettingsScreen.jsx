@@ -4,12 +4,14 @@ import { useSignOut } from "../../hooks/account/useSignOut";
 import { useAccount, useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { setPreferences, usePreferences } from "../../stores/usePreferences";
 import LanguageChoice from "../account/LanguageChoice";
+import CalendarSettings from "../settings/CalendarSettings";
+import LeaveOrDelete from "../settings/LeaveOrDelete";
 import ProfileSettings from "../settings/ProfileSettings";
 import WorkshopSettings from "../settings/WorkshopSettings";
 import Screen, { Page } from "../shell/Screen";
 import Button from "../ui/Button";
 import { ChipChoice } from "../ui/Chip";
-import { Panel } from "../ui/Layout";
+import { Panel, Row, SideBySide } from "../ui/Layout";
 import Text from "../ui/Text";
 import Toggle from "../ui/Toggle";
 
@@ -19,18 +21,32 @@ export default function SettingsScreen() {
 	const workshop = useWorkshop();
 	const [signOut, isSigningOut] = useSignOut();
 	return (
-		<Screen title={t("Settings")} subtitle={user.email}>
+		<Screen isBroad title={t("Settings")} subtitle={user.email}>
 			<Page>
-				<ProfileSettings user={user} />
-				<Appearance />
-				<Notifications />
-				<Button
-					icon="log-out-outline"
-					label={t("Sign out")}
-					isBusy={isSigningOut}
-					onPress={signOut}
-				/>
-				{workshop ? <WorkshopSettings /> : null}
+				<SideBySide>
+					<>
+						<ProfileSettings user={user} />
+						<Appearance />
+					</>
+					<>
+						<Notifications />
+						<Row>
+							<Button
+								icon="log-out-outline"
+								label={t("Sign out")}
+								isBusy={isSigningOut}
+								onPress={signOut}
+							/>
+						</Row>
+					</>
+					{workshop?.isAdmin && (
+						<>
+							<WorkshopSettings />
+							<CalendarSettings />
+						</>
+					)}
+				</SideBySide>
+				{workshop ? <LeaveOrDelete /> : null}
 			</Page>
 		</Screen>
 	);

@@ -3,13 +3,21 @@ import { useTranslation } from "react-i18next";
 import { codeInput, passwordInput } from "../../../rules/inputs/accounts.js";
 import { useAction } from "../../hooks/common/useAction";
 import { useForm } from "../../hooks/forms/useForm";
+import { useLeaveGuard } from "../../hooks/forms/useLeaveGuard";
 import { useAccount } from "../../hooks/workshop/useWorkshop";
-import { confirmTwoFactor, disableTwoFactor, offerTwoFactor } from "../../stores/security";
+import {
+	confirmTwoFactor,
+	disableTwoFactor,
+	offerTwoFactor,
+	renewRecoveryCodes,
+} from "../../stores/security";
+import SettingRow from "../settings/SettingRow";
 import Screen, { Page } from "../shell/Screen";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import Field, { PasswordField } from "../ui/Field";
 import FormFooter from "../ui/FormFooter";
+import FormSheet from "../ui/FormSheet";
 import { Panel } from "../ui/Layout";
 import QrCode from "../ui/QrCode";
 import ShareButtons from "../ui/ShareButtons";
@@ -32,7 +40,7 @@ export default function TwoFactorScreen({ navigation }) {
 	if (reply.recovery_codes)
 		content = <RecoveryCodes codes={reply.recovery_codes} onDone={navigation.goBack} />;
 	else if (reply.secret) content = <SetUp offer={reply} onConfirmed={setReply} />;
-	else if (isOn) content = <TurnOff />;
+	else if (isOn) content = <WhileOn onNewCodes={setReply} />;
 
 	return (
 		<Screen title={t("Two-factor sign-in")}>
@@ -69,6 +77,13 @@ function SetUp({ offer, onConfirmed }) {
 
 function RecoveryCodes({ codes, onDone }) {
 	const { t } = useTranslation();
+	const leave = useLeaveGuard(true, {
+		title: t("Leave without your recovery codes?"),
+		text: t("They are not shown again."),
+		yes: t("Leave"),
+		no: t("Stay"),
+	});
+
 	return (
 		<Panel title={t("Keep these recovery codes")}>
 			<Text>{t("Each signs you in once if you lose your phone. They are not shown again.")}</Text>
@@ -76,26 +91,47 @@ function RecoveryCodes({ codes, onDone }) {
 				{codes.join("\n")}
 			</Text>
 			<ShareButtons text={codes.join("\n")} copyLabel={t("Copy codes")} />
-			<Button kind="main" label={t("I have kept them")} onPress={onDone} />
+			<Button kind="main" label={t("I have kept them")} onPress={() => leave(onDone)} />
 		</Panel>
 	);
 }
 
-function TurnOff() {
+function WhileOn({ onNewCodes }) {
 	const { t } = useTranslation();
-	const form = useForm({
-		initialValues: { password: "" },
-		schema: passwordInput,
-		onSubmit: disableTwoFactor,
-	});
+	const renew = (input) => renewRecoveryCodes(input).then(onNewCodes);
+
 	return (
 		<Panel title={t("Two-factor sign-in is on")}>
+			<SettingRow title={t("Make new recovery codes")} detail={t("The old ones stop working")}>
+				{(close) => (
+					<PasswordQuestion
+						action={t("Make new recovery codes")}
+						onSubmit={renew}
+						onClose={close}
+					/>
+				)}
+			</SettingRow>
+			<SettingRow title={t("Turn off")}>
+				{(close) => (
+					<PasswordQuestion action={t("Turn off")} onSubmit={disableTwoFactor} onClose={close} />
+				)}
+			</SettingRow>
+		</Panel>
+	);
+}
+
+function PasswordQuestion({ action, onSubmit, onClose }) {
+	const { t } = useTranslation();
+	const form = useForm({ initialValues: { password: "" }, schema: passwordInput, onSubmit });
+
+	return (
+		<FormSheet form={form} title={action} action={action} onClose={onClose}>
 			<PasswordField
+				autoFocus
 				label={t("Current password")}
 				onSubmit={form.submit}
 				{...form.field("password")}
 			/>
-			<FormFooter form={form} label={t("Turn off")} />
-		</Panel>
+		</FormSheet>
 	);
 }

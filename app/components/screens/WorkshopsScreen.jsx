@@ -8,6 +8,7 @@ import { describeRole } from "../../locales/format";
 import { toTab } from "../../navigation/targets";
 import { selectWorkshop } from "../../stores/account";
 import { createWorkshop } from "../../stores/team";
+import RemovalNotices from "../account/RemovalNotices";
 import ZoneSelect from "../account/ZoneSelect";
 import Screen, { Page } from "../shell/Screen";
 import Button, { IconButton } from "../ui/Button";
@@ -41,6 +42,7 @@ export default function WorkshopsScreen({ navigation }) {
 			actions={settings}
 		>
 			<Page>
+				<RemovalNotices />
 				{current ? (
 					<Stack gap="sm">
 						{workshops.map(({ id, name, people }) => (

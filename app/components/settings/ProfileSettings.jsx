@@ -1,25 +1,29 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { changePasswordInput, profileInput } from "../../../rules/inputs/accounts.js";
+import {
+	changeEmailInput,
+	changePasswordInput,
+	profileInput,
+} from "../../../rules/inputs/accounts.js";
 import { handleInput } from "../../../rules/inputs/workshops.js";
 import { useForm } from "../../hooks/forms/useForm";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { changeProfile } from "../../stores/account";
-import { changePassword } from "../../stores/security";
+import { changeEmail, changePassword } from "../../stores/security";
 import { changeHandle } from "../../stores/team";
 import { showToast } from "../../stores/useOverlays";
-import { PasswordField } from "../ui/Field";
+import Field, { EMAIL, PasswordField } from "../ui/Field";
 import FormSheet from "../ui/FormSheet";
 import { Panel } from "../ui/Layout";
 import ListRow from "../ui/ListRow";
+import SettingRow from "./SettingRow";
 import TextSetting from "./TextSetting";
 
 export default function ProfileSettings({ user }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const workshop = useWorkshop();
-	const [isChangingPassword, setIsChangingPassword] = useState(false);
+
 	return (
 		<Panel title={t("Profile")} gap="sm">
 			<TextSetting
@@ -38,18 +42,38 @@ export default function ProfileSettings({ user }) {
 					onSave={(input) => changeHandle(workshop.id, input)}
 				/>
 			) : null}
-			<ListRow
-				title={t("Change password")}
-				detail={t("Signs you out on other devices")}
-				onPress={() => setIsChangingPassword(true)}
-			/>
+			<SettingRow title={t("Email")} detail={user.email}>
+				{(close) => <EmailSheet email={user.email} onClose={close} />}
+			</SettingRow>
+			<SettingRow title={t("Change password")} detail={t("Signs you out on other devices")}>
+				{(close) => <PasswordSheet onClose={close} />}
+			</SettingRow>
 			<ListRow
 				title={t("Two-factor sign-in")}
 				detail={user.totp_enabled ? t("On") : t("Off")}
 				onPress={() => navigation.navigate("TwoFactor")}
 			/>
-			{isChangingPassword && <PasswordSheet onClose={() => setIsChangingPassword(false)} />}
 		</Panel>
+	);
+}
+
+function EmailSheet({ email, onClose }) {
+	const { t } = useTranslation();
+	const form = useForm({
+		initialValues: { email, password: "" },
+		schema: changeEmailInput,
+		onSubmit: (input) => changeEmail(input).then(onClose),
+	});
+
+	return (
+		<FormSheet form={form} title={t("Change email")} onClose={onClose}>
+			<Field autoFocus label={t("Email")} {...EMAIL} {...form.field("email")} />
+			<PasswordField
+				label={t("Current password")}
+				onSubmit={form.submit}
+				{...form.field("password")}
+			/>
+		</FormSheet>
 	);
 }
 

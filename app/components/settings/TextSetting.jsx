@@ -1,19 +1,14 @@
-import { useState } from "react";
 import { useForm } from "../../hooks/forms/useForm";
 import Field from "../ui/Field";
 import FormSheet from "../ui/FormSheet";
-import ListRow from "../ui/ListRow";
+import SettingRow from "./SettingRow";
 
 /** A line that shows one text, and opens a sheet to change it. `name` is its key in `schema`. */
-export default function TextSetting({ label, value, ...props }) {
-	const [isOpen, setIsOpen] = useState(false);
+export default function TextSetting(props) {
 	return (
-		<>
-			<ListRow title={label} detail={value} onPress={() => setIsOpen(true)} />
-			{isOpen && (
-				<TextSheet label={label} value={value} onClose={() => setIsOpen(false)} {...props} />
-			)}
-		</>
+		<SettingRow title={props.label} detail={props.value}>
+			{(close) => <TextSheet onClose={close} {...props} />}
+		</SettingRow>
 	);
 }
 

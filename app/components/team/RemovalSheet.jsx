@@ -1,27 +1,25 @@
 import { useTranslation } from "react-i18next";
-import { useEntry } from "../../hooks/common/useEntry";
 import { useForm } from "../../hooks/forms/useForm";
 import { usePeopleOptions } from "../../hooks/workshop/usePeopleOptions";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
-import { members, removeMember } from "../../stores/team";
+import { removeMember } from "../../stores/team";
 import FormSheet from "../ui/FormSheet";
 import Select from "../ui/Select";
 import Text from "../ui/Text";
 
-/** Removing someone or leaving oneself, with who takes the orders. */
+/** Removing someone or leaving oneself. It always asks for a successor, as an order may yet arrive. */
 export default function RemovalSheet({ member, onRemoved, onClose }) {
 	const { t } = useTranslation();
-	const { id, name, me } = useWorkshop();
-	const held = useEntry(members, id).data?.items.find(
-		(other) => other.id === member.id,
-	)?.held_count;
+	const { name, me } = useWorkshop();
 	const successors = usePeopleOptions(t("Nobody"), (other) => other.id !== member.id);
+	const isSelf = member.id === me.id;
+
 	const form = useForm({
 		initialValues: { successor: null },
-		read: ({ successor }) => ({ value: successor }),
-		onSubmit: (successor) => removeMember(member, successor).then(onRemoved),
+		read: ({ successor }) => ({ value: { successor } }),
+		onSubmit: ({ successor }) => removeMember(member, successor).then(onRemoved),
 	});
-	const isSelf = member.id === me.id;
+
 	return (
 		<FormSheet
 			form={form}
@@ -37,14 +35,14 @@ export default function RemovalSheet({ member, onRemoved, onClose }) {
 			<Text>
 				{t("Access ends at once and the seat is freed. The name stays on history and hours.")}
 			</Text>
-			{held !== 0 && (
-				<Select
-					label={t("Who takes the open orders?")}
-					placeholder={t("Nobody")}
-					options={successors}
-					{...form.field("successor")}
-				/>
-			)}
+			{member.role === "admin" && <Text>{t("This admin's pending invites are withdrawn.")}</Text>}
+			<Select
+				label={t("Who takes the open orders?")}
+				hint={t("They also get the later stages that were planned")}
+				placeholder={t("Nobody")}
+				options={successors}
+				{...form.field("successor")}
+			/>
 		</FormSheet>
 	);
 }

@@ -11,7 +11,7 @@ export function useBilling() {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const cameFromLimit = useRoute().params?.then === "return";
-	const billing = createBilling(useWorkshop().id, ({ months }) =>
+	const billing = createBilling(useWorkshop().plan, ({ months }) =>
 		confirm({
 			title: t("Buy Pro for {{months}} months?", { months }),
 			text: t("This is a sandbox purchase. No money is charged."),

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { createContext, use, useEffect, useMemo } from "react";
+import { createContext, use, useEffect, useMemo, useState } from "react";
 import { useStore } from "zustand";
 import { calendarOf } from "../../../rules/calendar.js";
 import { addZone } from "../../../rules/zones.js";
@@ -23,6 +23,18 @@ export function useSelectedWorkshop() {
 		return workshop && JSON.stringify([user.id, workshop, workshops.map((each) => each.zone_data)]);
 	});
 	return useMemo(() => (text ? describeWorkshop(...JSON.parse(text)) : null), [text]);
+}
+
+/** How often the workshop on screen has been left, lost or deleted. Its screens go with it. */
+export function useDepartures(workshop) {
+	const [seen, setSeen] = useState({ id: workshop?.id, departures: 0 });
+
+	if (seen.id !== workshop?.id) {
+		const isGone = seen.id && !account.get(ME)?.workshops.some(({ id }) => id === seen.id);
+		setSeen({ id: workshop?.id, departures: seen.departures + (isGone ? 1 : 0) });
+	}
+
+	return seen.departures;
 }
 
 function describeWorkshop(userId, workshop, zones) {

@@ -1,17 +1,21 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 
-const KEY = "session";
-// The iOS keychain outlives the app. A session found after a reinstall has lost its server's
-// address, so it counts only beside this mark, which goes with the app.
-const MARK = "has-session";
+/** A place for one value that holds a token. */
+export function createVault(key) {
+	// The iOS keychain outlives the app. A token found after a reinstall has lost its server's
+	// address, so it counts only beside this mark, which goes with the app.
+	const mark = `has-${key}`;
 
-export const sessionVault = {
-	read: async () =>
-		(await AsyncStorage.getItem(MARK)) ? JSON.parse(await SecureStore.getItemAsync(KEY)) : null,
-	async write(session) {
-		await SecureStore.setItemAsync(KEY, JSON.stringify(session));
-		await AsyncStorage.setItem(MARK, "yes");
-	},
-	clear: () => SecureStore.deleteItemAsync(KEY),
-};
+	return {
+		read: async () =>
+			(await AsyncStorage.getItem(mark)) ? JSON.parse(await SecureStore.getItemAsync(key)) : null,
+		async write(value) {
+			await SecureStore.setItemAsync(key, JSON.stringify(value));
+			await AsyncStorage.setItem(mark, "yes");
+		},
+		clear: () => SecureStore.deleteItemAsync(key),
+		// A phone has no other tabs.
+		onChangeElsewhere() {},
+	};
+}

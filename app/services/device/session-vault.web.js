@@ -1,7 +1,7 @@
-const KEY = "session";
-
-export const sessionVault = {
-	read: async () => JSON.parse(localStorage.getItem(KEY)),
-	write: async (session) => localStorage.setItem(KEY, JSON.stringify(session)),
-	clear: async () => localStorage.removeItem(KEY),
-};
+export const createVault = (key) => ({
+	read: async () => JSON.parse(localStorage.getItem(key)),
+	write: async (value) => localStorage.setItem(key, JSON.stringify(value)),
+	clear: async () => localStorage.removeItem(key),
+	onChangeElsewhere: (listener) =>
+		addEventListener("storage", (event) => event.key === key && listener()),
+});

@@ -75,7 +75,7 @@ begin
 	end if;
 	update invites set accepted_at = request.now() where id = i.id;
 
-	update memberships set active = true, role = i.role, rehired_order = nextval('arrival_order')
+	update memberships set active = true, role = i.role
 	where workshop_id = i.workshop_id and user_id = request.user_id() and not active
 	returning * into m;
 	if not found then

@@ -7,11 +7,12 @@ import { useWorkshop } from "../../../hooks/workshop/useWorkshop";
 import { invite } from "../../../stores/team";
 import AdminsOnly from "../../shell/AdminsOnly";
 import Screen, { Page } from "../../shell/Screen";
-import AccessFields from "../../team/AccessFields";
+import { RoleChoice, StageChoice } from "../../team/AccessFields";
 import InviteLink from "../../team/InviteLink";
 import Button from "../../ui/Button";
 import Field, { EMAIL } from "../../ui/Field";
 import FormFooter from "../../ui/FormFooter";
+import { Panel } from "../../ui/Layout";
 
 export default function NewInviteScreen({ navigation }) {
 	const { t } = useTranslation();
@@ -25,7 +26,7 @@ export default function NewInviteScreen({ navigation }) {
 	useLeaveGuard(form.isDirty && !made);
 
 	return (
-		<Screen title={t("Invite someone")}>
+		<Screen isBroad={!made} title={t("Invite someone")}>
 			<AdminsOnly>
 				{made ? (
 					<Page
@@ -36,14 +37,17 @@ export default function NewInviteScreen({ navigation }) {
 					</Page>
 				) : (
 					<Page footer={<FormFooter form={form} label={t("Create invite link")} />}>
-						<Field
-							autoFocus
-							label={t("Email")}
-							{...EMAIL}
-							autoComplete="off"
-							{...form.field("email")}
-						/>
-						<AccessFields form={form} />
+						<Panel>
+							<Field
+								autoFocus
+								label={t("Email")}
+								{...EMAIL}
+								autoComplete="off"
+								{...form.field("email")}
+							/>
+							<RoleChoice {...form.field("role")} />
+						</Panel>
+						{form.values.role === "member" && <StageChoice {...form.field("stage_ids")} />}
 					</Page>
 				)}
 			</AdminsOnly>

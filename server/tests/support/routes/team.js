@@ -3,6 +3,7 @@ import { ADMINS, ANYONE, email, inWorkshop, MEMBERS, SIGNED_IN } from "../caller
 
 export const ROUTES = {
 	"GET /time-zones": { who: ANYONE },
+	"GET /time-zones/places": { who: ANYONE },
 	"GET /workshops": { who: SIGNED_IN },
 	"POST /workshops": { who: SIGNED_IN, body: () => ({ name: "Another", time_zone: "UTC" }) },
 	"GET /workshops/:id": inWorkshop(MEMBERS),
