@@ -5,53 +5,64 @@ import { createServerCache } from "./server-cache";
 /** By id: a card in full. */
 export const cards = createServerCache({ keptAs: "cards", fetch: cardService.read });
 
-/** What a board lists of a card. */
-const SUMMARY = [
-	"id",
-	"board_id",
-	"number",
-	"title",
-	"customer",
-	"stage_id",
-	"holder_id",
-	"due_at",
-	"later",
-	"status",
-	"version",
+/** What a card has in full, beyond the summary that boards list. */
+const DETAILS = [
+	"workshop_id",
+	"description",
+	"customer_phone",
+	"customer_note",
+	"created_at",
+	"updated_at",
+	"values",
+	"first_promised_at",
+	"promise_correction",
+	"skipped_stage_ids",
+	"schedule",
+	"holders_on_entry",
+	"moves",
+	"reader_ids",
+	"board",
 ];
+
+export const createCard = (boardId, input) => cardService.create(boardId, input).then(applySaved);
+
+export const changeCard = (card, change) =>
+	save(card, cardService.change(card.id, { version: card.version, ...change }));
+
+/** `steps` are `{ stage_id, from, to }`, with `from` as the user saw it. */
+export const postponeCard = (card, steps) => save(card, cardService.postpone(card.id, steps));
+
+export const holdCard = (card, reason) => save(card, cardService.hold(card.id, reason));
+
+export const liftHold = (card) => save(card, cardService.liftHold(card.id));
+
+const save = (card, request) =>
+	request.then(applySaved, (error) => {
+		if (error.code === "stale") cards.invalidate(card.id);
+		throw error;
+	});
 
 function applySaved(card) {
 	if (card.hidden) {
 		applyCardEvent({ card_id: card.id });
 		return card;
 	}
-	if (!(cards.get(card.id)?.version > card.version)) cards.set(card.id, card);
-	applyCardEvent({
-		card_id: card.id,
-		card: Object.fromEntries(SUMMARY.map((key) => [key, card[key]])),
-	});
+
+	if (!(cards.get(card.id)?.revision > card.revision)) cards.set(card.id, card);
+
+	const summary = Object.entries(card).filter(([key]) => !DETAILS.includes(key));
+	applyCardEvent({ card_id: card.id, card: Object.fromEntries(summary) });
 	return card;
 }
 
-export const createCard = (boardId, input) => cardService.create(boardId, input).then(applySaved);
-
-export const changeCard = (card, change) =>
-	cardService.change(card.id, { version: card.version, ...change }).then(applySaved, (error) => {
-		if (error.code === "stale") cards.invalidate(card.id);
-		throw error;
-	});
-
 export function applySummary({ card_id: id, card: summary }) {
 	// A move is heard of twice, from its reply and from its event.
-	const isKnown = (card) => (card?.heardVersion ?? card?.version) >= summary.version;
+	const isKnown = (card) => card?.revision >= summary.revision;
 	if (!summary || isKnown(cards.get(id))) return;
+
 	// The stage and holder show at once. The version waits for the rest, or a form opened meanwhile
 	// could save over changes that it has not seen.
-	cards.update(id, (card) =>
-		isKnown(card)
-			? card
-			: { ...card, ...summary, version: card.version, heardVersion: summary.version },
-	);
+	cards.update(id, (card) => (isKnown(card) ? card : { ...card, ...summary, version: card.version }));
 	cards.invalidate(id);
 }
 

@@ -1,8 +1,10 @@
 export default {
 	invalid: {
 		same_stage: "The order is already in that stage",
+		current_stage_skipped: "An order cannot skip the stage that it is in",
 	},
 	no_access: {
+		promise_fixed: "Only an admin can change this promise now",
 		card_hidden: "No access to this order",
 		stage_hidden: "You have no access to that stage",
 	},
@@ -12,6 +14,7 @@ export default {
 	},
 	stale: {
 		moved_meanwhile: "Someone else has just moved this order",
+		deadlines_changed: "Someone else has just changed this order's deadlines",
 	},
 	conflict: {
 		card_closed: "This order is already done or cancelled",

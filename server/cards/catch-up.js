@@ -7,6 +7,10 @@ import { numberRanges } from "./number-ranges.js";
  */
 export async function catchUp(db, workshopId) {
 	for await (const { after, upTo } of numberRanges(db, workshopId)) {
+		await db.json(sql`
+			select count(app.record_earlier_moves(id)) from cards
+			where workshop_id = ${workshopId} and number > ${after} and number <= ${upTo}`);
+
 		// Writing a card makes its trigger derive the summary.
 		await db.json(sql`
 			update cards set version = version

@@ -1,16 +1,15 @@
 import * as z from "zod";
 import { id, text } from "../../rules/inputs/basics.js";
-import { cardChangeInput, cardInput, moveInput } from "../../rules/inputs/cards.js";
+import { cardChangeInput, cardInput, holdInput, moveInput, postponementInput } from "../../rules/inputs/cards.js";
 import { LIMITS } from "../../rules/limits.js";
 import { sql } from "../database/sql.js";
-import { pageQuery } from "../http/lists.js";
+import { pageQuery, wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
 import { listFinished, searchCards } from "./find-cards.js";
 import { changeCard, createCard } from "./save-card.js";
-import { cardShape, moveResultShape, summaryShape } from "./shapes.js";
+import { cardShape, eventShape, moveResultShape, summaryShape } from "./shapes.js";
 
 const listedCard = summaryShape.extend({
-	closed_at: shapes.instant.nullable(),
 	arrival: shapes.count.optional(),
 });
 
@@ -26,7 +25,7 @@ export function cardRoutes(route) {
 	);
 
 	route("GET /cards/:id", { summary: "A card", gives: cardShape }, ({ db, params }) =>
-		db.json(sql`select app.card_json(app.visible_card(${params.id}))`),
+		db.json(sql`select app.read_card(${params.id})`),
 	);
 
 	route(
@@ -39,8 +38,40 @@ export function cardRoutes(route) {
 		({ db, params, body }) => changeCard(db, params.id, body),
 	);
 
+	route(
+		"GET /cards/:id/history",
+		{ summary: "All that has happened to an order, newest first", gives: shapes.list(eventShape) },
+		async ({ db, params }) => wholeList(await db.json(sql`select app.read_history(${params.id})`)),
+	);
+
+	delayRoutes(route);
 	moveRoutes(route);
 	findingRoutes(route);
+}
+
+function delayRoutes(route) {
+	const gives = cardShape;
+
+	route(
+		"POST /cards/:id/postponements",
+		{
+			summary: "Change deadlines from what they were seen to be. A repeat changes nothing",
+			body: postponementInput,
+			gives,
+		},
+		({ db, params, body }) =>
+			db.json(sql`select app.postpone_card(${params.id}, ${JSON.stringify(body.steps)})`),
+	);
+
+	route(
+		"POST /cards/:id/hold",
+		{ summary: "Put an order on hold, which stops its timers", body: holdInput, gives },
+		({ db, params, body }) => db.json(sql`select app.hold_card(${params.id}, ${body.reason})`),
+	);
+
+	route("DELETE /cards/:id/hold", { summary: "Lift an order's hold", gives }, ({ db, params }) =>
+		db.json(sql`select app.hold_card(${params.id}, null)`),
+	);
 }
 
 function moveRoutes(route) {
@@ -55,7 +86,8 @@ function moveRoutes(route) {
 		},
 		({ db, params, body }) =>
 			db.json(
-				sql`select app.move_card(${params.id}, ${body.id}, ${body.from_stage_id}, ${body.to_stage_id})`,
+				sql`select app.move_card(${params.id}, ${body.id}, ${body.from_stage_id}, ${body.to_stage_id},
+					${body.reason})`,
 			),
 	);
 

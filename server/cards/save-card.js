@@ -4,33 +4,57 @@ import { fold } from "../../rules/text.js";
 import { sql } from "../database/sql.js";
 import { Refusal, refusalOf } from "../errors.js";
 import { randomToken } from "../tokens.js";
+import { readPlan } from "./plan-card.js";
 
 export const createCard = (db, boardId, { id = randomUUID(), ...card }) =>
 	db.transaction(async (tx) => {
-		const fields = await tx.value(sql`select app.fields_for_saving(app.visible_board(${boardId}))`);
-		const values = checkValues(fields, card.values ?? {}, { isNew: true });
-		const input = { ...card, id, values, qr_token: randomToken(16) };
+		const setting = await tx.value(sql`select app.board_for_saving(${boardId})`);
+		const blank = {
+			status: "open",
+			stage_id: card.stage_id ?? firstStageId(setting, card.skipped_stage_ids),
+			promised_at: null,
+			skipped_stage_ids: [],
+			schedule: [],
+		};
+
+		const input = {
+			...card,
+			...readPlan(setting, blank, card),
+			id,
+			stage_id: blank.stage_id,
+			values: checkValues(setting.board.fields, card.values ?? {}, { isNew: true }),
+			qr_token: randomToken(16),
+		};
 		return tx.json(sql`select app.create_card(${boardId}, ${input}, ${searchText(card)})`);
 	});
 
 export const changeCard = (db, cardId, change) =>
 	db.transaction(async (tx) => {
-		const { fields, saved } = await tx.value(sql`
-			select json_build_object('fields', app.fields_for_saving(app.visible_board(board_id)), 'saved', c)
-			from app.visible_card(${cardId}) c`);
+		const setting = await tx.value(
+			sql`select app.board_for_saving((app.visible_card(${cardId})).board_id)`,
+		);
+		const saved = await tx.value(sql`select app.read_card(${cardId})`);
 		if (saved.version !== change.version) throw new Refusal("changed_meanwhile");
+
 		// A value that is sent back as it was stands, even if its option has since been dropped.
 		const changed = Object.entries(change.values ?? {}).filter(
 			([id, value]) => value !== (saved.values[id] ?? null),
 		);
 		const input = {
 			...change,
-			values: checkValues(fields, Object.fromEntries(changed), { isNew: false }),
+			...readPlan(setting, saved, change),
+			values: checkValues(setting.board.fields, Object.fromEntries(changed), { isNew: false }),
 		};
 		return tx.json(
 			sql`select app.change_card(${cardId}, ${input}, ${searchText({ ...saved, ...change })})`,
 		);
 	});
+
+/** The first stage of the route in which the user works. */
+function firstStageId({ board, own_stage_ids: own }, skipped = []) {
+	const route = board.stages.filter(({ id }) => !skipped.includes(id));
+	return (route.find(({ id }) => own.includes(id)) ?? route[0] ?? board.stages[0]).id;
+}
 
 function checkValues(fields, inputs, options) {
 	const unknown = Object.keys(inputs).find((id) => !fields.some((field) => field.id === id));

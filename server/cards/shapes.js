@@ -1,6 +1,8 @@
 import * as z from "zod";
-import { array, count, id, ids, instant, named, object, text } from "../http/shapes.js";
+import { array, count, flag, id, ids, instant, named, object, text } from "../http/shapes.js";
 import { layoutShape } from "../boards/shapes.js";
+
+const values = z.record(id, z.union([text, z.number()]));
 
 export const summaryShape = named("CardSummary", {
 	id,
@@ -15,7 +17,20 @@ export const summaryShape = named("CardSummary", {
 		.nullable()
 		.describe("The earliest later deadline"),
 	status: z.enum(["open", "done", "cancelled"]),
-	version: count,
+	version: count.describe("Rises with each change that a save could overwrite"),
+	revision: count.describe("Rises with any change to this summary"),
+	reference: text.describe("The shop's own job number"),
+	qr_token: text,
+	next_stage_id: id.nullable().describe("On the order's route. Null in its last stage"),
+	promised_at: instant.nullable(),
+	closed_at: instant.nullable(),
+	rush: flag,
+	hold: object({ reason: text, since: instant }).nullable(),
+	rework: object({ reason: text }).nullable().describe("Set while its last move was backwards"),
+	shown_values: values.describe("Of the fields that show on an open card"),
+	timing_ids: ids.describe("Who has a timer running on it"),
+	has_files: flag,
+	has_comments: flag,
 });
 
 export const boardShape = layoutShape.extend({ cards: array(summaryShape) });
@@ -40,15 +55,33 @@ export const cardShape = summaryShape
 		workshop_id: id,
 		customer_phone: text,
 		customer_note: text,
-		qr_token: text,
+		description: text,
 		created_at: instant,
 		updated_at: instant,
-		closed_at: instant.nullable(),
-		values: z.record(id, z.union([text, z.number()])),
-		schedule: array(object({ stage_id: id, due_at: instant.nullable(), holder_id: id.nullable() })),
+		values,
+		first_promised_at: instant.nullable(),
+		promise_correction: object({ user_id: id, until: instant })
+			.nullable()
+			.describe("Who may correct the first promise, and until when"),
+		skipped_stage_ids: ids,
+		schedule: array(
+			object({
+				stage_id: id,
+				due_at: instant.nullable(),
+				holder_id: id.nullable(),
+				by_hand: flag.describe("Planning again leaves this deadline alone"),
+			}),
+		),
 		holders_on_entry: z.record(id, id.nullable()).describe("Who would get the card, by stage"),
 		moves: array(move),
 		reader_ids: ids,
 		board: layoutShape,
 	})
 	.meta({ id: "Card" });
+
+export const eventShape = named("CardEvent", {
+	kind: text.describe("Such as move, holder, deadline, promise, route, hold, rush or removal"),
+	by_user_id: id.nullable(),
+	at: instant,
+	details: z.looseObject({}).describe("A move's stages and holder, or a change's `from` and `to`"),
+});

@@ -14,13 +14,42 @@ begin
 	return p_workshop = any (request.admin_workshop_ids()) or p_stage = any (request.stage_ids());
 end $$;
 
-create function app.visible_card(p_id uuid) returns cards language plpgsql as $$
+create function app.require_reader(c cards) returns uuid[] language plpgsql as $$
+declare
+	readers uuid[] := app.card_readers(c);
+begin
+	-- A session may be confined to one of its user's workshops.
+	if (request.user_id() = any (readers) and c.workshop_id = any (request.workshop_ids())) is not true
+	then
+		perform app.refuse('card_hidden');
+	end if;
+	return readers;
+end $$;
+
+-- A request cannot select a card's values, and so no whole row either. It gets them from here.
+create function app.visible_card(p_id uuid) returns cards language plpgsql security definer as $$
 declare
 	c cards;
 begin
 	select * into c from cards where id = p_id;
-	if not found then perform app.refuse_unseen('card', p_id); end if;
+	if not found then perform app.refuse('missing'); end if;
+	perform app.require_reader(c);
+
+	c."values" := app.readable_values(c);
 	return c;
+end $$;
+
+create function app.visible_values(p_id uuid) returns jsonb language sql
+return (app.visible_card(p_id))."values";
+
+create function app.readable_values(c cards) returns jsonb language plpgsql stable as $$
+begin
+	if c."values" = '{}' then return c."values"; end if;
+
+	return (
+		select coalesce(jsonb_object_agg(id, c."values" -> id::text), '{}') from field_defs
+		where board_id = c.board_id and deleted_at is null and c."values" ? id::text
+			and (not admins_only or c.workshop_id = any (request.admin_workshop_ids())));
 end $$;
 
 create function app.lock_card(p_id uuid) returns cards language plpgsql as $$
@@ -42,9 +71,8 @@ end $$;
 -- Gives the card's readers, if the user is one of them and the card can be written to.
 create function app.require_writable(c cards) returns uuid[] language plpgsql as $$
 declare
-	readers uuid[] := app.card_readers(c);
+	readers uuid[] := app.require_reader(c);
 begin
-	if (request.user_id() = any (readers)) is not true then perform app.refuse('card_hidden'); end if;
 	perform app.require_live_board(c.board_id);
 	return readers;
 end $$;
@@ -56,20 +84,4 @@ begin
 	select * into s from stages where id = p_stage and board_id = p_board and deleted_at is null;
 	if not found then perform app.refuse('unknown_stage'); end if;
 	return s;
-end $$;
-
--- Those who could read the card before, and no longer can, get its id alone.
-create function app.announce_card(name text, c cards, were_readers uuid[], extra jsonb default '{}')
-returns uuid[] language plpgsql as $$
-declare
-	readers uuid[] := app.card_readers(c);
-	scopes uuid[] := array[c.workshop_id, c.id];
-begin
-	perform app.emit(name, scopes, readers,
-		(extra || jsonb_build_object('card_id', c.id, 'card', c.summary::jsonb))::json);
-	if not were_readers <@ readers then
-		perform app.emit(name, scopes, array(select unnest(were_readers) except select unnest(readers)),
-			json_build_object('card_id', c.id));
-	end if;
-	return readers;
 end $$;

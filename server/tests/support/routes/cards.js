@@ -17,6 +17,18 @@ export const ROUTES = {
 		...onCard(READERS, () => ({ version: 1, customer: "Classified", holder_id: null })),
 		spoils: true,
 	},
+	"GET /cards/:id/history": onCard(READERS),
+	"POST /cards/:id/postponements": {
+		...onCard(READERS, (shop) => ({
+			steps: [{ stage_id: shop.cut.id, from: "2020-01-01T00:00:00Z", to: "2031-01-01T00:00:00Z" }],
+		})),
+		spoils: true,
+	},
+	"POST /cards/:id/hold": {
+		...onCard(READERS, () => ({ reason: "Classified steel" })),
+		spoils: true,
+	},
+	"DELETE /cards/:id/hold": onCard(READERS),
 	"GET /qr/:token": { who: READERS, token: (shop) => shop.card.qr_token },
 	"POST /cards/:id/moves": {
 		...onCard(READERS, (shop) => moveInput(shop.cut, shop.weld)),
