@@ -62,7 +62,9 @@ export function applySummary({ card_id: id, card: summary }) {
 
 	// The stage and holder show at once. The version waits for the rest, or a form opened meanwhile
 	// could save over changes that it has not seen.
-	cards.update(id, (card) => (isKnown(card) ? card : { ...card, ...summary, version: card.version }));
+	cards.update(id, (card) =>
+		isKnown(card) ? card : { ...card, ...summary, version: card.version },
+	);
 	cards.invalidate(id);
 }
 

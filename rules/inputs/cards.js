@@ -28,7 +28,9 @@ const cardContent = cardDetails.extend({
 
 export const cardInput = cardContent.extend({ id: id.optional(), stage_id: id.nullish() });
 
-export const cardChangeInput = cardContent.partial().extend({ version, holder_id: id.nullish(), replan: z.boolean().optional() });
+export const cardChangeInput = cardContent
+	.partial()
+	.extend({ version, holder_id: id.nullish(), replan: z.boolean().optional() });
 
 export const moveInput = z.object({
 	id,

@@ -1,6 +1,12 @@
 import * as z from "zod";
 import { id, text } from "../../rules/inputs/basics.js";
-import { cardChangeInput, cardInput, holdInput, moveInput, postponementInput } from "../../rules/inputs/cards.js";
+import {
+	cardChangeInput,
+	cardInput,
+	holdInput,
+	moveInput,
+	postponementInput,
+} from "../../rules/inputs/cards.js";
 import { LIMITS } from "../../rules/limits.js";
 import { sql } from "../database/sql.js";
 import { pageQuery, wholeList } from "../http/lists.js";

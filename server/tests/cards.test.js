@@ -63,8 +63,8 @@ test("a change touches only what it names, and a stale one is refused", async ()
 	assert.equal(changed.customer, "Müller");
 	assert.equal(changed.holder_id, an.id);
 	assert.deepEqual(changed.schedule, [
-		{ stage_id: cut.id, due_at: "2031-03-10T09:15:00.000Z", holder_id: an.id },
-		{ stage_id: weld.id, due_at: null, holder_id: an.id },
+		{ stage_id: cut.id, due_at: "2031-03-10T09:15:00.000Z", holder_id: an.id, by_hand: true },
+		{ stage_id: weld.id, due_at: null, holder_id: an.id, by_hand: false },
 	]);
 	await owner.refused("409 stale changed_meanwhile", `PATCH /cards/${card.id}`, {
 		version: 1,
