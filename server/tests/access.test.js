@@ -86,6 +86,15 @@ for (const [signature, { who, answers, spoils }] of Object.entries(ROUTES)) {
 	});
 }
 
+test("an undo's events reach only readers", async () => {
+	await buildWorld();
+	const { owner, admin, card, cut, weld } = world.shop;
+	await owner.edit(card, { schedule: [{ stage_id: weld.id, due_at: null, holder_id: admin.id }] });
+	const move = await owner.move(card, cut, weld);
+	await owner.call(`POST /cards/${card.id}/moves/${move.id}/undo`);
+	await assertEventsReachedOnlyReaders();
+});
+
 test("every live event is in the table, and was heard", async () => {
 	const folder = new URL("..", import.meta.url);
 	const files = (await readdir(folder, { recursive: true })).filter(
