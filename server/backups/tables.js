@@ -31,6 +31,7 @@ export const TABLES = [
 	{ name: "cards", sliced: true, where: IN_SLICE, derived: ["summary", "due_at"] },
 	{ name: "card_texts", sliced: true, where: IN_SLICE },
 	ofCards("stage_moves"),
+	ofCards("card_events"),
 	ofCards("time_logs"),
 	ofCards("comments"),
 	ofCards("attachments"),

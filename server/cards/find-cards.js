@@ -8,7 +8,7 @@ const LARGEST_NUMBER = 2 ** 31 - 1;
 export async function listFinished(db, boardId, cursor) {
 	const cards = await db.value(sql`
 		select to_json(array(
-			select (select app.listed_card(c) from cards c where id = latest.id) || jsonb_build_object('arrival', closed_order)
+			select (select summary::jsonb from cards where id = latest.id) || jsonb_build_object('arrival', closed_order)
 			from (
 				select in_stage.* from stages s, lateral (
 					select id, closed_order from cards
@@ -33,10 +33,10 @@ export async function searchCards(db, workshopId, query, cursor) {
 	const { exact, matches } = await db.value(sql`
 		select json_build_object(
 			'exact', array(
-				select app.listed_card(c) from cards c
+				select summary::jsonb from cards
 				where workshop_id = w and number = ${cursor > LARGEST_NUMBER ? number : 0}),
 			'matches', array(
-				select (select app.listed_card(c) from cards c where c.id = found)
+				select (select summary::jsonb from cards where id = found)
 				from unnest(app.search_cards(w, ${words}, ${Math.min(cursor, LARGEST_NUMBER)}, ${PAGE_SIZE + 1})) found))
 		from app.require_role(${workshopId}, 'member') w`);
 	const { items, next } = page(matches.filter(Boolean), "number");
