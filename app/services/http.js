@@ -74,9 +74,9 @@ const requestsWith = (tokenNow) => ({
 		return tokenNow();
 	},
 	get: (path, query = {}) => send(tokenNow(), "GET", withQuery(path, query)),
-	post: (path, body = {}) => send(tokenNow(), "POST", path, body),
+	post: (path, body = {}, options) => send(tokenNow(), "POST", path, body, options),
 	put: (path, body) => send(tokenNow(), "PUT", path, body),
-	patch: (path, body) => send(tokenNow(), "PATCH", path, body),
+	patch: (path, body, options) => send(tokenNow(), "PATCH", path, body, options),
 	delete: (path, body) => send(tokenNow(), "DELETE", path, body),
 	download: (path) =>
 		send(tokenNow(), "GET", path, undefined, { timeLimit: 20 * TIME_LIMIT, asBytes: true }),
