@@ -13,7 +13,7 @@ export function followCardAccess({ card_id: id, card }) {
 /** A list of open cards after an event. The same list comes back where nothing changed. */
 export function withCard(cards, id, card) {
 	const known = cards.find((other) => other.id === id);
-	if (card && known?.version >= card.version) return cards;
+	if (card && known?.revision >= card.revision) return cards;
 	const others = known ? cards.filter((other) => other !== known) : cards;
 	return card?.status === "open" ? [...others, card] : others;
 }
@@ -23,8 +23,6 @@ export function reusing(shown = [], loaded) {
 	const byId = new Map(shown.map((card) => [card.id, card]));
 	return loaded.map((card) => {
 		const known = byId.get(card.id);
-		return known?.version === card.version && known.later?.stage_id === card.later?.stage_id
-			? known
-			: card;
+		return known && known.revision === card.revision ? known : card;
 	});
 }
