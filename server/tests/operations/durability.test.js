@@ -5,6 +5,7 @@ import path from "node:path";
 import { test } from "node:test";
 import { setTimeout } from "node:timers/promises";
 import { start } from "../../database/embedded.js";
+import { claimFolder } from "../../database/folder.js";
 import { openPglite } from "../../database/pglite.js";
 import { pipeline } from "../../database/pipeline.js";
 import { sql } from "../../database/sql.js";
@@ -12,7 +13,6 @@ import { tidy } from "../../database/upkeep.js";
 import { client } from "../support/client.js";
 import { emptyInstallation } from "../support/databases.js";
 import { spawnServer } from "../support/process.js";
-
 import { openShop } from "../support/shop.js";
 
 const KILLS = Number(process.env.TEST_KILLS ?? 4);
@@ -34,6 +34,50 @@ test("the embedded database syncs to disk at every commit, and not for a read", 
 	syncs.resetCalls();
 	for (let n = 0; n < 20; n++) assert.deepEqual(await execute([read]), ["20"]);
 	assert.ok(syncs.callCount() < 20);
+});
+
+test("a checkpoint and a restart work where folders cannot be synced, as on Windows", async (t) => {
+	const { environment, remove } = await emptyInstallation(null);
+	t.after(remove);
+	const { folder, release } = await claimFolder(environment.DATA_DIR);
+	release();
+	const { fdatasyncSync } = fs;
+	let refusals = 0;
+	t.mock.method(fs, "fdatasyncSync", (descriptor) => {
+		if (!fs.fstatSync(descriptor).isDirectory()) return fdatasyncSync(descriptor);
+		refusals++;
+		throw Object.assign(new Error("operation not permitted"), { code: "EPERM" });
+	});
+
+	const first = await openPglite(folder);
+	await first.runScript("create table kept as select 7 as n; checkpoint");
+	await first.close();
+
+	const second = await openPglite(folder);
+	const { rows } = await second.runScript("select n from kept");
+	await second.close();
+	assert.deepEqual(rows, [{ n: 7 }]);
+	assert.ok(refusals > 0);
+});
+
+test("a used data folder that has lost its database starts empty only for a restore", async (t) => {
+	const { environment, remove } = await emptyInstallation(null);
+	t.after(remove);
+	const claim = async (options) => (await claimFolder(environment.DATA_DIR, options)).release();
+	const folder = path.join(environment.DATA_DIR, "database");
+	await claim();
+
+	// As a first start leaves it when it is killed.
+	fs.renameSync(folder, `${folder}.new`);
+	fs.truncateSync(path.join(`${folder}.new`, "PG_VERSION"));
+	await claim();
+	assert.match(fs.readFileSync(path.join(folder, "PG_VERSION"), "utf8"), /^\d+/);
+
+	fs.rmSync(folder, { recursive: true });
+	await assert.rejects(spawnServer(environment), /database is missing from a data folder/);
+	await assert.rejects(claim(), /restore a backup/);
+	await claim({ mayStartEmpty: true });
+	assert.ok(fs.existsSync(folder));
 });
 
 test("upkeep vacuums worn tables and makes a checkpoint", async (t) => {
