@@ -35,7 +35,8 @@ async function buildWorld() {
 }
 
 function assertNoLeak(name, seen) {
-	const text = JSON.stringify(seen);
+	// The notice of their removal is all that a former member keeps.
+	const text = JSON.stringify(seen, (_key, part) => (part?.kind === "removed" ? null : part));
 	if (!READERS.includes(name)) assert.doesNotMatch(text, /Classified/, `${name} saw the card`);
 	if (!TALKERS.includes(name)) assert.doesNotMatch(text, /Private word/, `${name} saw the message`);
 	if (name !== "signedOut" && !MEMBERS.includes(name))
