@@ -4,10 +4,10 @@ import { migrate } from "./migrate.js";
 import { sql } from "./sql.js";
 
 /** Connects to DATABASE_URL, or starts the embedded PostgreSQL, and brings the schema up to date. */
-export async function openDatabase(settings, { now, log, onEvents }) {
+export async function openDatabase(settings, { now, log, onEvents, mayStartEmpty }) {
 	const driver = settings.DATABASE_URL
 		? await (await import("./postgres.js")).connect(settings.DATABASE_URL, log)
-		: await (await import("./embedded.js")).start(settings.DATA_DIR, log);
+		: await (await import("./embedded.js")).start(settings.DATA_DIR, log, { mayStartEmpty });
 	const database = createDatabase(driver, { now, onEvents });
 	try {
 		await driver.withScripts(migrate);
