@@ -72,6 +72,43 @@ test("a demoted admin stops being the default assignee of stages that are not th
 	assert.equal((await addCard()).holder_id, null);
 });
 
+test("a successor gets the held orders and the planned stages, with history and a notice", async () => {
+	const { owner, cut, weld, hire, addCard } = await openShop(server);
+	const [an, bao] = [await hire("An"), await hire("Bảo")];
+	const plannedFor = (stage) => ({ schedule: [{ stage_id: stage.id, holder_id: an.id }] });
+	const [held, coming] = [await addCard(plannedFor(cut)), await addCard(plannedFor(weld))];
+
+	await owner.call(`DELETE /members/${an.membership.id}?reassign_to=${bao.id}`);
+
+	const kindsOn = async (card) =>
+		(await owner.list(`/cards/${card.id}/history`)).map(({ kind }) => kind);
+	assert.ok((await kindsOn(held)).includes("holder"));
+	assert.ok((await kindsOn(coming)).includes("planned_holder"));
+	assert.deepEqual(
+		(await bao.list("/notices")).map(({ text }) => text),
+		["Order #1 was handed to you in Cut"],
+	);
+
+	await owner.move(coming, cut, weld);
+	assert.equal((await bao.call(`GET /cards/${coming.id}`)).holder_id, bao.id);
+});
+
+test("someone who is hired again does not read the finished orders that they once held", async () => {
+	const { owner, paint, hire, invite, addCard } = await openShop(server);
+	const an = await hire("An");
+	const card = await addCard({
+		stage_id: paint.id,
+		schedule: [{ stage_id: paint.id, holder_id: an.id }],
+	});
+	await an.move(card, paint, null);
+	await an.call(`GET /cards/${card.id}`);
+
+	await owner.call(`DELETE /members/${an.membership.id}`);
+	await an.call(`POST /invites/${(await invite(an.email)).token}/accept`, {});
+
+	await an.refused("403 no_access card_hidden", `GET /cards/${card.id}`);
+});
+
 test("a workshop whose plan has ended can be handed to a member", async () => {
 	const { owner, path, hire } = await openShop(server);
 	const an = await hire("An");

@@ -78,7 +78,9 @@ begin
 	update memberships set active = true, role = i.role
 	where workshop_id = i.workshop_id and user_id = request.user_id() and not active
 	returning * into m;
-	if not found then
+	if found then
+		perform app.release_finished_cards(m.workshop_id, m.user_id);
+	else
 		insert into memberships (workshop_id, user_id, role, handle)
 		values (i.workshop_id, request.user_id(), i.role, app.free_handle(i.workshop_id, p_handle))
 		returning * into m;

@@ -69,11 +69,28 @@ begin
 	perform app.announce_plan(m.workshop_id);
 end $$;
 
+-- The successor, or nobody, gets the open orders that `m` holds and the stages still planned for them.
 create function app.pass_work_on(m memberships, successor uuid) returns void language plpgsql as $$
+declare
+	c cards;
+	wanted cards;
+	steps jsonb;
 begin
-	update cards set holder_id = successor, version = version + 1, updated_at = request.now()
-	where holder_id = m.user_id and workshop_id = m.workshop_id and status = 'open';
-	if found then perform app.announce_board(id) from boards where workshop_id = m.workshop_id; end if;
+	for c in
+		select o.* from boards b join cards o on o.board_id = b.id
+		where b.workshop_id = m.workshop_id and o.status = 'open' order by o.number
+	loop
+		select jsonb_agg(jsonb_build_object('stage_id', d.stage_id, 'holder_id', successor)) into steps
+		from stage_deadlines d join stages s on s.id = d.stage_id
+		where d.card_id = c.id and d.holder_id = m.user_id and s.deleted_at is null
+			and s.position > (select position from stages where id = c.stage_id);
+		continue when steps is null and c.holder_id is distinct from m.user_id;
+
+		wanted := c;
+		if c.holder_id = m.user_id then wanted.holder_id := successor; end if;
+		perform app.save_schedule(c, steps);
+		perform app.store_change(c, wanted);
+	end loop;
 end $$;
 
 create function app.hand_over(p_workshop uuid, p_user uuid) returns json
