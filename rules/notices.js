@@ -25,6 +25,12 @@ export const NOTICE_TEXTS = {
 	rush: "Order #{{number}} is now a rush",
 	promise_missed: "Order #{{number}} has missed its promise",
 
+	// These stand for several notices, and have no card: they should open My jobs.
+	many_arrived: "{{total}} orders have come to you: {{numbers}}",
+	many_changed: "{{total}} orders were changed: {{numbers}}",
+	many_close:
+		"{{total}} orders need you, {{close}} of them late or due within 6 hours: {{numbers}}",
+
 	// Stored notices of 1.0.0 have no name.
 	mention: "You were mentioned on order #{{number}}",
 	mention_by: "{{name}} mentioned you on order #{{number}}",

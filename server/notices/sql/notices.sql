@@ -20,12 +20,17 @@ create function app.notify(
 	p_card uuid default null, p_title text default null, p_thread uuid default null)
 returns void language plpgsql as $$
 declare
+	batch uuid := nullif(current_setting('request.batch_id', true), '');
 	details jsonb := jsonb_build_object('wording', p_kind) || p_details;
 	n notices;
 begin
+	-- A batch's notices wait for app.send_batch_notices.
+	if batch is not null then details := details || jsonb_build_object('batch_id', batch); end if;
+
 	insert into notices (workshop_id, user_id, kind, card_id, thread_id, text, details)
 	values (p_workshop, p_user, p_kind, p_card, p_thread, app.notice_text(details), details)
 	returning * into n;
+	if batch is not null then return; end if;
 
 	perform app.emit('notice.new', '{}', array[p_user], (
 		app.notice_json(n, p_title) || jsonb_build_object(
