@@ -4,12 +4,12 @@ const { getDefaultConfig } = require("expo/metro-config");
 const config = getDefaultConfig(__dirname);
 config.watchFolders.push(path.join(__dirname, "../rules"));
 
-// Paper asks for the 1.3 MB Material icon font, although the app gives it Ionicons to draw with.
+// Paper asks for the 1.3 MB Material icon font, and gets Ionicons under its names.
 const MATERIAL_ICONS = /^.*vector-icons\/MaterialCommunityIcons$/;
 config.resolver.resolveRequest = (context, name, platform) =>
 	context.resolveRequest(
 		context,
-		name.replace(MATERIAL_ICONS, "@expo/vector-icons/Ionicons"),
+		name.replace(MATERIAL_ICONS, path.join(__dirname, "components/ui/paper/MaterialIcon.jsx")),
 		platform,
 	);
 

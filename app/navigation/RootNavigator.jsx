@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { memo, useEffect, useMemo, useState } from "react";
+import { memo, useEffect, useMemo, useRef, useState } from "react";
 import Shell from "../components/shell/Shell";
 import Loaded from "../components/ui/Loaded";
 import { useEntry } from "../hooks/common/useEntry";
@@ -8,13 +8,13 @@ import { useSelectedWorkshop, WorkshopContext } from "../hooks/workshop/useWorks
 import { account, ME } from "../stores/account";
 import { useSession } from "../stores/useSession";
 import { awaitedLink, awaitLink } from "./awaited";
+import { createRootStack } from "./createRootStack";
 import { fetchAhead } from "./fetchAhead";
-import { linkingFor, PHASES, stateFor } from "./links";
-import { createStack } from "./navigators";
-import { SCREEN_OPTIONS, screensOf } from "./screensOf";
+import { linkingFor, noteScreens, PHASES, stateFor } from "./links";
+import { NAVIGATOR_PROPS, screensOf } from "./screensOf";
 import TabNavigator from "./TabNavigator";
 
-const Stack = createStack();
+const Stack = createRootStack();
 const TITLE = {
 	formatter: (options) => [options?.title, "Workshop Tracker"].filter(Boolean).join(" · "),
 };
@@ -56,11 +56,14 @@ const PhaseNavigator = memo(function PhaseNavigator({ phase, followsAnother, onO
 		fetchAhead();
 	}, [phase, start, onOpen]);
 
+	const container = useRef(null);
+	const note = () => noteScreens(container.current.getRootState());
+
 	const routes =
 		phase === "inWorkshop" ? { ...PHASES[phase], Tabs: [null, TabNavigator] } : PHASES[phase];
 	return (
-		<NavigationContainer linking={linking} initialState={start} theme={theme} documentTitle={TITLE}>
-			<Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={(props) => <Shell {...props} />}>
+		<NavigationContainer linking={linking} initialState={start} theme={theme} documentTitle={TITLE} ref={container} onReady={note} onStateChange={note}>
+			<Stack.Navigator {...NAVIGATOR_PROPS} layout={(props) => <Shell {...props} />}>
 				{screensOf(Stack, routes)}
 			</Stack.Navigator>
 		</NavigationContainer>

@@ -1,14 +1,14 @@
 import { BottomTabs } from "../components/shell/Tabs";
 import { BOARDS_TAB, OTHER_TABS } from "./routes";
 import { createStack, createTabs } from "./navigators";
-import { SCREEN_OPTIONS, screensOf } from "./screensOf";
+import { NAVIGATOR_PROPS, screensOf } from "./screensOf";
 
 const Tabs = createTabs();
 const Stack = createStack();
 
 function BoardsTab() {
 	return (
-		<Stack.Navigator screenOptions={SCREEN_OPTIONS}>{screensOf(Stack, BOARDS_TAB)}</Stack.Navigator>
+		<Stack.Navigator {...NAVIGATOR_PROPS}>{screensOf(Stack, BOARDS_TAB)}</Stack.Navigator>
 	);
 }
 
@@ -16,7 +16,7 @@ export default function TabNavigator() {
 	return (
 		<Tabs.Navigator
 			backBehavior="fullHistory"
-			screenOptions={SCREEN_OPTIONS}
+			{...NAVIGATOR_PROPS}
 			tabBar={(props) => <BottomTabs {...props} />}
 		>
 			<Tabs.Screen name="BoardsTab" component={BoardsTab} />

@@ -1,3 +1,4 @@
+import { overlayLoads } from "../components/ui/lazyPart";
 import { ALWAYS, IN_WORKSHOP, OTHER_TABS, SIGNED_IN, SIGNED_OUT } from "./routes";
 
 const FIRST_SCREEN_SETTLED = 500;
@@ -20,6 +21,7 @@ export function fetchAhead() {
 	if (hasBegun) return;
 	hasBegun = true;
 	setTimeout(async () => {
+		await Promise.allSettled(overlayLoads.map((load) => load()));
 		for (const [, screen] of Object.values(LIKELIEST_FIRST)) await screen.load().catch(() => {});
 	}, FIRST_SCREEN_SETTLED);
 }

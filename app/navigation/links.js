@@ -1,5 +1,7 @@
-import { getStateFromPath } from "@react-navigation/native";
+import { findFocusedRoute, getStateFromPath } from "@react-navigation/native";
+import { pageMemory } from "../services/device/page-memory";
 import { awaitLink } from "./awaited";
+import { withRoutes } from "./orders";
 import { ALWAYS, BOARDS_TAB, IN_WORKSHOP, OTHER_TABS, SIGNED_IN, SIGNED_OUT } from "./routes";
 
 const pathsOf = (routes) =>
@@ -36,7 +38,8 @@ export const linkingFor = (phase) => ({
 	prefixes: ["workshoptracker://"],
 	config,
 	getStateFromPath(path, options) {
-		const route = getStateFromPath(path, options)?.routes.at(-1);
+		const linked = getStateFromPath(path, options);
+		const route = linked?.routes.at(-1);
 		if (
 			phase === "signedOut" &&
 			route &&
@@ -44,6 +47,23 @@ export const linkingFor = (phase) => ({
 			route.name !== "ResetPassword"
 		)
 			awaitLink(route);
-		return stateFor(phase, route);
+
+		return (linked && screensBeforeReload(phase, linked)) ?? stateFor(phase, route);
 	},
 });
+
+export const noteScreens = (state) => pageMemory.note("screens", state);
+
+/** An address names one screen. After a reload, those that lay under it are put back too. */
+function screensBeforeReload(phase, linked) {
+	const state = pageMemory.recall("screens");
+	if (phase !== "inWorkshop" || state?.routes[0].name !== "Tabs") return undefined;
+
+	const wanted = findFocusedRoute(linked);
+	return state.routes
+		.map((_, index) => withRoutes(state, state.routes.slice(0, index + 1)))
+		.findLast((stack) => {
+			const { name, params } = findFocusedRoute(stack);
+			return name === wanted.name && params?.id === wanted.params?.id;
+		});
+}

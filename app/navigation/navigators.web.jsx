@@ -16,26 +16,28 @@ const NAVIGATORS = ["Tabs", "BoardsTab"];
 
 const navigatorFor = (router) =>
 	createNavigatorFactory(function Navigator({ tabBar, ...options }) {
-		const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(
-			router,
-			options,
-		);
-		return (
-			<NavigationContent>
-				<View style={layout.grow}>
-					{state.routes.map(({ key, name }, index) => (
-						<Scene key={key} name={name} isOnTop={index === state.index}>
-							{descriptors[key].render()}
-						</Scene>
-					))}
-				</View>
+		const { state, descriptors, navigation, render } = useNavigationBuilder(router, options);
+
+		return render(
+			<>
+				<StackView state={state} descriptors={descriptors} />
 				{tabBar?.({ state, navigation })}
-			</NavigationContent>
+			</>,
 		);
 	});
 
 export const createStack = navigatorFor(StackRouter);
 export const createTabs = navigatorFor(TabRouter);
+
+export const StackView = ({ state, descriptors }) => (
+	<View style={layout.grow}>
+		{state.routes.map(({ key, name }, index) => (
+			<Scene key={key} name={name} isOnTop={index === state.index}>
+				{descriptors[key].render()}
+			</Scene>
+		))}
+	</View>
+);
 
 /** A screen is not drawn until somebody goes to it. */
 function Scene({ name, isOnTop, children }) {

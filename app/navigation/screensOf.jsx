@@ -1,5 +1,7 @@
+import { trackInView } from "./ScreenInView";
+
 // Each screen draws its own header.
-export const SCREEN_OPTIONS = { headerShown: false };
+export const NAVIGATOR_PROPS = { screenOptions: { headerShown: false }, screenLayout: trackInView };
 
 // Another card or board is another screen, and not the same one with other content.
 const idOf = ({ params }) => params?.id ?? params?.token;

@@ -9,6 +9,12 @@ export const toTab = (name, { asLeft = false } = {}) =>
 export const toBoard = (id) =>
 	inTabs("BoardsTab", { screen: "Board", params: { id }, initial: false, pop: true });
 
+/** The route of the tabs, open on a board. */
+export function tabsOnBoard(id) {
+	const boards = { index: 1, routes: [{ name: "Boards" }, { name: "Board", params: { id } }] };
+	return { name: "Tabs", state: { routes: [{ name: "BoardsTab", state: boards }] } };
+}
+
 export function toNoticeTarget({ kind, card_id: cardId, thread_id: threadId }) {
 	if (threadId) return ["Conversation", { id: threadId }];
 	return ["Card", kind === "mention" ? { id: cardId, tab: "thread" } : { id: cardId }];

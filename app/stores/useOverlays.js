@@ -1,18 +1,35 @@
 import { create } from "zustand";
 import { describeProblem } from "../locales/format";
 
-/** What lies over the screen: a toast, a question, or the prompt at a plan's limit. */
+/** What lies over the screen: a toast, news that waits its turn, a question, or the prompt at a plan's limit. */
 export const useOverlays = create(() => ({
 	toast: null,
+	news: [],
 	question: null,
 	limit: null,
 	afterUpgrade: null,
 }));
 
-/** `toast` is `{ text, tone, icon, action: { label, onPress } }`. */
-export const showToast = (toast) => useOverlays.setState({ toast });
+let lastId = 0;
 
-export const hideToast = () => useOverlays.setState({ toast: null });
+/** Answers the user's own press, with `{ text, tone, icon, action: { label, onPress } }`. */
+export const showToast = (toast) => useOverlays.setState({ toast: { ...toast, id: ++lastId } });
+
+/** Queues a toast that came unasked. It replaces one with the same `subject`. */
+export function showNews(toast) {
+	const { news } = useOverlays.getState();
+	const others = news.filter(({ subject }) => subject !== toast.subject);
+
+	useOverlays.setState({ news: [...others, { ...toast, id: ++lastId }] });
+}
+
+export const dismissToast = (shown) =>
+	useOverlays.setState(({ toast, news }) => ({
+		toast: toast === shown ? null : toast,
+		news: news.filter((other) => other !== shown),
+	}));
+
+export const hideToast = () => useOverlays.setState({ toast: null, news: [] });
 
 export function showProblem(problem) {
 	if (problem.code === "plan_limit") showLimit(problem);

@@ -1,6 +1,5 @@
-// Modules that libraries import for features that the app never uses: Paper's Material icon font,
-// and React Native's own lists, which Animated wraps and LongList replaces.
-const UNUSED = /\/(MaterialCommunityIcons|AnimatedFlatList|AnimatedSectionList)$/;
+// React Native's own lists, which Animated wraps and the app never uses.
+const UNUSED = /\/(AnimatedFlatList|AnimatedSectionList)$/;
 const EMPTY = "\0unused";
 
 export const dropUnusedModules = () => ({

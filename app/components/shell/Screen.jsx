@@ -1,11 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { CONTENT_WIDTH, SPACE, TOUCH } from "../../constants/Theme";
-import { themedStyles, useIsWide } from "../../hooks/theme/useTheme";
+import { CONTENT_WIDTH, SPACE, topBarHeight } from "../../constants/Theme";
+import { useOpenCard } from "../../hooks/shell/useOpenCardId";
+import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
+import { isOrder } from "../../navigation/orders";
 import { IconButton } from "../ui/Button";
 import { ContentWidth, layout, Reading, Row, Stack } from "../ui/Layout";
 import { KeyboardAvoidingView, View } from "../ui/primitives";
@@ -33,7 +35,10 @@ export default function Screen({
 	const navigation = useNavigation();
 	const insets = useSafeAreaInsets();
 	const workshop = useWorkshop();
-	const hasTopBar = useIsWide() && Boolean(workshop);
+	const { isWide, touch } = useTheme();
+	const openCard = useOpenCard();
+	const isInPane = isOrder(useRoute()) && Boolean(openCard);
+	const hasTopBar = isWide && Boolean(workshop);
 	const width = isFullWidth ? "full" : isBroad ? "broad" : "reading";
 
 	useEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -47,15 +52,15 @@ export default function Screen({
 	return (
 		<KeyboardAvoidingView
 			behavior="padding"
-			keyboardVerticalOffset={hasTopBar ? insets.top + TOUCH.main + SPACE.lg : 0}
+			keyboardVerticalOffset={hasTopBar ? insets.top + topBarHeight(touch) : 0}
 			style={layout.grow}
 		>
 			<ContentWidth value={CONTENT_WIDTH[width]}>
 				<View style={[layout.grow, clearOfBars]}>
 					<Reading gap="none">
-						<Row gap="none" style={[styles.head, isHome && styles.homeHead]}>
-							{!isHome && (
-								<IconButton icon="arrow-back" label={t("Back")} onPress={navigation.goBack} />
+						<Row gap="none" style={[styles.head, (isHome || isInPane) && styles.withoutBack]}>
+							{!isHome && !isInPane && (
+								<IconButton icon="arrow-back" label={t("Back")} onPress={openCard?.close ?? navigation.goBack} />
 							)}
 							<Stack grow gap="none" style={!actions && styles.titleAlone}>
 								<Heading level={1} size={isHome ? "title" : "heading"} lines={2}>
@@ -68,6 +73,7 @@ export default function Screen({
 								) : null}
 							</Stack>
 							{actions}
+{isInPane && <IconButton icon="close" label={t("Close")} onPress={openCard.close} />}
 							{isHome && workshop && !hasTopBar ? (
 								<IconButton
 									icon="menu"
@@ -76,7 +82,7 @@ export default function Screen({
 								/>
 							) : null}
 						</Row>
-						<StatusLines entry={entry} />
+						{!openCard || isInPane ? <StatusLines entry={entry} /> : null}
 					</Reading>
 					{children}
 				</View>
@@ -118,7 +124,7 @@ const useStyles = themedStyles(({ colors, touch }) => ({
 		paddingVertical: SPACE.xs,
 	},
 	titleAlone: { paddingRight: SPACE.md },
-	homeHead: { paddingLeft: SPACE.lg },
+	withoutBack: { paddingLeft: SPACE.lg },
 	page: { padding: SPACE.lg, paddingTop: SPACE.xs },
 	footer: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
 	footerContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },

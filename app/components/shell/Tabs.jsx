@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
+import { RADIUS, SPACE, TOUCH, topBarHeight } from "../../constants/Theme";
 import { useTabs } from "../../hooks/shell/useTabs";
 import { themedStyles, useIsWide, useTheme } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
@@ -14,7 +14,7 @@ import { View } from "../ui/primitives";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
-const LABELS_FROM = 940;
+const LABELS_FROM = 1000;
 
 export function BottomTabs({ state, navigation }) {
 	const styles = useStyles();
@@ -58,12 +58,12 @@ export function TopBar({ navigation, current }) {
 		<Row
 			gap="md"
 			role="banner"
-			style={[styles.top, { paddingTop: useSafeAreaInsets().top + SPACE.sm }]}
+			style={[styles.top, { marginTop: useSafeAreaInsets().top }]}
 		>
-			<Text grow bold size="heading" lines={1}>
+			<Text bold size="heading" lines={1} style={styles.name}>
 				{useWorkshop().name}
 			</Text>
-			<Row gap="xs" role="tablist" style={styles.pills}>
+			<Row gap="xs" role="tablist">
 				{useTabs().map(({ name, icon, label, spoken, unread }) => (
 					<Chip
 						key={name}
@@ -72,7 +72,7 @@ export function TopBar({ navigation, current }) {
 						label={hasRoom && label}
 						name={spoken}
 						isOn={current === name}
-						style={current !== name && styles.pillOff}
+						style={styles.pill}
 						onPress={() => navigation.navigate(...toTab(name, { asLeft: current !== name }))}
 					>
 						<CountBadge count={unread} />
@@ -90,7 +90,7 @@ export function TopBar({ navigation, current }) {
 	);
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, touch }) => ({
 	bottom: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
 	tab: {
 		flex: 1,
@@ -104,12 +104,12 @@ const useStyles = themedStyles(({ colors }) => ({
 	badge: { position: "absolute", top: 2, left: "55%" },
 	top: {
 		paddingHorizontal: SPACE.lg,
-		paddingBottom: SPACE.sm,
+		height: topBarHeight(touch),
 		borderBottomWidth: 1,
 		borderColor: colors.line,
 		backgroundColor: colors.card,
 	},
-	pills: { padding: SPACE.xs, borderRadius: RADIUS.xxl, backgroundColor: colors.raised },
-	pillOff: { borderColor: colors.raised },
-	end: { justifyContent: "flex-end", minWidth: TOUCH.other },
+	name: { maxWidth: 220 },
+	pill: { borderWidth: 0, borderRadius: RADIUS.md },
+	end: { justifyContent: "flex-end", minWidth: touch.other },
 }));

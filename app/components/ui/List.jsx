@@ -15,12 +15,14 @@ export default function List({ renderItem, header, onMore, ...props }) {
 				[renderItem],
 			)}
 			header={header ? <Reading style={layout.inset}>{header}</Reading> : null}
-			// A failed page is asked for again at the next scroll, and the offline banner says why.
-			onNearEnd={onMore && (() => onMore().catch(() => {}))}
+			onNearEnd={onMore && (() => loadQuietly(onMore))}
 			contentStyle={styles.content}
 			{...props}
 		/>
 	);
 }
+
+/** A failed page is asked for again at the next scroll, and the offline banner says why. */
+export const loadQuietly = (onMore) => onMore().catch(() => {});
 
 const styles = StyleSheet.create({ content: { paddingTop: SPACE.xs, paddingBottom: SPACE.lg } });

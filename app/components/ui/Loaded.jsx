@@ -7,11 +7,11 @@ import { layout, Reading } from "./Layout";
 import { View } from "./primitives";
 
 /** Gives its child function an entry's data, and until then shows a skeleton or what went wrong. */
-export default function Loaded({ entry, children }) {
+export default function Loaded({ entry, skeleton = <Skeleton />, children }) {
 	const { t } = useTranslation();
 	const { data, error, reload } = entry;
 	if (data) return children(data);
-	if (!error) return <Skeleton />;
+	if (!error) return skeleton;
 	if (!error.isTemporary)
 		return <EmptyState icon="lock-closed-outline" title={describeProblem(error)} />;
 	return (

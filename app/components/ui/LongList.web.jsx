@@ -12,6 +12,7 @@ import {
 	useState,
 } from "react";
 import { StyleSheet } from "react-native";
+import { usePlace } from "../../hooks/shell/usePlace";
 import { View } from "./primitives";
 
 // About what bars and headings take of the window.
@@ -29,7 +30,9 @@ export default function LongList({
 	onNearEnd,
 	contentStyle,
 	rowHeight = 80,
+	placeKey = "list",
 }) {
+	const [placeBefore, notePlace] = usePlace(placeKey);
 	const scroller = useRef(null);
 	// Rows beyond the view keep a scroll filled and give Tab somewhere to go. A first drawing needs none.
 	const [isInUse, setIsInUse] = useState(false);
@@ -37,7 +40,9 @@ export default function LongList({
 	const beginUse = () => setIsInUse(true);
 	function noteScroll() {
 		beginUse();
-		setIsScrolled(scroller.current.scrollTop > 0);
+		const { scrollTop } = scroller.current;
+		setIsScrolled(scrollTop > 0);
+		notePlace(scrollTop > 0 && list.getVirtualItemForOffset(scrollTop)?.index);
 	}
 	const height = Math.max(rowHeight, innerHeight - FRAME_HEIGHT);
 	// eslint-disable-next-line react-hooks/incompatible-library -- no compiler memoises this app
@@ -67,7 +72,10 @@ export default function LongList({
 		[list, isScrolled],
 	);
 	useEffect(() => (startsAtEnd ? holdBottomEdge(scroller.current) : undefined), [startsAtEnd]);
-	useLayoutEffect(() => void (startsAtEnd && list.scrollToEnd()), [list, startsAtEnd]);
+	useLayoutEffect(() => {
+		if (startsAtEnd) list.scrollToEnd();
+		else if (placeBefore) list.scrollToIndex(placeBefore, { align: "start" });
+	}, [list, placeBefore, startsAtEnd]);
 
 	const isNearEnd = rows.at(-1)?.index >= items.length - NEAR_END.rows;
 	const tellNearEnd = useEffectEvent(() => onNearEnd?.());

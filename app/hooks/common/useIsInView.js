@@ -1,15 +1,6 @@
-import { NavigationContext } from "@react-navigation/native";
-import { use, useCallback, useSyncExternalStore } from "react";
+import { createContext, use } from "react";
 
-/** Whether the component's screen is on top. Bars and dialogs outside any screen always are. */
-export function useIsInView() {
-	const navigation = use(NavigationContext);
-	const subscribe = useCallback(
-		(notify) => {
-			const stops = ["focus", "blur"].map((name) => navigation?.addListener(name, notify));
-			return () => stops.forEach((stop) => stop?.());
-		},
-		[navigation],
-	);
-	return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
+export const InViewContext = createContext(true);
+
+/** Whether the component's screen can be seen. Bars and dialogs outside any screen always can. */
+export const useIsInView = () => use(InViewContext);

@@ -10,6 +10,8 @@ export function usePaperTheme() {
 
 const paperTheme = (base, palette) => ({
 	...base,
+	// A press shows its result at once.
+	animation: { scale: 0 },
 	colors: {
 		...base.colors,
 		primary: palette.brand,
@@ -24,6 +26,7 @@ const paperTheme = (base, palette) => ({
 		onSurfaceVariant: palette.muted,
 		outline: palette.edge,
 		outlineVariant: palette.line,
+		backdrop: palette.backdrop,
 		error: palette.late,
 		elevation: Object.fromEntries(
 			Object.keys(base.colors.elevation).map((level) => [level, palette.card]),

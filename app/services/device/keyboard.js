@@ -1,0 +1,2 @@
+// A phone has no focus to move and no Escape key.
+export const keyboard = { enter() {} };
