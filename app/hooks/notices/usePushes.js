@@ -5,12 +5,15 @@ import { toNoticeTarget } from "../../navigation/targets";
 import { alarms } from "../../services/device/alarms";
 import { PushGateway } from "../../services/PushGateway";
 import { markRead } from "../../stores/notices";
-import { showProblem, showToast } from "../../stores/useOverlays";
+import { showNews, showProblem } from "../../stores/useOverlays";
 
 export function openNotice(navigation, notice) {
 	if (!notice.read) markRead([notice.id]).catch((error) => error.isTemporary || showProblem(error));
 	if (notice.card_id || notice.thread_id) navigation.navigate(...toNoticeTarget(notice));
 }
+
+// An order's two reminders can fall on the same minute, and are then one banner.
+const subjectOf = ({ id, kind, card_id: cardId }) => (kind.startsWith("due_") ? `due ${cardId}` : id);
 
 /** Shows each push as a banner, and opens the order of an alarm that was tapped. */
 export function usePushes(navigation, isOn) {
@@ -20,7 +23,8 @@ export function usePushes(navigation, isOn) {
 			const isOnScreen =
 				notice.thread_id && navigation.getState().routes.at(-1).params?.id === notice.thread_id;
 			if (isOnScreen) return;
-			showToast({
+			showNews({
+				subject: subjectOf(notice),
 				icon: "notifications",
 				text: [describeNotice(notice), notice.title].filter(Boolean).join(": "),
 				action: { label: t("Open"), onPress: () => openNotice(navigation, notice) },
