@@ -8,7 +8,9 @@ import { iconSubset } from "./web/icon-subset.mjs";
 import { precompress } from "./web/precompress.mjs";
 import { dropUnusedModules } from "./web/unused-modules.mjs";
 
-const MATERIAL_ICON = fileURLToPath(new URL("components/ui/paper/MaterialIcon.jsx", import.meta.url));
+const MATERIAL_ICON = fileURLToPath(
+	new URL("components/ui/paper/MaterialIcon.jsx", import.meta.url),
+);
 const EXTENSIONS = [".jsx", ".js", ".mjs", ".tsx", ".ts"];
 
 export default defineConfig({
@@ -16,7 +18,10 @@ export default defineConfig({
 	logLevel: "error",
 	define: { __DEV__: "false", global: "globalThis", "process.env.EXPO_OS": '"web"' },
 	resolve: {
-		alias: [{ find: /^react-native$/, replacement: "react-native-web" }, { find: /^.*vector-icons\/MaterialCommunityIcons$/, replacement: MATERIAL_ICON }],
+		alias: [
+			{ find: /^react-native$/, replacement: "react-native-web" },
+			{ find: /^.*vector-icons\/MaterialCommunityIcons$/, replacement: MATERIAL_ICON },
+		],
 		extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS, ".json"],
 		mainFields: ["browser", "module", "main"],
 	},

@@ -38,29 +38,32 @@ story("an order opens beside its board, which stays live and usable", async () =
 	await user.lists("column-Weld", [1]);
 });
 
-story("a reload keeps the open order, the board under it and how far that was scrolled", async () => {
-	const { owner, board, addCard } = await openShop(server);
-	await Promise.all(Array.from({ length: 60 }, () => addCard()));
-	const user = await open(owner, "boards");
-	await user.press(/^Orders/);
+story(
+	"a reload keeps the open order, the board under it and how far that was scrolled",
+	async () => {
+		const { owner, board, addCard } = await openShop(server);
+		await Promise.all(Array.from({ length: 60 }, () => addCard()));
+		const user = await open(owner, "boards");
+		await user.press(/^Orders/);
 
-	await user.card(1).hover();
-	await eventually(async () => {
-		await user.page.mouse.wheel(0, 300);
-		assert.ok(await user.card(40).isVisible());
-	});
-	await user.card(37).click();
-	await user.reads("order-pane", /#37 Gate/);
+		await user.card(1).hover();
+		await eventually(async () => {
+			await user.page.mouse.wheel(0, 300);
+			assert.ok(await user.card(40).isVisible());
+		});
+		await user.card(37).click();
+		await user.reads("order-pane", /#37 Gate/);
 
-	await user.page.reload();
-	await user.reads("order-pane", /#37 Gate/);
-	await user.card(37).waitFor();
+		await user.page.reload();
+		await user.reads("order-pane", /#37 Gate/);
+		await user.card(37).waitFor();
 
-	await user.page.goBack();
-	await isAt(user, `boards/${board.id}`);
-	await user.byId("order-pane").waitFor({ state: "hidden" });
-	await user.card(37).waitFor();
-});
+		await user.page.goBack();
+		await isAt(user, `boards/${board.id}`);
+		await user.byId("order-pane").waitFor({ state: "hidden" });
+		await user.card(37).waitFor();
+	},
+);
 
 story("a link to an order opens it beside its board, and closing it leaves the board", async () => {
 	const { owner, board, addCard } = await openShop(server);

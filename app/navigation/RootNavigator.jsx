@@ -4,7 +4,7 @@ import Shell from "../components/shell/Shell";
 import Loaded from "../components/ui/Loaded";
 import { useEntry } from "../hooks/common/useEntry";
 import { useTheme } from "../hooks/theme/useTheme";
-import { useSelectedWorkshop, WorkshopContext } from "../hooks/workshop/useWorkshop";
+import { useDepartures, useSelectedWorkshop, WorkshopContext } from "../hooks/workshop/useWorkshop";
 import { account, ME } from "../stores/account";
 import { useSession } from "../stores/useSession";
 import { awaitedLink, awaitLink } from "./awaited";
@@ -24,12 +24,19 @@ export default function RootNavigator() {
 	const me = useEntry(account, userId && ME);
 	const workshop = useSelectedWorkshop();
 	const phase = userId ? (workshop ? "inWorkshop" : "noWorkshop") : "signedOut";
+	// Losing the workshop on screen closes all its screens and dialogs.
+	const departures = useDepartures(workshop);
 	const [hasOpened, setHasOpened] = useState(false);
 
 	if (userId && !me.data) return <Loaded entry={me} />;
 	return (
 		<WorkshopContext value={workshop}>
-			<PhaseNavigator key={phase} phase={phase} followsAnother={hasOpened} onOpen={setHasOpened} />
+			<PhaseNavigator
+				key={`${phase} ${departures}`}
+				phase={phase}
+				followsAnother={hasOpened}
+				onOpen={setHasOpened}
+			/>
 		</WorkshopContext>
 	);
 }
@@ -62,7 +69,15 @@ const PhaseNavigator = memo(function PhaseNavigator({ phase, followsAnother, onO
 	const routes =
 		phase === "inWorkshop" ? { ...PHASES[phase], Tabs: [null, TabNavigator] } : PHASES[phase];
 	return (
-		<NavigationContainer linking={linking} initialState={start} theme={theme} documentTitle={TITLE} ref={container} onReady={note} onStateChange={note}>
+		<NavigationContainer
+			linking={linking}
+			initialState={start}
+			theme={theme}
+			documentTitle={TITLE}
+			ref={container}
+			onReady={note}
+			onStateChange={note}
+		>
 			<Stack.Navigator {...NAVIGATOR_PROPS} layout={(props) => <Shell {...props} />}>
 				{screensOf(Stack, routes)}
 			</Stack.Navigator>

@@ -7,9 +7,7 @@ const Tabs = createTabs();
 const Stack = createStack();
 
 function BoardsTab() {
-	return (
-		<Stack.Navigator {...NAVIGATOR_PROPS}>{screensOf(Stack, BOARDS_TAB)}</Stack.Navigator>
-	);
+	return <Stack.Navigator {...NAVIGATOR_PROPS}>{screensOf(Stack, BOARDS_TAB)}</Stack.Navigator>;
 }
 
 export default function TabNavigator() {

@@ -1,7 +1,10 @@
-import { trackInView } from "./ScreenInView";
+import ScreenFrame from "./ScreenFrame";
 
 // Each screen draws its own header.
-export const NAVIGATOR_PROPS = { screenOptions: { headerShown: false }, screenLayout: trackInView };
+export const NAVIGATOR_PROPS = {
+	screenOptions: { headerShown: false },
+	screenLayout: ({ route, children }) => <ScreenFrame route={route}>{children}</ScreenFrame>,
+};
 
 // Another card or board is another screen, and not the same one with other content.
 const idOf = ({ params }) => params?.id ?? params?.token;

@@ -60,7 +60,11 @@ export default function Screen({
 					<Reading gap="none">
 						<Row gap="none" style={[styles.head, (isHome || isInPane) && styles.withoutBack]}>
 							{!isHome && !isInPane && (
-								<IconButton icon="arrow-back" label={t("Back")} onPress={openCard?.close ?? navigation.goBack} />
+								<IconButton
+									icon="arrow-back"
+									label={t("Back")}
+									onPress={openCard?.close ?? navigation.goBack}
+								/>
 							)}
 							<Stack grow gap="none" style={!actions && styles.titleAlone}>
 								<Heading level={1} size={isHome ? "title" : "heading"} lines={2}>
@@ -73,7 +77,7 @@ export default function Screen({
 								) : null}
 							</Stack>
 							{actions}
-{isInPane && <IconButton icon="close" label={t("Close")} onPress={openCard.close} />}
+							{isInPane && <IconButton icon="close" label={t("Close")} onPress={openCard.close} />}
 							{isHome && workshop && !hasTopBar ? (
 								<IconButton
 									icon="menu"

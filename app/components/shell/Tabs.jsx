@@ -55,11 +55,7 @@ export function TopBar({ navigation, current }) {
 	const { scale } = useTheme();
 	const hasRoom = useWindowDimensions().width >= LABELS_FROM * scale;
 	return (
-		<Row
-			gap="md"
-			role="banner"
-			style={[styles.top, { marginTop: useSafeAreaInsets().top }]}
-		>
+		<Row gap="md" role="banner" style={[styles.top, { marginTop: useSafeAreaInsets().top }]}>
 			<Text bold size="heading" lines={1} style={styles.name}>
 				{useWorkshop().name}
 			</Text>

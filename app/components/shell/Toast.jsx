@@ -23,7 +23,11 @@ export default function Toast({ toast, waiting }) {
 	const { top } = useSafeAreaInsets();
 
 	const place = isDesk
-		? { top, left: Math.max(width - 720, Math.min(TABS_END, width - 480)), right: touch.other + SPACE.lg }
+		? {
+				top,
+				left: Math.max(width - 720, Math.min(TABS_END, width - 480)),
+				right: touch.other + SPACE.lg,
+			}
 		: { top: top + (isWide ? topBarHeight(touch) : 0), left: touch.other, right: 0 };
 	const isError = toast.tone === "error";
 	const dismiss = () => dismissToast(toast);

@@ -15,7 +15,7 @@ export default function Avatar({ name, size = "small" }) {
 			bold
 			centred
 			tone="brand"
-			size={size === "small" ? "tiny" : "body"}
+			size={size === "large" ? "body" : "tiny"}
 			style={[styles.avatar, styles[size]]}
 		>
 			{initialsOf(name)}
@@ -32,6 +32,7 @@ const useStyles = themedStyles(({ colors, scale }) => ({
 		borderRadius: RADIUS.round,
 		backgroundColor: colors.brandTint,
 	},
+	tiny: circle(Math.round(22 * scale)),
 	small: circle(Math.round(28 * scale)),
 	large: circle(Math.round(40 * scale)),
 }));

@@ -21,7 +21,13 @@ export default function Menu({ label, text, icon = "ellipsis-horizontal", items,
 		setIsOpen(true);
 	}
 
-	const opener = { icon, "aria-haspopup": "menu", "aria-expanded": isOpen, onPress: open, ...props };
+	const opener = {
+		icon,
+		"aria-haspopup": "menu",
+		"aria-expanded": isOpen,
+		onPress: open,
+		...props,
+	};
 
 	return (
 		<View ref={button} collapsable={false}>

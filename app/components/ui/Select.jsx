@@ -42,12 +42,12 @@ export function PickerButton({
 	);
 }
 
-/** `options` are `{ value, label, detail, person }`. Picking one closes the sheet. */
+/** `options` are `{ value, label, detail, person, keywords }`. Picking one closes the sheet. */
 export function OptionSheet({ title, options, value, onPick, onClose, children }) {
 	const { t } = useTranslation();
 	const [query, setQuery] = useState("");
 	const shown = options
-		.filter(({ label }) => fold(label).includes(fold(query.trim())))
+		.filter(({ label, keywords = "" }) => fold(`${label} ${keywords}`).includes(fold(query.trim())))
 		.slice(0, MOST_LISTED);
 	return (
 		<Sheet title={title} onClose={onClose}>

@@ -1,17 +1,21 @@
 import { useCallback } from "react";
+import { ScrollView } from "react-native";
 import { DataTable, ThemeProvider } from "react-native-paper";
-import { SPACE } from "../../constants/Theme";
 import { usePaperTheme } from "../../hooks/theme/usePaperTheme";
-import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
+import { useTheme } from "../../hooks/theme/useTheme";
 import { layout, Reading } from "./Layout";
 import { loadQuietly } from "./List";
 import LongList from "./LongList";
-import { View } from "./primitives";
-import Text from "./Text";
+import { TableHead, TableRow } from "./TableRows";
+
+// The tick and the rows' padding.
+const BESIDE_COLUMNS = 64;
 
 /**
- * `items` at one line each, under `columns` of `{ key, title, share, isNumeric, render(item) }`.
- * With `onOpen` each line is a button. It scrolls by itself, unless it `isShort` and part of a page.
+ * `items` at one line each, under `columns` of `{ key, title, share, minWidth, isNumeric,
+ * isSortable, render(item) }`. It scrolls by itself, unless it `isShort` and part of a page.
+ * With `onSelect` each line has a tick, which is named by `nameOf(item)` and on for the ids in the
+ * set `selected`. `sort` is `{ key, isDescending }`.
  */
 export default function Table({
 	label,
@@ -20,86 +24,71 @@ export default function Table({
 	header,
 	empty,
 	isShort,
-	onOpen,
-	onMore,
+	placeKey,
 	testIdOf,
 	styleOf,
-	placeKey,
+	nameOf,
+	selected,
+	sort,
+	onOpen,
+	onMore,
+	onSelect,
+	onSelectAll,
+	onSort,
 }) {
-	const styles = useStyles();
 	const { touch } = useTheme();
+	const minWidth = columns.reduce((sum, column) => sum + (column.minWidth ?? 0), BESIDE_COLUMNS);
 
 	const renderRow = useCallback(
 		(item) => (
-			<DataTable.Row
+			<TableRow
 				key={item.id}
-				role={onOpen && "button"}
+				item={item}
+				columns={columns}
+				name={nameOf?.(item)}
 				testID={testIdOf?.(item)}
-				style={[styles.row, styleOf?.(item)]}
-				{...(onOpen ? { onPress: () => onOpen(item) } : { "aria-disabled": false })}
-			>
-				{columns.map((column) => (
-					<Cell key={column.key} column={column} content={column.render(item)} />
-				))}
-			</DataTable.Row>
+				style={styleOf?.(item)}
+				isSelected={selected?.has(item.id)}
+				onOpen={onOpen}
+				onSelect={onSelect}
+			/>
 		),
-		[columns, onOpen, styleOf, styles, testIdOf],
+		[columns, nameOf, onOpen, onSelect, selected, styleOf, testIdOf],
 	);
 
-	const titles = items.length > 0 && (
-		<DataTable.Header style={styles.row}>
-			{columns.map((column) => (
-				<Cell key={column.key} isTitle column={column} content={column.title} />
-			))}
-		</DataTable.Header>
+	const rows = isShort ? (
+		items.map(renderRow)
+	) : (
+		<LongList
+			items={items}
+			renderItem={renderRow}
+			rowHeight={touch.main}
+			placeKey={placeKey}
+			onNearEnd={onMore && (() => loadQuietly(onMore))}
+		/>
 	);
 
 	return (
 		<ThemeProvider theme={usePaperTheme()}>
-			{isShort ? (
-				<DataTable role="group" aria-label={label}>
-					{header}
-					{titles || empty}
-					{items.map(renderRow)}
-				</DataTable>
-			) : (
-				<Reading gap="none" role="group" aria-label={label} style={[layout.grow, layout.inset]}>
-					{header}
-					{titles}
-					<LongList
-						items={items}
-						renderItem={renderRow}
-						rowHeight={touch.main}
-						empty={empty}
-						placeKey={placeKey}
-						onNearEnd={onMore && (() => loadQuietly(onMore))}
-					/>
-				</Reading>
-			)}
+			<Reading gap="sm" style={!isShort && [layout.grow, layout.inset]}>
+				{header}
+				{items.length === 0 ? (
+					empty
+				) : (
+					<ScrollView horizontal contentContainerStyle={{ width: "100%", minWidth }}>
+						<DataTable role="group" aria-label={label}>
+							<TableHead
+								columns={columns}
+								sort={sort}
+								areAllSelected={items.every(({ id }) => selected?.has(id))}
+								onSelectAll={onSelectAll}
+								onSort={onSort}
+							/>
+							{rows}
+						</DataTable>
+					</ScrollView>
+				)}
+			</Reading>
 		</ThemeProvider>
 	);
 }
-
-// Paper's own cell is a button, and a row full of those could not be one itself.
-function Cell({ column: { share = 1, isNumeric }, content, isTitle }) {
-	const styles = useStyles();
-	const isText = typeof content === "string" || typeof content === "number";
-
-	return (
-		<View style={[styles.cell, { flex: share }, isNumeric && styles.numeric]}>
-			{isText ? (
-				<Text lines={1} {...(isTitle && { size: "small", tone: "muted", bold: true })}>
-					{content}
-				</Text>
-			) : (
-				content
-			)}
-		</View>
-	);
-}
-
-const useStyles = themedStyles(({ touch }) => ({
-	row: { minHeight: touch.main, paddingHorizontal: SPACE.xs },
-	cell: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, paddingHorizontal: SPACE.sm },
-	numeric: { justifyContent: "flex-end" },
-}));

@@ -5,7 +5,7 @@ import { environment } from "../../services/device/environment";
 import { confirm } from "../../stores/useOverlays";
 
 /** Asks before typed text is lost. Gives `leave(go)`, for leaving unasked once it is saved. */
-export function useLeaveGuard(isDirty) {
+export function useLeaveGuard(isDirty, ownWords) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const isSaved = useRef(false);
@@ -16,6 +16,7 @@ export function useLeaveGuard(isDirty) {
 			yes: t("Discard"),
 			no: t("Keep editing"),
 			isDestructive: true,
+			...ownWords,
 		};
 		if (isSaved.current || (await confirm(question))) navigation.dispatch(data.action);
 	});

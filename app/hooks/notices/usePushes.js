@@ -13,7 +13,8 @@ export function openNotice(navigation, notice) {
 }
 
 // An order's two reminders can fall on the same minute, and are then one banner.
-const subjectOf = ({ id, kind, card_id: cardId }) => (kind.startsWith("due_") ? `due ${cardId}` : id);
+const subjectOf = ({ id, kind, card_id: cardId }) =>
+	kind.startsWith("due_") ? `due ${cardId}` : id;
 
 /** Shows each push as a banner, and opens the order of an alarm that was tapped. */
 export function usePushes(navigation, isOn) {

@@ -1,0 +1,28 @@
+import { useNavigationState } from "@react-navigation/native";
+import { InViewContext, useIsInView } from "../hooks/common/useIsInView";
+import { useIsDesk } from "../hooks/theme/useTheme";
+import { useWorkshop } from "../hooks/workshop/useWorkshop";
+import { isOrder } from "./orders";
+import { IN_WORKSHOP } from "./routes";
+
+/** Tells a screen whether it can be seen. */
+export default function ScreenFrame({ route: { key, name }, children }) {
+	const workshop = useWorkshop();
+	const isDesk = useIsDesk();
+	const isNavigatorInView = useIsInView();
+
+	const isShown = useNavigationState(({ routes, index }) => {
+		const top = routes[index];
+		const beside = isDesk && isOrder(top) && routes.findLast((route) => !isOrder(route));
+		return key === top.key || key === beside?.key;
+	});
+
+	// A form that was begun in one workshop must not be saved into another.
+	const owner = name in IN_WORKSHOP ? workshop?.id : null;
+
+	return (
+		<InViewContext key={owner} value={isNavigatorInView && isShown}>
+			{children}
+		</InViewContext>
+	);
+}
