@@ -1,9 +1,5 @@
-import { useEffect, useState } from "react";
-import { environment } from "../../services/device/environment";
+import { useLoadedCode } from "../../hooks/shell/useLoadedCode";
 import Loaded from "./Loaded";
-
-// A browser remembers a failed import, and after an upgrade the file is gone.
-const FAILED = { error: { reason: "offline", isTemporary: true }, reload: environment.reload };
 
 /** The `load` of every part that lies over a screen. */
 export const overlayLoads = [];
@@ -14,18 +10,8 @@ export function lazyPart(importPart, { skeleton } = {}) {
 	const load = async () => (loaded = await importPart());
 
 	function LazyPart(props) {
-		const [entry, setEntry] = useState({ data: loaded });
-
-		useEffect(() => {
-			if (entry.data || entry.error) return;
-			load().then(
-				(data) => setEntry({ data }),
-				() => setEntry(FAILED),
-			);
-		}, [entry]);
-
 		return (
-			<Loaded entry={entry} skeleton={skeleton}>
+			<Loaded entry={useLoadedCode(loaded, load)} skeleton={skeleton}>
 				{({ default: Part }) => <Part {...props} />}
 			</Loaded>
 		);
