@@ -1,13 +1,18 @@
-import { readdir, rm, stat } from "node:fs/promises";
-import path from "node:path";
 import { Cron } from "croner";
-import { DAY } from "../rules/time.js";
+import { finishInterruptedWork } from "./backups/closing.js";
 import { backUpDueWorkshops } from "./backups/schedule.js";
-import { sql } from "./database/sql.js";
+import { finishSweeps } from "./boards/sweeps.js";
+import { clearExpired } from "./clearing/clear-expired.js";
 import { sendDueReminders } from "./notices/reminders.js";
 
 // Each is safe to run on several servers at once, and none waits for another.
-const JOBS = { reminders: sendDueReminders, backups: backUpDueWorkshops, clearing: clearExpired };
+const JOBS = {
+	reminders: sendDueReminders,
+	backups: backUpDueWorkshops,
+	recovery: finishInterruptedWork,
+	sweeps: finishSweeps,
+	clearing: clearExpired,
+};
 
 /** Runs every job now, and then every five minutes by the clock. */
 export function startJobs(services) {
@@ -36,21 +41,4 @@ export function startJobs(services) {
 			return idle();
 		},
 	};
-}
-
-export async function clearExpired({ database, spoolDir }) {
-	await database.operator.json(sql`
-		with ended as (delete from sessions where expires_at <= request.now()),
-			forgotten as (delete from password_attempts where resets_at <= request.now())
-		select app.purge_deleted_fields()`);
-
-	// What a killed server left of an upload or a backup.
-	for (const name of await readdir(spoolDir)) {
-		const leftover = path.join(spoolDir, name);
-		const age = await stat(leftover).then(
-			({ mtimeMs }) => Date.now() - mtimeMs,
-			() => 0,
-		);
-		if (age > DAY) await rm(leftover, { recursive: true, force: true });
-	}
 }

@@ -4,6 +4,7 @@ import * as z from "zod";
 import { OperatorError } from "./errors.js";
 
 const port = "must be a whole number from 0 to 65535";
+const gigabytes = "must be a number of gigabytes, such as 50 or 0.5";
 const httpUrl = z.url({ protocol: /^https?$/, error: "must be an http:// or https:// address" });
 const onOff = z.stringbool({ error: "must be on or off" });
 
@@ -16,12 +17,17 @@ const schema = z
 			.transform((url) => new URL(url).origin)
 			.optional(),
 		DATA_DIR: z.string().default(envPaths("workshop-tracker", { suffix: "" }).data),
-		BACKUP_DIR: z.string().optional(),
+		BACKUP_DIR: z
+			.string()
+			.transform((folder) => path.resolve(folder))
+			.optional(),
 		DATABASE_URL: z
 			.string()
 			.regex(/^postgres(ql)?:\/\//, "must start with postgres://")
 			.optional(),
 		TRUST_PROXY: onOff.default(false),
+		NEW_WORKSHOPS: onOff.default(true),
+		WORKSHOP_FILES_GB: z.coerce.number(gigabytes).min(0, gigabytes).optional(),
 		SANDBOX_BILLING: onOff.default(true),
 		LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 		S3_BUCKET: z.string().optional(),

@@ -1,73 +1,102 @@
-// A backup is a .tar.gz of manifest.json, tables/NAME.jsonl (a row a line) and files/ATTACHMENT_ID.
+// A backup is a .tar.gz of tables/NAME.jsonl (a row a line) and manifest.json, which has the
+// checksum of every other entry. Format 1 has the files too, as files/ATTACHMENT_ID. Format 2
+// starts with pooled.json, which names them in the workshop's pool.
 import { createHash } from "node:crypto";
-import { createReadStream, existsSync } from "node:fs";
-import { mkdir, readdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { compose } from "node:stream";
+import { pipeline as connect } from "node:stream";
+import { json } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
-import split from "split2";
-import * as tar from "tar";
-import { OperatorError } from "../errors.js";
+import { createGunzip, createGzip } from "node:zlib";
+import tar from "tar-stream";
+import { OperatorError, Refusal } from "../errors.js";
 
-const FORMAT = 1;
-const FOLDERS = ["tables", "files"];
+export const FORMATS = { selfContained: 1, pooled: 2 };
+export const POOLED = "pooled.json";
+const MANIFEST = "manifest.json";
 
-export const tableFile = (folder, table) => path.join(folder, "tables", `${table}.jsonl`);
-export const attachmentFile = (folder, id) => path.join(folder, "files", path.basename(id));
+// A failure reaches whoever reads the last of the connected streams.
+const ignore = () => {};
 
-/** A table that is newer than the backup has no lines. */
-export function readLines(folder, table) {
-	const file = tableFile(folder, table);
-	// Node 24's readline also ends a line at U+2028, which a comment can hold.
-	return existsSync(file) ? compose(createReadStream(file), split()) : [];
+export const bytesEntry = (name, bytes) => ({ name, size: bytes.length, content: [bytes] });
+
+export const jsonEntry = (name, value) =>
+	bytesEntry(name, Buffer.from(JSON.stringify(value, null, "\t")));
+
+export const checksumOf = (bytes) => createHash("sha256").update(bytes).digest("hex");
+
+/**
+ * The archive as a stream. `entries` gives each `{name, size, content}` when its turn comes, and
+ * `manifest` is read after the last.
+ */
+export function packArchive(entries, manifest) {
+	const pack = tar.pack();
+	const sha256 = {};
+
+	const add = ({ name, size, content }) =>
+		pipeline(hashed(content, name, sha256), pack.entry({ name, size, mode: 0o600 }));
+
+	async function fill() {
+		for await (const entry of entries) await add(entry);
+		await add(jsonEntry(MANIFEST, { ...manifest, sha256 }));
+		pack.finalize();
+	}
+
+	fill().catch((error) => pack.destroy(error));
+	return connect(pack, createGzip({ level: 1 }), ignore);
 }
 
-export const prepareFolder = (folder) =>
-	Promise.all(FOLDERS.map((name) => mkdir(path.join(folder, name))));
-
-export async function pack(folder, description, archive) {
-	const manifest = { format: FORMAT, ...description, sha256: await hashContents(folder) };
-	await writeFile(path.join(folder, "manifest.json"), JSON.stringify(manifest, null, "\t"));
-	await tar.create(
-		{ file: archive, cwd: folder, gzip: { level: 1 }, portable: true, mode: 0o600 },
-		["manifest.json", ...FOLDERS],
-	);
-}
-
-/** Unpacks `archive` into `folder` and gives its manifest, unless any of it is not as it was packed. */
-export async function unpack(archive, folder) {
+/**
+ * Reads a whole archive, passing each entry's name and content to `take`, and gives its manifest
+ * unless any of it is not as it was packed. `source` is `{location, open()}`.
+ */
+export async function checkArchive(source, take) {
+	const found = {};
 	let manifest;
+
 	try {
-		const filter = (_name, entry) => ["File", "Directory"].includes(entry.type);
-		await tar.extract({
-			file: archive,
-			cwd: folder,
-			strict: true,
-			filter,
-			maxDecompressionRatio: Infinity,
-		});
-		manifest = JSON.parse(await readFile(path.join(folder, "manifest.json"), "utf8"));
-		const found = await hashContents(folder);
+		for await (const { name, content } of readEntries(source)) {
+			if (name === MANIFEST) manifest = await json(content);
+			else await take(name, hashed(content, name, found));
+		}
+		if (!manifest) throw new Error(`it has no ${MANIFEST}`);
+
 		const altered = Object.keys({ ...found, ...manifest.sha256 }).find(
 			(name) => found[name] !== manifest.sha256[name],
 		);
 		if (altered) throw new Error(`${altered} does not match its checksum`);
 	} catch (error) {
-		throw new OperatorError(`${archive} is damaged or is not a backup: ${error.message}`);
+		if (error instanceof Refusal || error.syscall === "write") throw error;
+		throw new OperatorError(`${source.location} is damaged or is not a backup: ${error.message}`);
 	}
-	if (manifest.format > FORMAT)
-		throw new OperatorError(`${archive} is from a newer release. Upgrade first.`);
+
+	if (manifest.format > FORMATS.pooled) {
+		throw new OperatorError(`${source.location} is from a newer release. Upgrade first.`);
+	}
 	return manifest;
 }
 
-async function hashContents(folder) {
-	const hashes = {};
-	for (const part of FOLDERS) {
-		for (const name of await readdir(path.join(folder, part))) {
-			const hash = createHash("sha256");
-			await pipeline(createReadStream(path.join(folder, part, name)), hash);
-			hashes[`${part}/${name}`] = hash.digest("hex");
-		}
+/** The archive's files in their order. Nothing is unpacked faster than it is read. */
+export async function* readEntries(source) {
+	const input = await source.open();
+	const extract = connect(input, createGunzip(), tar.extract(), ignore);
+
+	for await (const entry of extract) {
+		const { name, type } = entry.header;
+		if (type === "file") yield { name: path.posix.normalize(name), content: entry };
+		entry.resume();
 	}
-	return hashes;
+}
+
+export const storedArchive = (archives, key) => ({
+	location: archives.locate(key),
+	open: async () => (await archives.get(key)) ?? Promise.reject(new Error("it is not there")),
+});
+
+async function* hashed(content, name, checksums) {
+	const hash = createHash("sha256");
+	for await (const chunk of content) {
+		hash.update(chunk);
+		yield chunk;
+	}
+	checksums[name] = hash.digest("hex");
 }

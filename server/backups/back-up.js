@@ -1,73 +1,120 @@
 import { createWriteStream } from "node:fs";
-import { appendFile, writeFile } from "node:fs/promises";
+import { mkdir, rename, rm } from "node:fs/promises";
 import path from "node:path";
+import { buffer } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
 import { toIso } from "../../rules/time.js";
-import { numberRanges } from "../cards/number-ranges.js";
+import { finishSweeps } from "../boards/sweeps.js";
 import { sql } from "../database/sql.js";
 import { withSpool } from "../spool.js";
-import { attachmentFile, pack, prepareFolder, readLines, tableFile } from "./archive.js";
+import { leavingRoom } from "../storage/disk.js";
+import { archivesPrefix, filesPrefix } from "../storage/keys.js";
+import { randomToken } from "../tokens.js";
+import { bytesEntry, FORMATS, jsonEntry, packArchive, POOLED } from "./archive.js";
+import { openPool } from "./pool.js";
+import { ChangedMeanwhile, readWorkshop } from "./read-workshop.js";
+import { createRowSpool } from "./row-spool.js";
 import { TABLES } from "./tables.js";
 
-const ROWS_A_FETCH = 2_000;
+const TRIES = 5;
 
-/** Makes an archive of one workshop, and hands its path to `keep`, after which it is gone. */
-export const backUp = (services, workshopId, keep) =>
-	withSpool(services.spoolDir, async (folder) => {
-		await prepareFolder(folder);
-		const takenAt = toIso(services.now());
-		const description = await services.database.operator.transaction(
-			(tx) => writeTables(tx, workshopId, folder),
-			{ snapshot: true },
-		);
-		// Files never change, so they can be copied after the snapshot has ended.
-		const lostFiles = await copyFiles(services, folder);
-		const archive = path.join(folder, "backup.tar.gz");
-		await pack(folder, { ...description, taken_at: takenAt, lost_files: lostFiles }, archive);
-		return keep(archive, takenAt);
-	});
+/**
+ * Backs a workshop up into storage. Gives the archive's `key`, how many files it `lacks`, and how
+ * many are `onlyInBackups`, having gone from storage since an earlier backup copied them.
+ */
+export const backUpToStorage = (services, workshopId) =>
+	withRows(services, workshopId, async ({ spool, manifest, attachments }) => {
+		const pool = await openPool(services.archives, workshopId);
+		const stored = await services.files.list(filesPrefix(workshopId));
+		const pooled = {};
+		let onlyInBackups = 0;
 
-async function writeTables(tx, workshopId, folder) {
-	await tx.json(sql`select set_config('timezone', 'UTC', true)`);
-	for (const { name, where, sliced, derived = [] } of TABLES) {
-		const file = tableFile(folder, name);
-		const row = derived.length ? `to_jsonb(t) - '{${derived}}'::text[]` : "to_json(t)";
-		const query = `select (${row})::text from ${name} t where ${where}`;
-		await writeFile(file, "");
-
-		async function append(values) {
-			await tx.json({ text: `declare backup no scroll cursor for ${query}`, values });
-			for (
-				let lines;
-				(lines = await tx.json(sql`select app.fetch_lines('backup', ${ROWS_A_FETCH})`));
-			) {
-				await appendFile(file, lines);
+		for (const file of attachments) {
+			pooled[file.id] = pool.find(file);
+			if (!pooled[file.id]) {
+				const bytes = await readFile(services, file, manifest);
+				if (bytes) pooled[file.id] = await pool.add(file, bytes);
+			} else if (stored.get(path.posix.basename(file.object_key)) !== file.size_bytes) {
+				await requireStillAttached(services, file);
+				onlyInBackups++;
 			}
-			await tx.json(sql`close backup`);
 		}
 
-		if (!sliced) await append([workshopId]);
-		else
-			for await (const { after, upTo } of numberRanges(tx, workshopId))
-				await append([workshopId, after, upTo]);
+		const key = `${archivesPrefix(workshopId)}/${stampOf(manifest)}-${randomToken(3)}.tar.gz`;
+		const entries = [jsonEntry(POOLED, pooled)];
+		manifest.format = FORMATS.pooled;
+		await services.archives.put(key, packArchive(withTables(entries, spool), manifest));
+
+		return { key, lacks: manifest.lost_files.length, onlyInBackups };
+	});
+
+/** Writes one self-contained archive into `folder`. Gives its `file`, and how many files it `lacks`. */
+export const backUpToFolder = (services, workshopId, folder) =>
+	withRows(services, workshopId, async ({ spool, manifest, attachments }) => {
+		async function* files() {
+			for (const file of attachments) {
+				const bytes = await readFile(services, file, manifest);
+				if (bytes) yield bytesEntry(`files/${file.id}`, bytes);
+			}
+		}
+
+		const file = path.join(folder, `${workshopId}-${stampOf(manifest)}.tar.gz`);
+		const draft = path.join(folder, `.${path.basename(file, ".tar.gz")}.unfinished`);
+		await mkdir(folder, { recursive: true });
+		manifest.format = FORMATS.selfContained;
+
+		try {
+			const archive = packArchive(withTables(files(), spool), manifest);
+			const output = createWriteStream(draft, { mode: 0o600, flush: true });
+			await pipeline(leavingRoom(archive, folder), output);
+			await rename(draft, file);
+		} finally {
+			await rm(draft, { force: true });
+		}
+
+		return { file, lacks: manifest.lost_files.length };
+	});
+
+async function withRows(services, workshopId, write, triesLeft = TRIES) {
+	// A change to a board's every order is seen through first, so that no order is read before it.
+	await finishSweeps(services);
+
+	try {
+		return await withSpool(services.spoolDir, async (folder) => {
+			const spool = createRowSpool(folder);
+			const description = await readWorkshop(services.database.operator, workshopId, spool);
+			const manifest = { ...description, taken_at: toIso(services.now()), lost_files: [] };
+			return write({ spool, manifest, attachments: await spool.all("attachments") });
+		});
+	} catch (error) {
+		if (!(error instanceof ChangedMeanwhile) || triesLeft === 1) throw error;
+		return withRows(services, workshopId, write, triesLeft - 1);
 	}
-	return tx.value(sql`
-		select json_build_object(
-			'workshop', (select json_build_object('id', id, 'name', name) from workshops where id = ${workshopId}),
-			'schema_version', (select max(version) from schema_version),
-			'last_arrival', (select last_value from arrival_order))`);
 }
 
-// One file that has gone from storage must not cost a workshop every later backup.
-async function copyFiles({ files, log }, folder) {
-	const lost = [];
-	for await (const line of readLines(folder, "attachments")) {
-		const { id, object_key: key } = JSON.parse(line);
-		const stream = await files.get(key);
-		if (stream) await pipeline(stream, createWriteStream(attachmentFile(folder, id)));
-		else lost.push(id);
-	}
-	if (lost.length)
-		log.error({ attachments: lost }, "These files are missing from storage and from the backup");
-	return lost;
+/** One that has gone from storage, or is cut short, is noted in the manifest as lost. */
+async function readFile(services, file, manifest) {
+	const stream = await services.files.get(file.object_key, file.size_bytes);
+	const bytes = stream && (await buffer(stream));
+	if (bytes?.length === file.size_bytes) return bytes;
+
+	await requireStillAttached(services, file);
+	manifest.lost_files.push(file.id);
 }
+
+// A file that somebody removed a moment ago is not a lost one.
+async function requireStillAttached({ database }, { id }) {
+	const isAttached = await database.operator.value(
+		sql`select to_json(true) from attachments where id = ${id}`,
+	);
+	if (!isAttached) throw new ChangedMeanwhile();
+}
+
+async function* withTables(entries, spool) {
+	yield* entries;
+	for (const { name } of TABLES) {
+		yield { name: `tables/${name}.jsonl`, size: spool.size(name), content: spool.bytes(name) };
+	}
+}
+
+const stampOf = (manifest) => manifest.taken_at.replace(/[:.]/g, "-");

@@ -1,91 +1,94 @@
-import pg from "pg";
-import { MINUTE, toMillis } from "../../rules/time.js";
+import { open } from "node:fs/promises";
 import { sql } from "../database/sql.js";
 import { OperatorError } from "../errors.js";
 import { withSpool } from "../spool.js";
-import { attachmentFile, readLines, unpack } from "./archive.js";
-import { TABLES } from "./tables.js";
+import { storedArchive } from "./archive.js";
+import { closeWorkshop, openWorkshop, takeWayOut, withWorkshopAlone } from "./closing.js";
+import { openBackup } from "./open-backup.js";
+import { findPresent, noteCopy } from "./present.js";
+import { dropLaterFiles, restoreFiles } from "./restore-files.js";
+import { recordBackup } from "./schedule.js";
+import { writeWorkshop } from "./write-workshop.js";
 
-const ROWS_AN_INSERT = 500;
-
-/** Brings the workshop in `archive` onto this server, whole or not at all, and gives its manifest. */
-export const restore = (services, archive, { replace }) =>
+/**
+ * Brings the workshop in the archive at `location` onto this server, whole or not at all. Gives its
+ * `manifest`, how many files it `lacks`, and the key of the backup of what it `replaced`.
+ */
+export const restore = (services, location, options) =>
 	withSpool(services.spoolDir, async (folder) => {
-		const { operator } = services.database;
-		const manifest = await unpack(archive, folder);
-		await requireRoom(operator, folder, manifest, replace);
+		const backup = await openBackup(sourceAt(services, location), folder);
+		const { manifest } = backup;
 
-		for await (const line of readLines(folder, "attachments")) {
-			const { id, object_key: key } = JSON.parse(line);
-			if (manifest.lost_files.includes(id)) continue;
-			// A file that is there already is the same one, and writing it again could only lose it.
-			if (!(await services.files.has(key)))
-				await services.files.put(key, attachmentFile(folder, id));
-		}
-		await operator.transaction((tx) => replaceRows(tx, folder, manifest, replace));
-		return manifest;
+		return withWorkshopAlone(services, manifest.workshop.id, async () => {
+			const isHere = await requireFit(services.database.operator, backup, options);
+			const lacks = await restoreFiles(services, backup, options);
+
+			const replaced = await restoreRows(services, backup, isHere).catch(async (error) => {
+				await takeWayOut(services, manifest.workshop.id);
+				throw error;
+			});
+			if (replaced) await dropLaterFiles(services, backup);
+
+			return { manifest, lacks, replaced };
+		});
 	});
 
-async function requireRoom(db, folder, { workshop, schema_version: schemaVersion }, replace) {
+function sourceAt({ archives }, location) {
+	const root = archives.locate("");
+	if (location.startsWith(root)) return storedArchive(archives, location.slice(root.length));
+	return { location, open: async () => (await open(location)).createReadStream() };
+}
+
+/** Gives whether the workshop is on this server. */
+async function requireFit(db, { manifest, spool }, { replace }) {
+	const { workshop, schema_version: schemaVersion } = manifest;
 	if (schemaVersion > (await db.value(sql`select max(version) from schema_version`))) {
 		throw new OperatorError("This backup is from a newer release. Upgrade first.");
 	}
-	if (
-		!replace &&
-		(await db.value(sql`select to_json(name) from workshops where id = ${workshop.id}`))
-	) {
+
+	const isHere = await db.value(sql`select to_json(true) from workshops where id = ${workshop.id}`);
+	if (isHere && !replace) {
 		throw new OperatorError(
 			`${workshop.name} is on this server already. Add --replace to overwrite it.`,
 		);
 	}
-	for await (const line of readLines(folder, "users")) {
-		const { id, email } = JSON.parse(line);
-		// Nobody proves an address when signing up, so that account must not inherit this one's access.
-		if (await db.value(sql`select to_json(id) from users where email = ${email} and id <> ${id}`)) {
-			throw new OperatorError(
-				`${email} belongs to another account here. Restore onto an empty server.`,
-			);
-		}
+
+	// Nobody proves an address when signing up, so that account must not inherit this one's access.
+	const users = JSON.stringify(await spool.all("users"));
+	const taken = await db.value(sql`select to_json(app.address_of_namesake(${users}))`);
+	if (taken) {
+		throw new OperatorError(
+			`${taken} belongs to another account here. Restore onto an empty server.`,
+		);
 	}
+	return isHere;
 }
 
-async function replaceRows(tx, folder, manifest, replace) {
-	const { workshop, last_arrival: lastArrival, taken_at: takenAt } = manifest;
-	const kept = await tx.json(sql`select app.outlasting_restore(${workshop.id})`);
-	if (replace) await tx.json(sql`select app.erase_workshop(${workshop.id})`);
-	const timing = await tx.value(
-		sql`select to_json(array(select user_id from time_logs where ended_at is null))`,
-	);
-	for (const table of TABLES) {
-		let lines = [];
-		for await (const line of readLines(folder, table.name)) {
-			const row = table.name === "time_logs" ? withoutSecondTimer(line, timing, takenAt) : line;
-			if (lines.push(row) < ROWS_AN_INSERT) continue;
-			await insertRows(tx, table, lines);
-			lines = [];
-		}
-		if (lines.length) await insertRows(tx, table, lines);
+async function restoreRows(services, backup, isHere) {
+	const db = services.database.operator;
+	const { id } = backup.manifest.workshop;
+
+	// Closed first, so that nothing is written after the backup that a failure goes back to.
+	await closeWorkshop(db, id, isHere ? "open" : "erase");
+	const replaced = isHere && (await recordBackup(services, id, "before_restore")).key;
+	if (replaced) await closeWorkshop(db, id, "load", replaced);
+
+	const present = await findPresent(db, backup.manifest);
+	await writeWorkshop(db, backup, present);
+
+	if (present?.memberships) await releaseFormerMembers(db, backup);
+	else await noteCopy(db, backup.manifest);
+
+	await openWorkshop(db, id);
+	return replaced;
+}
+
+/** The backup may have orders and timers in the hands of people who have left since. */
+async function releaseFormerMembers(db, { manifest, spool }) {
+	for (const { id } of (await spool.all("memberships")).filter(({ active }) => active)) {
+		await db.json(
+			sql`select app.end_membership(id, null) from memberships where id = ${id} and not active`,
+		);
 	}
-	await tx.json(sql`select app.reapply_after_restore(${workshop.id}, ${kept})`);
-	await tx.json(
-		sql`select setval('arrival_order', greatest(nextval('arrival_order'), ${lastArrival}))`,
-	);
-}
-
-/** Whoever has a timer running in another workshop gets their archived one as stopped at the backup. */
-function withoutSecondTimer(line, timingUserIds, takenAt) {
-	const entry = JSON.parse(line);
-	if (entry.ended_at || !timingUserIds.includes(entry.user_id)) return line;
-	const minutes = Math.max(1, Math.ceil((toMillis(takenAt) - toMillis(entry.started_at)) / MINUTE));
-	return JSON.stringify({ ...entry, ended_at: takenAt, minutes });
-}
-
-// Naming the columns lets one that is newer than the backup take its default.
-function insertRows(tx, { name, shared }, lines) {
-	const columns = Object.keys(JSON.parse(lines[0])).map(pg.escapeIdentifier);
-	return tx.json({
-		text: `insert into ${name} (${columns}) select ${columns}
-			from json_populate_recordset(null::${name}, $1) ${shared ? "on conflict do nothing" : ""}`,
-		values: [`[${lines}]`],
-	});
+	await db.json(sql`select app.stop_stranded_timers(${manifest.workshop.id})`);
 }

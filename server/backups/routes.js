@@ -1,22 +1,24 @@
 import { sql } from "../database/sql.js";
 import { wholeList } from "../http/lists.js";
-import * as shapes from "../http/shapes.js";
+import { count, id, instant, list, named, text } from "../http/shapes.js";
 
-const { id, instant, object, text } = shapes;
+const backupShape = named("Backup", {
+	id,
+	taken_at: instant,
+	status: text.describe("`ok` or `failed`. One that lacks files has failed"),
+	kind: text.describe("`weekly`, `nightly` or `before_restore`"),
+	missing_files: count,
+});
 
 export function backupRoutes(route) {
 	route(
 		"GET /workshops/:id/backups",
-		{
-			summary: "When backups were taken, newest first (admins)",
-			gives: shapes.list(object({ id, taken_at: instant, status: text })),
-		},
+		{ summary: "When backups were taken, newest first (admins)", gives: list(backupShape) },
 		async ({ db, params }) =>
 			wholeList(
 				await db.json(sql`
 					select to_json(array(
-						select json_build_object('id', id, 'taken_at', app.iso(taken_at), 'status', status)
-						from backups where workshop_id = w order by taken_at desc))
+						select app.backup_json(b) from backups b where workshop_id = w order by arrival desc))
 					from app.require_role(${params.id}, 'admin') w`),
 			),
 	);

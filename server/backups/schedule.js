@@ -1,26 +1,29 @@
 import { inZone } from "../../rules/zones.js";
 import { sql } from "../database/sql.js";
-import { randomToken } from "../tokens.js";
-import { storagePrefix } from "../workshops/workshops.js";
-import { backUp } from "./back-up.js";
+import { backUpToStorage } from "./back-up.js";
+import { withWorkshopAlone } from "./closing.js";
+import { dropOldBackups } from "./retention.js";
 
-const KEPT = 8;
-// A backup holds the embedded database while it reads, so it is taken when nobody is working.
 const QUIET_HOUR = 3;
 
 export async function backUpDueWorkshops(services) {
-	const { operator } = services.database;
-	const due = await operator.value(
-		sql`select to_json(array(
-			select json_build_array(id, time_zone, app.backup_is_due(id, false)) from workshops where app.backup_is_due(id, true)))`,
-	);
-	for (const [workshopId, zone, cannotWait] of due) {
-		const isNight = inZone(services.now(), zone).hour() === QUIET_HOUR;
-		if (!isNight && !cannotWait) continue;
-		if (!(await operator.value(sql`select to_json(app.claim_backup(${workshopId}, ${isNight}))`)))
-			continue;
-		await storeBackup(services, workshopId).catch((error) =>
-			services.log.error(
+	const { database, log, now } = services;
+	const isDue = (workshopId, isNight) =>
+		database.operator.value(sql`select to_json(app.backup_is_due(${workshopId}, ${isNight}))`);
+
+	const candidates = await database.operator.value(sql`
+		select to_json(array(
+			select json_build_array(id, time_zone) from workshops where app.backup_is_due(id, true)))`);
+
+	for (const [workshopId, zone] of candidates) {
+		const isNight = inZone(now(), zone).hour() === QUIET_HOUR;
+		if (!(await isDue(workshopId, isNight))) continue;
+
+		await withWorkshopAlone(services, workshopId, async () => {
+			// Another server may have taken it while this one waited.
+			if (await isDue(workshopId, isNight)) await takeBackup(services, workshopId);
+		}).catch((error) =>
+			log.error(
 				{ err: error, workshop: workshopId },
 				"A backup failed and is tried again in a day",
 			),
@@ -28,41 +31,34 @@ export async function backUpDueWorkshops(services) {
 	}
 }
 
-/** Backs a workshop up into storage, records how that went, and gives the object's key. */
-export async function storeBackup(services, workshopId) {
-	const { archives, database } = services;
-	const record = (key, status) =>
-		database.operator.json(sql`
-			with released as (delete from job_leases where name = ${`backup ${workshopId}`})
-			insert into backups (workshop_id, object_key, status) values (${workshopId}, ${key}, ${status})`);
+/** Takes the week's backup, or else a nightly one, and drops those that it makes too many. */
+export async function takeBackup(services, workshopId) {
+	const kind = await services.database.operator.value(
+		sql`select to_json(app.next_backup_kind(${workshopId}))`,
+	);
+	const backup = await recordBackup(services, workshopId, kind).finally(() =>
+		dropOldBackups(services, workshopId),
+	);
 
-	let key;
-	try {
-		key = await backUp(services, workshopId, async (archive, takenAt) => {
-			const name = `${takenAt.replace(/[:.]/g, "-")}-${randomToken(3)}.tar.gz`;
-			const objectKey = `${storagePrefix(workshopId)}/backups/${name}`;
-			await archives.put(objectKey, archive);
-			return objectKey;
-		});
-	} catch (error) {
-		await record(null, "failed");
-		throw error;
+	const { lacks, onlyInBackups } = backup;
+	if (lacks || onlyInBackups) {
+		const counts = { workshop: workshopId, in_no_backup: lacks, only_in_backups: onlyInBackups };
+		services.log.error(counts, "Files are missing from storage");
 	}
-	await record(key, "ok");
-	await dropOldBackups(services, workshopId);
-	return key;
+	return backup;
 }
 
-// Good and failed ones are counted apart, so that a failure never pushes a good backup out.
-async function dropOldBackups({ database, archives }, workshopId) {
-	const old = await database.operator.value(sql`
-		select to_json(array(
-			select json_build_object('id', id, 'key', object_key) from (
-				select *, row_number() over (partition by status order by taken_at desc) as place
-				from backups where workshop_id = ${workshopId}) ranked
-			where place > ${KEPT}))`);
-	for (const { id, key } of old) {
-		if (key) await archives.delete(key);
-		await database.operator.json(sql`delete from backups where id = ${id}`);
-	}
+/** One that lacks files is kept, for its rows, but does not count as good. */
+export async function recordBackup(services, workshopId, kind) {
+	const record = ({ key = null, lacks = 0 }) =>
+		services.database.operator.json(sql`
+			insert into backups (workshop_id, kind, object_key, missing_files, status)
+			values (${workshopId}, ${kind}, ${key}, ${lacks}, ${key && !lacks ? "ok" : "failed"})`);
+
+	const backup = await backUpToStorage(services, workshopId).catch(async (error) => {
+		await record({});
+		throw error;
+	});
+	await record(backup);
+	return backup;
 }

@@ -1,30 +1,36 @@
 import { randomUUID } from "node:crypto";
-import { createWriteStream } from "node:fs";
+import { createReadStream, createWriteStream } from "node:fs";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
 import { LIMITS } from "../../rules/limits.js";
 import { sql } from "../database/sql.js";
 import { Refusal } from "../errors.js";
 import { withSpool } from "../spool.js";
-import { storagePrefix } from "../workshops/workshops.js";
+import { filesPrefix } from "../storage/keys.js";
 
-const MULTIPART_OVERHEAD = 64 * 1024;
+const LARGEST_REQUEST = LIMITS.fileBytes + 64 * 1024;
+const LONGEST_SILENCE = 30_000;
 
 /** The file reaches storage only once it is whole, and the database only once it is stored. */
-export async function receiveUpload(request, { files, spoolDir }) {
-	const { db, params, query } = request;
+export async function receiveUpload(request, services) {
+	const { db, params, headers } = request;
 	const workshopId = await db.value(
 		sql`select to_json((app.visible_card(${params.id})).workshop_id)`,
 	);
-	if (request.headers["content-length"] > LIMITS.fileBytes + MULTIPART_OVERHEAD) {
-		throw new Refusal("file_too_large");
-	}
 
-	const key = `${storagePrefix(workshopId)}/files/${randomUUID()}`;
+	const size = Number(headers["content-length"] ?? LARGEST_REQUEST);
+	if (size > LARGEST_REQUEST) throw new Refusal("file_too_large");
+
+	const key = `${filesPrefix(workshopId)}/${randomUUID()}`;
+	return services.withRoom(workshopId, size, () => storeAndAttach(request, services, key));
+}
+
+async function storeAndAttach(request, { files, spoolDir }, key) {
+	const { db, params, query } = request;
 	const file = await withSpool(spoolDir, async (folder) => {
 		const spooled = path.join(folder, "upload");
 		const described = await spoolFile(request, spooled);
-		await files.put(key, spooled);
+		await files.put(key, createReadStream(spooled));
 		return described;
 	});
 
@@ -42,6 +48,9 @@ export async function receiveUpload(request, { files, spoolDir }) {
 
 async function spoolFile(request, destination) {
 	const output = createWriteStream(destination);
+	// A sender that has gone quiet would hold its room for ever.
+	request.raw.setTimeout(LONGEST_SILENCE, () => request.raw.destroy());
+
 	try {
 		const part = request.isMultipart() && (await request.file());
 		if (part?.fieldname !== "file") throw new Refusal("no_file");
@@ -58,6 +67,7 @@ async function spoolFile(request, destination) {
 		if (error instanceof Refusal || error.syscall === "write") throw error;
 		throw new Refusal(error.statusCode === 413 ? "file_too_large" : "upload_interrupted");
 	} finally {
+		request.raw.setTimeout(0);
 		output.destroy();
 	}
 }

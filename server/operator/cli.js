@@ -12,6 +12,7 @@ import { relayCommand } from "./relay.js";
 
 // npm runs a script in the package's folder, and says in INIT_CWD where it was called from.
 const resolvePath = (given) => path.resolve(process.env.INIT_CWD ?? "", given);
+const resolveArchive = (given) => (given.startsWith("s3://") ? given : resolvePath(given));
 
 const wholeNumber = (least, most) => (given) => {
 	if (/^\d+$/.test(given) && given >= least && given <= most) return Number(given);
@@ -52,9 +53,18 @@ program
 program
 	.command("restore")
 	.description("restore a workshop with its people's sign-ins and its files")
-	.argument("<archive>", "a backup's .tar.gz file", resolvePath)
+	.argument("<archive>", "a backup's .tar.gz file, or its s3:// address", resolveArchive)
 	.option("--replace", "overwrite the workshop if it is on this server")
+	.option("--skip-missing-files", "restore the rest where some of the backup's files are gone")
 	.action((archive, options) => run("restore", { archive, ...options }));
+
+program
+	.command("delete-workshop")
+	.description("delete a workshop with its files, and keep its last backup for 30 days")
+	.argument("<workshop>", "its name or id")
+	.option("--yes", "really delete it")
+	.option("--with-backups", "delete its last backup too, which frees all its room at once")
+	.action((workshop, options) => run("deleteWorkshop", { workshop, ...options }));
 
 program
 	.command("reset-password")
@@ -124,7 +134,10 @@ async function run(name, options) {
 	const settings = readSettings(process.env);
 	let services;
 	try {
-		services = await openServices(settings, { logTo: process.stderr });
+		services = await openServices(settings, {
+			logTo: process.stderr,
+			mayStartEmpty: name === "restore",
+		});
 	} catch (error) {
 		if (!(error instanceof FolderInUse)) throw error;
 		return console.log(await relayCommand(settings, name, options, error));

@@ -1,13 +1,10 @@
-import { constants, copyFile, mkdir } from "node:fs/promises";
-import path from "node:path";
 import { issueToken } from "../accounts/sessions.js";
 import { disableTwoFactor } from "../accounts/two-factor.js";
-import { backUp } from "../backups/back-up.js";
-import { restore } from "../backups/restore.js";
-import { storeBackup } from "../backups/schedule.js";
 import { sql } from "../database/sql.js";
 import { OperatorError } from "../errors.js";
 import { randomToken } from "../tokens.js";
+import { backup, deleteWorkshop, restore } from "./backup-commands.js";
+import { findWorkshop, listWorkshops } from "./workshops.js";
 
 /** What the command line can do. Each takes the services and its options, and gives its output. */
 export const COMMANDS = {
@@ -17,24 +14,9 @@ export const COMMANDS = {
 		return lines.join("\n") || "There is no workshop yet.";
 	},
 
-	async backup(services, { workshop, out }) {
-		const { database } = services;
-		const workshops = workshop
-			? [await findWorkshop(database, workshop)]
-			: await listWorkshops(database);
-		const lines = [];
-		for (const { id, name } of workshops) {
-			lines.push(
-				`${name}: ${await (out ? writeBackup(services, id, out) : storedBackup(services, id))}`,
-			);
-		}
-		return lines.join("\n") || "There is no workshop to back up.";
-	},
-
-	async restore(services, { archive, replace }) {
-		const { workshop, taken_at: takenAt } = await restore(services, archive, { replace });
-		return `Restored ${workshop.name} as it was at ${takenAt}.`;
-	},
+	backup,
+	restore,
+	deleteWorkshop,
 
 	async resetPassword({ database, settings }, { email, disableTwoFactor: lostPhone }) {
 		const address = email.trim().normalize("NFC").toLowerCase();
@@ -69,32 +51,3 @@ export const COMMANDS = {
 
 const describePlan = ({ plan, ends_at: endsAt, boards, seats }) =>
 	`${plan}, ends ${endsAt.slice(0, 10)}, boards ${boards.used}/${boards.max}, seats ${seats.used}/${seats.max}`;
-
-const listWorkshops = (database) =>
-	database.operator.value(sql`
-		select to_json(array(
-			select json_build_object('id', id, 'name', name, 'plan', app.plan(id)) from workshops order by name))`);
-
-async function findWorkshop(database, idOrName) {
-	const wanted = idOrName.trim().normalize("NFC").toLowerCase();
-	const found = (await listWorkshops(database)).filter(({ id, name }) =>
-		[id, name.toLowerCase()].includes(wanted),
-	);
-	if (found.length === 1) return found[0];
-	throw new OperatorError(
-		found.length
-			? `Several workshops are called ${idOrName}. Give one's id: ${found.map(({ id }) => id).join(", ")}`
-			: `No workshop has the name or id ${idOrName}. "workshop-tracker workshops" lists them.`,
-	);
-}
-
-const storedBackup = async (services, workshopId) =>
-	services.archives.locate(await storeBackup(services, workshopId));
-
-const writeBackup = (services, workshopId, folder) =>
-	backUp(services, workshopId, async (archive, takenAt) => {
-		const file = path.join(folder, `${workshopId}-${takenAt.replace(/[:.]/g, "-")}.tar.gz`);
-		await mkdir(folder, { recursive: true });
-		await copyFile(archive, file, constants.COPYFILE_EXCL);
-		return file;
-	});

@@ -1,181 +1,227 @@
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
-import { mkdir, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import { randomBytes } from "node:crypto";
+import { existsSync } from "node:fs";
+import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import os from "node:os";
 import path from "node:path";
 import { test } from "node:test";
-import * as tar from "tar";
 import { DAY, HOUR } from "../../rules/time.js";
 import { backUpDueWorkshops } from "../backups/schedule.js";
 import { LEFT_OUT, TABLES } from "../backups/tables.js";
+import { clearExpired } from "../clearing/clear-expired.js";
 import { COMMANDS } from "../operator/commands.js";
-import { FILE_BYTES, openBusyShop } from "./support/busy-shop.js";
-import { client, PASSWORD, signUp } from "./support/client.js";
-import { emptyInstallation } from "./support/databases.js";
-import { startTestServer, useServer } from "./support/server.js";
+import { interruptWhen, ownServer, restore, storedBackup } from "./support/backups.js";
+import { fileForm } from "./support/client.js";
 import { openShop } from "./support/shop.js";
 
-const server = useServer({ environment: { LOG_LEVEL: "silent" } });
-const scratch = (name) => path.join(server.services.settings.DATA_DIR, name);
+const YEAR = 365 * DAY;
 
-const backUp = async (source, shop) =>
-	(await COMMANDS.backup(source.services, { workshop: shop.id, out: scratch("out") })).split(
-		": ",
-	)[1];
+/** A shop with one order, which has one file. */
+async function shopWithFile(t, options) {
+	const server = await ownServer(t, options);
+	server.setTime("2026-01-01T12:00:00Z");
+	const shop = await openShop(server);
+	const card = await shop.addCard();
+	const bytes = randomBytes(200_000);
+	const file = await shop.owner.call(`POST /cards/${card.id}/attachments`, fileForm("a", bytes));
 
-async function allRows(source) {
-	const rows = {};
-	for (const { name } of TABLES) {
-		const found = await source.services.database.operator.transaction(async (tx) => {
-			await tx.json({ text: "set local timezone = 'UTC'", values: [] });
-			return tx.value({ text: `select coalesce(json_agg(t), '[]') from ${name} t`, values: [] });
-		});
-		rows[name] = found.map((row) => JSON.stringify(row)).sort();
+	const folder = (name) => server.services.archives.locate(`workshops/${shop.id}/${name}`);
+	const list = () => shop.owner.list(`${shop.path}/backups`);
+	const count = async (wanted) =>
+		(await list()).filter(({ kind, status }) => wanted === (status === "ok" ? kind : status))
+			.length;
+
+	async function runAfter(millis) {
+		server.advance(millis);
+		await Promise.all([backUpDueWorkshops(server.services), backUpDueWorkshops(server.services)]);
 	}
-	return rows;
+
+	async function assertFileOpens() {
+		const [{ url }] = await shop.owner.list(`/cards/${card.id}/attachments`);
+		assert.ok(bytes.equals(Buffer.from(await (await fetch(url)).arrayBuffer())));
+	}
+
+	return { server, shop, card, file, folder, list, count, runAfter, assertFileOpens };
 }
 
-test("every table is backed up, or is named as belonging to the server", async () => {
-	const tables = await server.sql(
-		"select json_agg(tablename) from pg_tables where schemaname = 'public'",
-	);
+test("every table is backed up, or is named as belonging to the server", async (t) => {
+	const tables = await (
+		await ownServer(t)
+	).sql("select json_agg(tablename) from pg_tables where schemaname = 'public'");
 	assert.deepEqual(tables.sort(), [...TABLES.map(({ name }) => name), ...LEFT_OUT].sort());
 });
 
-test("a restore onto an empty server brings every row and file, in both directions between the databases", async (t) => {
-	const shop = await openBusyShop(server);
-	const expected = await allRows(server);
-	for (const [name, rows] of Object.entries(expected))
-		assert.ok(rows.length > 0, `${name} is not exercised`);
-	await openShop(server, { name: "A neighbour who must not come along" });
-
-	let source = server;
-	for (const installation of [await emptyInstallation(null), await emptyInstallation()]) {
-		const target = await startTestServer({ installation });
-		t.after(() => target.close());
-		await COMMANDS.restore(target.services, { archive: await backUp(source, shop) });
-		assert.deepEqual(await allRows(target), expected);
-		source = target;
-	}
-
-	const { token } = await client(source).call("POST /auth/login", {
-		email: shop.an.email,
-		password: PASSWORD,
-	});
-	const an = client(source, token);
-	const [file] = await an.list(`/cards/${shop.card.id}/attachments`);
-	assert.equal(await (await fetch(file.url)).text(), FILE_BYTES);
-	const comment = await an.comment(shop.card, "After the move");
-	assert.equal((await an.list(`/cards/${shop.card.id}/comments`))[0].id, comment.id);
-	assert.equal((await an.call(`POST /boards/${shop.board.id}/cards`, { title: "Next" })).number, 2);
-});
-
-test("a restore overwrites only when asked, and refuses a damaged archive or a namesake's account", async (t) => {
-	const shop = await openBusyShop(server);
-	const archive = await backUp(server, shop);
-	const cards = async () => (await shop.owner.call(`GET /boards/${shop.board.id}`)).cards.length;
-	const restore = (file, replace, target = server) =>
-		COMMANDS.restore(target.services, { archive: file, replace });
-	await shop.addCard();
-	await assert.rejects(restore(archive), /already. Add --replace/);
-
-	const bytes = await readFile(archive);
-	await writeFile(scratch("cut.tar.gz"), bytes.subarray(0, bytes.length / 2));
-	await mkdir(scratch("edited"));
-	await tar.extract({ file: archive, cwd: scratch("edited") });
-	await writeFile(scratch("edited/tables/comments.jsonl"), "");
-	await tar.create(
-		{ file: scratch("edited.tar.gz"), cwd: scratch("edited"), gzip: true },
-		await readdir(scratch("edited")),
-	);
-	for (const file of ["cut.tar.gz", "edited.tar.gz", "absent.tar.gz"])
-		await assert.rejects(restore(scratch(file), true), /is damaged/);
-	assert.equal(await cards(), 2);
-
-	await restore(archive, true);
-	assert.equal(await cards(), 1);
-
-	const other = await startTestServer();
-	t.after(() => other.close());
-	await signUp(other, "Namesake", shop.owner.email);
-	await assert.rejects(restore(archive, false, other), /belongs to another account/);
-});
-
-test("backups are weekly, 8 are kept, a failure is retried daily and pushes none out, and a missed week is made up", async (t) => {
-	const own = await startTestServer({ environment: { LOG_LEVEL: "silent" } });
-	t.after(() => own.close());
-	own.setTime("2026-01-01T12:00:00Z");
-	const shop = await openShop(own);
-	const runAfter = async (millis) => {
-		own.advance(millis);
-		await Promise.all([backUpDueWorkshops(own.services), backUpDueWorkshops(own.services)]);
-	};
-	const count = async (status) =>
-		(await shop.owner.list(`${shop.path}/backups`)).filter((backup) => backup.status === status)
-			.length;
-	const folder = own.services.archives.locate(`workshops/${shop.id}/backups`);
+test("backups settle at 03:00, 8 weekly and 7 nightly ones are kept, and they share each file", async (t) => {
+	const { folder, list, count, runAfter } = await shopWithFile(t);
 
 	await runAfter(0);
-	await runAfter(7 * DAY - 1);
-	assert.equal(await count("ok"), 1);
-	await runAfter(1);
-	assert.equal(await count("ok"), 2);
-	// Given the chance, it moves to 03:00 on the workshop's clock, and stays weekly there.
-	const nightly = [];
-	for (let night = 0; night < 14; night++) {
-		await runAfter(night === 0 ? 14 * HOUR : DAY);
-		nightly.push(await count("ok"));
-	}
-	assert.deepEqual(nightly, [2, 2, 2, 2, 2, 2, 3, 3, 3, 3, 3, 3, 3, 4]);
-	own.advance(10 * HOUR);
-	for (let week = 0; week < 8; week++) await runAfter(7 * DAY);
-	const kept = await readdir(folder);
-	assert.deepEqual([await count("ok"), kept.length], [8, 8]);
+	await runAfter(13 * HOUR);
+	assert.equal((await list()).length, 1);
+	await runAfter(HOUR);
+	assert.equal((await list())[0].taken_at, "2026-01-02T02:00:00.000Z");
 
-	await rename(folder, `${folder}.away`);
-	await writeFile(folder, "not a folder");
-	await runAfter(7 * DAY);
+	for (let night = 0; night < 63; night++) await runAfter(DAY);
+	assert.deepEqual([await count("weekly"), await count("nightly")], [8, 7]);
+	assert.equal((await readdir(folder("backups"))).length, 15);
+	assert.equal((await readdir(folder("backup-files"))).length, 1);
+
+	const weekly = (await list()).filter(({ kind }) => kind === "weekly");
+	assert.equal(Date.parse(weekly[0].taken_at) - Date.parse(weekly[7].taken_at), 49 * DAY);
+});
+
+test("a failure is retried daily and pushes no good backup out", async (t) => {
+	const { server, folder, list, count, runAfter } = await shopWithFile(t);
+	await runAfter(0);
+	const kept = await readdir(folder("backups"));
+
+	await rename(folder("backups"), folder("away"));
+	await writeFile(folder("backups"), "not a folder");
+	await runAfter(DAY);
 	await runAfter(DAY - 1);
 	assert.equal(await count("failed"), 1);
 	for (let day = 0; day < 10; day++) await runAfter(DAY);
-	await rm(folder);
-	await rename(`${folder}.away`, folder);
-	assert.deepEqual([await count("ok"), await readdir(folder)], [8, kept]);
+	await rm(folder("backups"));
+	await rename(folder("away"), folder("backups"));
+	assert.deepEqual([await count("weekly"), await readdir(folder("backups"))], [1, kept]);
 
-	own.advance(20 * DAY);
-	await own.restart();
-	const [latest] = await shop.owner.list(`${shop.path}/backups`);
-	assert.deepEqual([latest.status, Date.parse(latest.taken_at)], ["ok", own.now()]);
+	server.advance(20 * DAY);
+	await server.restart();
+	const [latest] = await list();
+	assert.deepEqual([latest.status, Date.parse(latest.taken_at)], ["ok", server.now()]);
 });
 
-test("going back to a backup keeps later removals and purchases, and a timer that runs elsewhere", async (t) => {
-	const own = await startTestServer();
-	t.after(() => own.close());
-	const shop = await openShop(own);
-	const { owner } = shop;
-	const an = await shop.hire("An", { stages: [shop.cut] });
-	const card = await shop.addCard();
-	await owner.comment(card, "One\u2028line");
-	await owner.call(`POST /cards/${card.id}/timer`);
-	const archive = await backUp(own, shop);
+test("a backup that lacks files is not good, and the command says so", async (t) => {
+	const { server, shop, card, folder, list, count, runAfter, assertFileOpens } =
+		await shopWithFile(t);
+	const whole = await storedBackup(server, shop);
 
-	const { ends_at: endsAt } = await shop.buy();
-	await owner.call(`DELETE /members/${an.membership.id}`);
-	const other = await owner.call("POST /workshops", { name: "Other", time_zone: "UTC" });
-	const board = await owner.call(`POST /workshops/${other.id}/boards`, {
-		name: "B",
-		stages: [{ name: "S" }],
-	});
-	const elsewhere = await owner.call(`POST /boards/${board.id}/cards`, {
-		id: randomUUID(),
-		title: "Far",
-	});
-	await owner.call(`POST /cards/${elsewhere.id}/timer`);
-	await COMMANDS.restore(own.services, { archive, replace: true });
+	await rm(folder("files"), { recursive: true });
+	await assert.rejects(storedBackup(server, shop), /that the backups still have: 1/);
 
-	await an.refused("403 no_access card_hidden", `GET /cards/${card.id}`);
-	const me = await owner.call("GET /me");
-	assert.equal(me.workshops.find(({ id }) => id === shop.id).plan_status.ends_at, endsAt);
-	assert.equal(me.running_timer.card_id, elsewhere.id);
-	assert.equal((await owner.list(`/cards/${card.id}/time-logs`))[0].minutes, 1);
-	assert.equal((await owner.list(`/cards/${card.id}/comments`))[0].body, "One\u2028line");
+	await shop.owner.call(`POST /cards/${card.id}/attachments`, fileForm("b", "never copied"));
+	await writeFile(path.join(folder("files"), (await readdir(folder("files")))[0]), "cut");
+	await assert.rejects(storedBackup(server, shop), /not complete.*: 1/);
+	await assert.rejects(storedBackup(server, shop, { out: folder("out") }), /not complete.*: 2/);
+
+	for (let night = 0; night < 16; night++) await runAfter(DAY);
+	const [{ status, missing_files: missing }] = await list();
+	assert.deepEqual([status, missing], ["failed", 1]);
+	assert.deepEqual([await count("weekly"), await count("nightly")], [1, 1]);
+
+	await restore(server, whole, { replace: true });
+	await assertFileOpens();
+});
+
+test("a removed file stays for as long as a backup has it", async (t) => {
+	const { server, shop, file, folder, runAfter, assertFileOpens } = await shopWithFile(t);
+	await runAfter(0);
+	const archive = path.join(folder("backups"), (await readdir(folder("backups")))[0]);
+	const remove = () => shop.owner.call(`DELETE /attachments/${file.id}`);
+
+	await remove();
+	for (let night = 0; night < 8; night++) await runAfter(DAY);
+	await restore(server, archive, { replace: true });
+	await assertFileOpens();
+
+	await remove();
+	for (let week = 0; week < 8; week++) await runAfter(7 * DAY);
+	assert.deepEqual(await readdir(folder("backup-files")), []);
+});
+
+test("a backup taken while people work restores as a whole", async (t) => {
+	const { server, shop, file, card, list } = await shopWithFile(t);
+	const { owner, cut, weld, paint } = shop;
+	const cards = await Promise.all(Array.from({ length: 60 }, () => shop.addCard()));
+	const last = cards.find(({ number }) => number === 61);
+
+	// The first order has been read by now, in a stage that then goes.
+	interruptWhen(
+		t,
+		server,
+		(read) => read.texts?.cards,
+		async () => {
+			for (const each of [card, ...cards]) await owner.move(each, cut, weld);
+			await owner.editBoard(shop.board, { stages: [weld, paint] });
+			await owner.call(`DELETE /attachments/${file.id}`);
+			await (await shop.hire("An", { stages: [weld] })).comment(last, "New here");
+			await shop.addCard();
+		},
+	);
+	const archive = await storedBackup(server, shop);
+	assert.equal((await list())[0].status, "ok");
+
+	await restore(server, archive, { replace: true });
+	const board = await owner.call(`GET /boards/${shop.board.id}`);
+	assert.equal(board.cards.filter(({ stage_id: stageId }) => stageId === weld.id).length, 62);
+	assert.equal((await owner.list(`/cards/${last.id}/comments`))[0].body, "New here");
+});
+
+test("a BACKUP_DIR whose disk has gone is not made again", async (t) => {
+	const disk = await mkdtemp(path.join(os.tmpdir(), "workshop-disk-"));
+	t.after(() => rm(disk, { recursive: true }));
+	const BACKUP_DIR = path.join(disk, "backups");
+	const { server, shop, list } = await shopWithFile(t, { environment: { BACKUP_DIR } });
+	await storedBackup(server, shop);
+
+	await rename(BACKUP_DIR, path.join(disk, "unmounted"));
+	server.advance(DAY);
+	await server.restart();
+	assert.deepEqual([(await list())[0].status, existsSync(BACKUP_DIR)], ["failed", false]);
+
+	await mkdir(BACKUP_DIR);
+	await assert.rejects(storedBackup(server, shop), /Mount its disk/);
+	assert.deepEqual(await readdir(BACKUP_DIR), []);
+
+	await mkdir(path.join(BACKUP_DIR, "workshops"));
+	assert.ok((await readFile(await storedBackup(server, shop))).length);
+});
+
+test("one start with the clock a year ahead neither stops backups nor drops one", async (t) => {
+	const { server, folder, list, runAfter } = await shopWithFile(t);
+	for (let week = 0; week < 8; week++) await runAfter(7 * DAY);
+	const before = await readdir(folder("backups"));
+
+	await runAfter(YEAR);
+	await runAfter(DAY - YEAR);
+
+	assert.equal(Date.parse((await list())[0].taken_at), server.now());
+	assert.deepEqual((await readdir(folder("backups"))).slice(0, -1), before);
+});
+
+test("a deleted workshop's last backup is kept for 30 days", async (t) => {
+	const { server, shop, folder, assertFileOpens } = await shopWithFile(t);
+	const an = await shop.hire("An");
+	await storedBackup(server, shop);
+	const last = await storedBackup(server, shop);
+	const remove = () => shop.owner.call(`DELETE ${shop.path}`, { name: "Test Works" });
+
+	await shop.owner.call(`DELETE /members/${an.membership.id}`);
+	await remove();
+	assert.deepEqual(await readdir(folder("")), ["backup-files", "backups"]);
+	assert.deepEqual(await readdir(folder("backups")), [path.basename(last)]);
+
+	await restore(server, last);
+	await assertFileOpens();
+	assert.deepEqual(await an.list("/workshops"), []);
+
+	await remove();
+	for (let day = 0; day <= 30; day++) {
+		assert.ok(existsSync(last));
+		await clearExpired(server.services);
+		server.advance(DAY);
+	}
+	assert.ok(!existsSync(folder("")));
+});
+
+test("the operator deletes a workshop, with its backups where asked", async (t) => {
+	const { server, shop, folder } = await shopWithFile(t);
+	await storedBackup(server, shop);
+	const remove = (options) =>
+		COMMANDS.deleteWorkshop(server.services, { workshop: "test works", ...options });
+
+	await assert.rejects(remove(), /Add --yes/);
+	await remove({ yes: true, withBackups: true });
+
+	assert.deepEqual(await shop.owner.list("/workshops"), []);
+	assert.ok(!existsSync(folder("")));
 });

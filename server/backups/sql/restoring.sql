@@ -1,20 +1,71 @@
--- What going back to a backup must not undo, as it stands before the workshop is overwritten.
-create function app.outlasting_restore(p_workshop uuid) returns jsonb language plpgsql as $$
+-- An address in `p_users` that another account has, where the backup's own is not on this server.
+create function app.address_of_namesake(p_users json) returns text language plpgsql stable as $$
 begin
-	return jsonb_build_object(
-		'backups', array(select b from backups b where workshop_id = p_workshop),
-		'purchases', array(select p from purchases p where workshop_id = p_workshop),
-		'removed', array(select user_id from memberships where workshop_id = p_workshop and not active));
+	return (
+		select email from json_populate_recordset(null::users, p_users) archived
+		where exists (select from users where email = archived.email)
+			and not exists (select from users where id = archived.id)
+		limit 1);
 end $$;
 
-create function app.reapply_after_restore(p_workshop uuid, kept jsonb) returns void language plpgsql as $$
+create function app.sign_in_fingerprint(p_user uuid) returns text language plpgsql stable as $$
 begin
-	insert into backups select * from jsonb_populate_recordset(null::backups, kept -> 'backups');
-	insert into purchases select * from jsonb_populate_recordset(null::purchases, kept -> 'purchases')
-	on conflict do nothing;
-	update workshops set pro_expires_at = greatest(pro_expires_at,
-		(select max(ends_at) from purchases where workshop_id = p_workshop))
+	return (
+		select md5(concat_ws(' ', u.email, c.password_hash, c.totp_secret, c.totp_enabled, c.recovery_hashes))
+		from users u left join credentials c on c.user_id = u.id where u.id = p_user);
+end $$;
+
+-- Someone in two workshops is in two backups, and the newer decides how they sign in. What they
+-- have set on this server is newer than either. Gives those who get the backup's sign-in.
+create function app.drop_older_sign_ins(p_users json, p_taken_at timestamptz) returns uuid[]
+language plpgsql as $$
+declare
+	archived users;
+	copied uuid[] := '{}';
+begin
+	for archived in select * from json_populate_recordset(null::users, p_users) loop
+		perform from restored_copies
+		where id = archived.id and as_of < p_taken_at and fingerprint = app.sign_in_fingerprint(id);
+
+		if found then
+			delete from credentials where user_id = archived.id;
+			update users set email = archived.email
+			where id = archived.id and not exists (select from users where email = archived.email);
+			copied := copied || archived.id;
+		elsif not exists (select from users where id = archived.id) then
+			copied := copied || archived.id;
+		end if;
+	end loop;
+	return copied;
+end $$;
+
+create function app.note_copied_sign_ins(user_ids uuid[], p_taken_at timestamptz) returns void
+language plpgsql as $$
+begin
+	-- Sessions that were opened with the older password end with it.
+	delete from sessions where user_id in (
+		select id from restored_copies
+		where id = any (user_ids) and fingerprint <> app.sign_in_fingerprint(id));
+	perform app.note_copy(id, p_taken_at, app.sign_in_fingerprint(id)) from unnest(user_ids) id;
+end $$;
+
+create function app.note_copy(p_id uuid, p_as_of timestamptz, p_fingerprint text) returns void
+language plpgsql as $$
+begin
+	insert into restored_copies values (p_id, p_as_of, p_fingerprint)
+	on conflict (id) do update set as_of = p_as_of, fingerprint = p_fingerprint;
+end $$;
+
+-- What only ever rises stays as high as it has been. `present` is the workshop's row, if known.
+create function app.keep_counters(p_workshop uuid, present jsonb, last_arrival bigint) returns void
+language plpgsql as $$
+begin
+	update workshops set
+		last_card_number = greatest(last_card_number, (present ->> 'last_card_number')::int),
+		pro_expires_at = greatest(pro_expires_at, (present ->> 'pro_expires_at')::timestamptz)
 	where id = p_workshop;
-	perform app.end_membership(id, null) from memberships
-	where workshop_id = p_workshop and active and role <> 'owner' and kept -> 'removed' ? user_id::text;
+
+	if last_arrival > (select last_value from arrival_order) then
+		perform setval('arrival_order', greatest(nextval('arrival_order'), last_arrival));
+	end if;
 end $$;

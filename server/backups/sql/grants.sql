@@ -1,0 +1,1 @@
+grant execute on function app.backup_json to pg_database_owner;
