@@ -1,69 +1,70 @@
 import { useTranslation } from "react-i18next";
 import { FIELD_TYPES } from "../../../rules/fields.js";
 import { LIMITS } from "../../../rules/limits.js";
-import { fieldRow, newField } from "../../hooks/editor/useBoardEditor";
+import { fold } from "../../../rules/text.js";
+import { newField, renamesIn } from "../../hooks/editor/boardForm";
 import Button from "../ui/Button";
+import Chip from "../ui/Chip";
 import Field from "../ui/Field";
-import { Stack } from "../ui/Layout";
-import ListRow from "../ui/ListRow";
+import { Row, Stack } from "../ui/Layout";
 import Select from "../ui/Select";
 import Text, { Heading } from "../ui/Text";
 import Toggle from "../ui/Toggle";
 import Reorderable from "./Reorderable";
+import RestorableFields, { typeNames } from "./RestorableFields";
 
-/** `saved` are the board's fields, deleted ones too. Any that is not in the form can be restored. */
-export default function FieldRows({ form, saved }) {
+export default function FieldRows({ form, board }) {
 	const { t } = useTranslation();
 	const { fields } = form.values;
 	const setFields = (next) => form.set("fields", next);
-	const typeNames = {
-		text: t("Text"),
-		number: t("Number"),
-		date: t("Date"),
-		choice: t("Choice"),
-		file: t("File"),
-	};
-	const deleted = saved.filter(({ id }) => !fields.some((field) => field.id === id));
-	const hasRoom = fields.length < LIMITS.fields;
+
+	const builtIn = [t("Title"), t("Customer"), t("Customer phone"), t("Job number"), t("Description"), t("Promised for"), t("Files")];
+	const isBuiltIn = (label) => [...builtIn, t("Phone")].map(fold).includes(fold(label.trim()));
 
 	function renderRow(field, index) {
 		const label = t("Field {{number}}", { number: index + 1 });
 		const name = field.label || label;
+
+		const change = (part) =>
+			setFields(fields.map((other) => (other === field ? { ...field, ...part, isFromSet: undefined } : other)));
+
 		const input = (key) => ({
 			value: field[key],
 			error: Object.entries(form.errors).find(([path]) =>
 				`${path}.`.startsWith(`fields.${index}.${key}.`),
 			)?.[1],
-			onChange: (value) =>
-				setFields(fields.map((other) => (other === field ? { ...field, [key]: value } : other))),
+			onChange: (value) => change({ [key]: value }),
 		});
+
 		return {
 			name,
-			head: <Field grow hideLabel label={label} placeholder={t("Label")} {...input("label")} />,
-			body: (
-				<>
-					<Select
-						hideLabel
-						label={t("Type of {{name}}", { name })}
-						options={FIELD_TYPES.map((value) => ({ value, label: typeNames[value] }))}
-						{...input("type")}
-					/>
-					{field.type === "choice" && (
-						<Field
-							multiline
-							numberOfLines={3}
-							label={t("Options, one a line")}
-							{...input("options")}
-						/>
-					)}
-				</>
+			head: (
+				<Field
+					grow
+					hideLabel
+					label={label}
+					placeholder={t("Label")}
+					hint={isBuiltIn(field.label) ? t("Every order has this already") : null}
+					{...input("label")}
+				/>
 			),
 			tools: (
-				<Toggle
-					label={t("Required")}
-					name={t("{{label}} (required)", { label: name })}
-					{...input("required")}
+				<Select
+					grow
+					hideLabel
+					label={t("Type of {{name}}", { name })}
+					options={FIELD_TYPES.map((value) => ({ value, label: typeNames(t)[value] }))}
+					{...input("type")}
 				/>
+			),
+			body: (
+				<>
+					{field.type === "choice" && (
+						<Field multiline numberOfLines={3} label={t("Options, one a line")} {...input("options")} />
+					)}
+					<Renames field={field} board={board} onChange={change} />
+					<Uses field={field} name={name} onChange={change} />
+				</>
 			),
 			onDelete: () => setFields(fields.filter((other) => other !== field)),
 		};
@@ -72,35 +73,58 @@ export default function FieldRows({ form, saved }) {
 	return (
 		<Stack gap="sm">
 			<Heading>{t("Custom fields")}</Heading>
-			{fields.length === 0 && (
-				<Text tone="muted">
-					{t("What else an order should hold, such as material, quantity or a drawing.")}
-				</Text>
-			)}
+			<Text size="small" tone="muted">
+				{t("Every order already has: {{fields}}. Add what else yours need.", { fields: builtIn.join(", ") })}
+			</Text>
 			<Reorderable items={fields} onChange={setFields} renderRow={renderRow} />
-			{hasRoom && (
-				<Button
-					icon="add"
-					label={t("Add a field")}
-					onPress={() => setFields([...fields, newField()])}
-				/>
+			{fields.length < LIMITS.fields && (
+				<Row>
+					<Button icon="add" label={t("Add a field")} onPress={() => setFields([...fields, newField()])} />
+				</Row>
 			)}
-			{deleted.map((field) => (
-				<ListRow
-					isCard
-					key={field.id}
-					title={field.label}
-					detail={t("Deleted. Its values are kept for 30 days.")}
-					trailing={
-						<Button
-							label={t("Restore")}
-							name={t("Restore {{name}}", { name: field.label })}
-							disabled={!hasRoom}
-							onPress={() => setFields([...fields, fieldRow(field)])}
-						/>
-					}
+			{board ? <RestorableFields board={board} fields={fields} onChange={setFields} /> : null}
+		</Stack>
+	);
+}
+
+function Renames({ field, board, onChange }) {
+	const { t } = useTranslation();
+	const { notRenamed = [] } = field;
+
+	return renamesIn(field, board).map(({ from, to }) => (
+		<Toggle
+			key={from}
+			label={t("Orders with {{from}} change to {{to}}", { from, to })}
+			value={!notRenamed.includes(from)}
+			onChange={(isRenamed) =>
+				onChange({ notRenamed: isRenamed ? notRenamed.filter((other) => other !== from) : [...notRenamed, from] })
+			}
+		/>
+	));
+}
+
+function Uses({ field, name, onChange }) {
+	const { t } = useTranslation();
+
+	// Everyone who sees an order sees its card, so the last two exclude each other.
+	const uses = [
+		{ key: "required", label: t("Required") },
+		field.type !== "file" && { key: "on_card", label: t("On the card"), also: { admins_only: false } },
+		{ key: "admins_only", label: t("Admins only"), also: { on_card: false } },
+	].filter(Boolean);
+
+	return (
+		<Row wrap gap="xs">
+			{uses.map(({ key, label, also }) => (
+				<Chip
+					key={key}
+					icon={field[key] ? "checkmark" : null}
+					label={label}
+					name={`${name}: ${label}`}
+					isOn={field[key]}
+					onPress={() => onChange(field[key] ? { [key]: false } : { [key]: true, ...also })}
 				/>
 			))}
-		</Stack>
+		</Row>
 	);
 }

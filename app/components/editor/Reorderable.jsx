@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
+import { RADIUS, SPACE } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/theme/useTheme";
 import { IconButton } from "../ui/Button";
 import Icon from "../ui/Icon";
@@ -53,6 +53,7 @@ function ReorderableRow({ name, head, body, tools, onHeight, onDrop, onUp, onDow
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const [offset, setOffset] = useState(0);
+
 	const drag = Gesture.Pan()
 		.runOnJS(true)
 		.minDistance(2)
@@ -66,44 +67,39 @@ function ReorderableRow({ name, head, body, tools, onHeight, onDrop, onUp, onDow
 			style={[styles.row, offset !== 0 && [styles.lifted, { transform: [{ translateY: offset }] }]]}
 			onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
 		>
-			<Row gap="none" style={styles.head}>
-				<GestureDetector gesture={drag}>
-					<View collapsable={false} testID={`drag-${name}`} style={styles.handle}>
-						<Icon name="reorder-three" size={26} />
-					</View>
-				</GestureDetector>
-				{head}
+			<Row wrap gap="xs" style={layout.fromTop}>
+				<Row gap="xs" style={styles.head}>
+					<GestureDetector gesture={drag}>
+						<View collapsable={false} testID={`drag-${name}`} style={styles.handle}>
+							<Icon name="reorder-three" size={26} />
+						</View>
+					</GestureDetector>
+					{head}
+				</Row>
+				<Row gap="none" style={styles.tools}>
+					<Row grow>{tools}</Row>
+					<RowButton icon="arrow-up" label={t("Move {{name}} up", { name })} onPress={onUp} />
+					<RowButton icon="arrow-down" label={t("Move {{name}} down", { name })} onPress={onDown} />
+					<RowButton icon="trash-outline" label={t("Delete {{name}}", { name })} onPress={onDelete} />
+				</Row>
 			</Row>
 			{body}
-			<Row gap="none">
-				<View style={layout.grow}>{tools}</View>
-				<IconButton
-					icon="arrow-up"
-					tone="muted"
-					label={t("Move {{name}} up", { name })}
-					disabled={!onUp}
-					onPress={onUp}
-				/>
-				<IconButton
-					icon="arrow-down"
-					tone="muted"
-					label={t("Move {{name}} down", { name })}
-					disabled={!onDown}
-					onPress={onDown}
-				/>
-				<IconButton
-					icon="trash-outline"
-					tone="muted"
-					label={t("Delete {{name}}", { name })}
-					disabled={!onDelete}
-					onPress={onDelete}
-				/>
-			</Row>
 		</Stack>
 	);
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+/** Without `onPress` it only looks and sounds disabled, as a disabled button would drop the focus. */
+function RowButton({ onPress, ...props }) {
+	const styles = useStyles();
+
+	return (
+		<View style={!onPress && styles.unavailable}>
+			<IconButton tone="muted" aria-disabled={!onPress} onPress={() => onPress && onPress()} {...props} />
+		</View>
+	);
+}
+
+const useStyles = themedStyles(({ colors, touch }) => ({
 	row: {
 		padding: SPACE.sm,
 		borderRadius: RADIUS.lg,
@@ -112,10 +108,12 @@ const useStyles = themedStyles(({ colors }) => ({
 		backgroundColor: colors.card,
 	},
 	lifted: { zIndex: 1, borderColor: colors.brand, boxShadow: `0 6px 20px ${colors.backdrop}` },
-	head: { alignItems: "flex-start" },
+	head: { flexBasis: 280, flexGrow: 3, flexShrink: 1, alignItems: "flex-start" },
+	tools: { flexBasis: 240, flexGrow: 1, flexShrink: 1 },
+	unavailable: { opacity: 0.4 },
 	handle: {
-		width: TOUCH.other,
-		height: TOUCH.other,
+		width: touch.other,
+		height: touch.other,
 		alignItems: "center",
 		justifyContent: "center",
 		cursor: "pointer",

@@ -1,13 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { LIMITS } from "../../../rules/limits.js";
-import { newStage } from "../../hooks/editor/useBoardEditor";
+import { newStage } from "../../hooks/editor/boardForm";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { describeProblem } from "../../locales/format";
 import { showProblem } from "../../stores/useOverlays";
 import Button from "../ui/Button";
 import Chip from "../ui/Chip";
 import Field from "../ui/Field";
+import Labelled from "../ui/Labelled";
 import { Row, Stack } from "../ui/Layout";
 import Sheet from "../ui/Sheet";
 import Text, { Heading } from "../ui/Text";
@@ -21,12 +23,14 @@ export default function StageRows({ form, cards = [] }) {
 	const { stages } = form.values;
 	const [assigning, setAssigning] = useState(null);
 	const [added, setAdded] = useState(null);
+
 	const setStages = (next) => form.set("stages", next);
 	const change = (key, part) =>
 		setStages(stages.map((stage) => (stage.key === key ? { ...stage, ...part } : stage)));
 
 	function add() {
 		if (stages.length >= LIMITS.stages) return;
+
 		const stage = newStage();
 		setAdded(stage.key);
 		setStages([...stages, stage]);
@@ -42,9 +46,12 @@ export default function StageRows({ form, cards = [] }) {
 		const label = t("Stage {{number}}", { number: index + 1 });
 		const name = stage.name || label;
 		const assignees = stage.assignee_ids.map(nameOf).join(", ") || t("Assignees");
+		const hoursError = form.errors[`stages.${index}.usual_hours`];
+
 		return {
 			name,
 			head: (
+				<>
 				<Field
 					grow
 					hideLabel
@@ -56,29 +63,44 @@ export default function StageRows({ form, cards = [] }) {
 					onChange={(text) => change(stage.key, { name: text })}
 					onSubmit={index === stages.length - 1 && stage.name ? add : undefined}
 				/>
+				<Stack style={styles.hours}>
+				<Field
+					hideLabel
+					inputMode="decimal"
+					label={t("Usual hours of {{name}}", { name })}
+					placeholder={t("Hours")}
+					value={stage.usual_hours}
+					aria-invalid={Boolean(hoursError)}
+					onChange={(text) => change(stage.key, { usual_hours: text })}
+				/>
+				</Stack>
+				</>
 			),
+			body: hoursError ? <Labelled error={hoursError} /> : null,
 			tools: (
-				<Row>
 					<Chip
 						icon="people-outline"
 						label={assignees}
 						name={`${t("Default assignees of {{name}}", { name })}: ${assignees}`}
-						style={{ flexShrink: 1 }}
+						style={styles.assignees}
 						onPress={() => setAssigning(stage.key)}
 					/>
-				</Row>
 			),
 			onDelete: stages.length > 1 && (() => remove(stage)),
 		};
 	}
 
 	const assigned = stages.find(({ key }) => key === assigning);
+
 	return (
 		<Stack gap="sm">
 			<Heading>{t("Stages")}</Heading>
+			<Text size="small" tone="muted">
+				{t("Hours are the working time that an order usually spends in a stage, waiting included. A promise is shared out by them.")}
+			</Text>
 			<Reorderable items={stages} onChange={setStages} renderRow={renderRow} />
 			{stages.length < LIMITS.stages ? (
-				<Button icon="add" label={t("Add a stage")} onPress={add} />
+				<Row><Button icon="add" label={t("Add a stage")} onPress={add} /></Row>
 			) : (
 				<Text tone="muted">
 					{describeProblem({ reason: "too_many_items", maximum: LIMITS.stages })}
@@ -98,6 +120,7 @@ export default function StageRows({ form, cards = [] }) {
 function AssigneeSheet({ stage, onChange, onClose }) {
 	const { t } = useTranslation();
 	const ids = stage.assignee_ids;
+
 	return (
 		<Sheet
 			title={t("Default assignees of {{name}}", { name: stage.name })}
@@ -121,3 +144,5 @@ function AssigneeSheet({ stage, onChange, onClose }) {
 		</Sheet>
 	);
 }
+
+const styles = StyleSheet.create({ hours: { width: 84 }, assignees: { flexShrink: 1 } });

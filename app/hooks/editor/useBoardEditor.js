@@ -1,100 +1,34 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { check } from "../../../rules/inputs/basics.js";
-import { boardInput } from "../../../rules/inputs/boards.js";
 import { changedKeys, rebase, rebaseList } from "../../../rules/rebase.js";
 import { toBoard, toTab } from "../../navigation/targets";
+import { boardService } from "../../services/boards";
 import { boards, changeBoard, createBoard } from "../../stores/boards";
 import { confirm } from "../../stores/useOverlays";
 import { useAction } from "../common/useAction";
 import { useForm } from "../forms/useForm";
 import { useLeaveGuard } from "../forms/useLeaveGuard";
 import { useWorkshop } from "../workshop/useWorkshop";
+import { formValuesOf, readBoardForm } from "./boardForm";
+import { effectsQuestion } from "./effectsQuestion";
+import { standsAsSet, startingSets, withSet } from "./startingSets";
 
-// Rows that have no id yet need a `key` to keep their place while they are typed in and dragged.
-let lastKey = 0;
-export const newStage = (name = "") => ({ key: `new-${++lastKey}`, name, assignee_ids: [] });
-export const newField = () => ({
-	key: `new-${++lastKey}`,
-	label: "",
-	type: "text",
-	required: false,
-	options: "",
-});
-export const fieldRow = (field) => ({ ...field, key: field.id, options: field.options.join("\n") });
-
-const formValuesOf = (board) =>
-	board
-		? {
-				name: board.name,
-				stages: board.stages.map((stage) => ({ ...stage, key: stage.id })),
-				fields: board.fields.map(fieldRow),
-			}
-		: { name: "", stages: [newStage()], fields: [] };
-
-const lines = (text) => [...new Set(text.split("\n").map((line) => line.trim()))].filter(Boolean);
-
-const read = (values) =>
-	check(boardInput, {
-		...values,
-		fields: values.fields.map((field) => ({ ...field, options: lines(field.options) })),
-	});
-
+/** The form of a `board`, or of a new one. */
 export function useBoardEditor(board) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const workshop = useWorkshop();
-	const [base, setBase] = useState(() => ({
-		version: board?.version,
-		values: formValuesOf(board),
-	}));
-
-	async function save(input) {
-		const change = { ...input, version: base.version };
-		try {
-			return await changeBoard(board.id, change);
-		} catch (error) {
-			if (error.reason !== "values_cleared") throw error;
-			const text = t("Values that do not fit the new type would be cleared: {{count}}", {
-				replace: error,
-			});
-			const agreed = await confirm({
-				title: t("Change the field's type?"),
-				text,
-				yes: t("Clear them and save"),
-				isDestructive: true,
-			});
-			return agreed && changeBoard(board.id, { ...change, clear_values: true });
-		}
-	}
-
-	async function catchUp(typed, resume) {
-		const saved = await boards.reload(board.id);
-		const [was, latest] = [base.values, formValuesOf(saved)];
-		const descriptions = {
-			name: `${t("Board name")}: ${latest.name}`,
-			stages: `${t("Stages")}: ${latest.stages.map(({ name }) => name).join(" → ")}`,
-			fields: `${t("Custom fields")}: ${latest.fields.map(({ label }) => label).join(", ")}`,
-		};
-		setBase({ version: saved.version, values: latest });
-		resume(
-			{
-				...rebase(was, latest, typed),
-				stages: rebaseList(was.stages, latest.stages, typed.stages),
-				fields: rebaseList(was.fields, latest.fields, typed.fields),
-			},
-			changedKeys(was, latest).map((key) => descriptions[key]),
-		);
-	}
+	const [base, setBase] = useState(() => ({ version: board?.version, values: formValuesOf(board) }));
+	const isArchiving = useRef(false);
 
 	const form = useForm({
 		initialValues: base.values,
-		read,
+		read: (values) => readBoardForm(values, board),
 		async onSubmit(input, { id, values, resume }) {
 			try {
-				const saved = await (board ? save(input) : createBoard(workshop.id, { ...input, id }));
-				if (saved) leave(() => navigation.navigate(...toBoard(saved.id)));
+				const saved = await (board ? change(input) : createBoard(workshop.id, { ...input, id }));
+				if (saved) close(saved);
 			} catch (error) {
 				if (error.code !== "stale") throw error;
 				await catchUp(values, resume);
@@ -103,22 +37,88 @@ export function useBoardEditor(board) {
 	});
 	const leave = useLeaveGuard(form.isDirty);
 
-	const [setArchived] = useAction(async (archived) => {
-		const question = {
-			title: t("Archive {{name}}?", { name: board.name }),
-			text: t(
-				"It becomes read-only, stops reminding and frees a place in the plan. You can bring it back.",
-			),
-			yes: t("Archive"),
+	async function change(input) {
+		const archived = isArchiving.current;
+		if (archived && !(await confirm(archiveQuestion(t, board, form.isDirty)))) return null;
+
+		const wanted = { ...input, version: base.version, ...(archived && { archived }) };
+		const question = effectsQuestion(await boardService.preview(board.id, wanted));
+		if (question && !(await confirm(question))) return null;
+
+		return changeBoard(board.id, { ...wanted, clear_values: Boolean(question) });
+	}
+
+	async function catchUp(typed, resume) {
+		const saved = await boards.reload(board.id);
+		const [was, latest] = [base.values, formValuesOf(saved)];
+
+		// The save that came first may be the user's own, with only its reply lost.
+		if (contentOf(latest) === contentOf(typed)) return close(saved);
+
+		const descriptions = {
+			name: `${t("Board name")}: ${latest.name}`,
+			stages: `${t("Stages")}: ${latest.stages.map(({ name }) => name).join(" → ")}`,
+			fields: `${t("Custom fields")}: ${latest.fields.map(({ label }) => label).join(", ")}`,
 		};
-		if (archived && !(await confirm(question))) return;
-		await changeBoard(board.id, { version: board.version, archived });
-		leave(() => navigation.navigate(...(archived ? toTab("BoardsTab") : toBoard(board.id))));
-	});
+		const merged = {
+			...rebase(was, latest, typed),
+			stages: rebaseList(was.stages, latest.stages, typed.stages),
+			fields: rebaseList(was.fields, latest.fields, typed.fields),
+		};
+
+		setBase({ version: saved.version, values: latest });
+		resume(merged, changedKeys(was, latest).map((key) => descriptions[key]));
+	}
+
+	const close = (saved) =>
+		leave(() => navigation.navigate(...(saved.archived ? toTab("BoardsTab") : toBoard(saved.id))));
+
+	const [unarchive] = useAction(async () =>
+		close(await changeBoard(board.id, { version: board.version, archived: false })),
+	);
+
+	function submit(archives) {
+		isArchiving.current = archives;
+		return form.submit();
+	}
 
 	return {
-		form,
-		archive: () => setArchived(true),
-		unarchive: () => workshop.ifPlanAllows("board", () => setArchived(false)),
+		form: { ...form, submit: () => submit(false) },
+		archive: () => submit(true),
+		unarchive: () => workshop.ifPlanAllows("board", unarchive),
 	};
 }
+
+/** The trades that a new board can start from, each with `isOn` and `apply()`. */
+export function useStartingSets(form) {
+	const { t } = useTranslation();
+	const sets = startingSets(t);
+	const { stages } = form.values;
+
+	async function apply(set) {
+		const hasOwnStages = stages.some(({ name }) => name) && !sets.some((any) => standsAsSet(stages, any));
+		const question = {
+			title: t("Replace your stages?"),
+			text: set.stages.map(({ name }) => name).join(" → "),
+			yes: t("Replace"),
+			no: t("Keep mine"),
+		};
+		if (hasOwnStages && !(await confirm(question))) return;
+
+		for (const [key, value] of Object.entries(withSet(form.values, set, sets))) form.set(key, value);
+	}
+
+	return sets.map((set) => ({ trade: set.trade, isOn: standsAsSet(stages, set), apply: () => apply(set) }));
+}
+
+const archiveQuestion = (t, board, hasEdits) => ({
+	title: t("Archive {{name}}?", { name: board.name }),
+	text: t(
+		"It becomes read-only, stops reminding and frees a place in the plan. You can bring it back.",
+	),
+	yes: hasEdits ? t("Save and archive") : t("Archive"),
+});
+
+/** The values as they would be saved, without the ids that saving gives. */
+const contentOf = (values) =>
+	JSON.stringify(readBoardForm(values).value, (key, value) => (key === "id" ? undefined : value));
