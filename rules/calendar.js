@@ -10,6 +10,8 @@ export const DEFAULT_CALENDAR = {
 	closed_days: [],
 };
 
+export const WHOLE_HOURS = Array.from({ length: 24 }, (_, hour) => `${hour}:00`.padStart(5, "0"));
+
 export const calendarOf = ({ calendar, time_zone }) => ({
 	...DEFAULT_CALENDAR,
 	...calendar,
@@ -40,8 +42,13 @@ export const openingTime = (day, calendar) => timeOn(day, calendar.opens, calend
 /** Also what a promise means when it is a bare date. */
 export const closingTime = (day, calendar) => timeOn(day, calendar.closes, calendar);
 
-const timeOn = (day, time, calendar) =>
+export const timeOn = (day, time, calendar) =>
 	fromWallClock(Date.parse(day) + sinceMidnight(time), calendar.time_zone);
+
+/** The times that a deadline is likeliest to have: each whole hour while open, and closing time. */
+export function workingHours({ opens, closes }) {
+	return [...WHOLE_HOURS.filter((time) => time >= opens && time < closes), closes];
+}
 
 export const workingTimeBetween = (from, to, calendar) =>
 	workingClock(from, calendar).readingAt(to);

@@ -1,41 +1,39 @@
+import { addWorkingDays } from "./calendar.js";
 import { deadlineState } from "./deadlines.js";
-import { toIso, toMillis } from "./time.js";
+import { HOUR, toIso, toMillis } from "./time.js";
 import { dayOf, daysBetween, inZone } from "./zones.js";
 
-/** Hours are elapsed time. Days keep the hour on the workshop's clock, over a clock change too. */
-export const shiftDeadline = (dueAt, { amount, unit }, zone) =>
-	toIso(inZone(dueAt, zone).add(amount, unit).valueOf());
+/** How the deadlines of the stages on `route` move by `shift`, as `[{ stage_id, from, to }]`. */
+export const postpone = (schedule, route, shift, calendar) =>
+	schedule
+		.filter((step) => step.due_at && route.some(({ id }) => id === step.stage_id))
+		.map(({ stage_id, due_at }) => ({ stage_id, from: due_at, to: shiftDeadline(due_at, shift, calendar) }));
 
-/** The new deadlines of `stageId` and the stages after it. `schedule` is in stage order. */
-export function postpone(schedule, stageIds, stageId, shift, zone) {
-	const affected = stageIds.slice(stageIds.indexOf(stageId));
-	return schedule
-		.filter((step) => step.due_at && affected.includes(step.stage_id))
-		.map((step) => ({ stage_id: step.stage_id, due_at: shiftDeadline(step.due_at, shift, zone) }));
+/** Hours are elapsed time. Days are working days, and keep the hour on the workshop's clock. */
+export function shiftDeadline(dueAt, { amount, unit }, calendar) {
+	if (unit === "hours") return toIso(toMillis(dueAt) + amount * HOUR);
+
+	const day = dayOf(dueAt, calendar.time_zone);
+	const days = daysBetween(day, addWorkingDays(day, amount, calendar));
+
+	return toIso(inZone(dueAt, calendar.time_zone).add(days, "days").valueOf());
 }
 
-/** The schedule of a repeated order, moved by whole days so that it begins on `startDay`. */
-export function restartSchedule(schedule, startDay, zone) {
-	const deadlines = schedule.filter((step) => step.due_at).map((step) => toMillis(step.due_at));
-	if (deadlines.length === 0) return schedule;
-	const shift = {
-		amount: daysBetween(dayOf(Math.min(...deadlines), zone), startDay),
-		unit: "days",
-	};
-	return schedule.map((step) => ({
-		...step,
-		due_at: step.due_at && shiftDeadline(step.due_at, shift, zone),
-	}));
-}
-
-/** For each of `deadlines`, in stage order: "past", "out_of_order" or null. Neither blocks a save. */
-export function scheduleWarnings(deadlines, now) {
+/**
+ * For each of `deadlines`, in stage order: "past", "out_of_order", "after_promise" or null. None
+ * of them blocks a save.
+ */
+export function scheduleWarnings(deadlines, now, promisedAt) {
 	let latest = -Infinity;
+
 	return deadlines.map((dueAt) => {
 		if (!dueAt) return null;
-		const outOfOrder = toMillis(dueAt) < latest;
+
+		const isOutOfOrder = toMillis(dueAt) < latest;
 		latest = Math.max(latest, toMillis(dueAt));
+
 		if (deadlineState(dueAt, now) === "late") return "past";
-		return outOfOrder ? "out_of_order" : null;
+		if (isOutOfOrder) return "out_of_order";
+		return promisedAt && toMillis(dueAt) > toMillis(promisedAt) ? "after_promise" : null;
 	});
 }

@@ -1,11 +1,15 @@
+import { MINUTE } from "../../rules/time.js";
 import { http, withQuery } from "./http";
+
+// A change of type goes through every order that the board has ever had.
+const FOR_EVERY_ORDER = { timeLimit: 5 * MINUTE };
 
 export const boardService = {
 	list: (workshopId) => http.get(`/workshops/${workshopId}/boards`, { include_archived: true }),
 	read: (id) => http.get(`/boards/${id}`),
 	create: (workshopId, input) => http.post(`/workshops/${workshopId}/boards`, input),
-	preview: (id, input) => http.post(`/boards/${id}/preview`, input, { isLong: true }),
-	change: (id, input) => http.patch(`/boards/${id}`, input, { isLong: true }),
+	preview: (id, input) => http.post(`/boards/${id}/preview`, input, FOR_EVERY_ORDER),
+	change: (id, input) => http.patch(`/boards/${id}`, input, FOR_EVERY_ORDER),
 	finished: (id, cursor) => http.get(`/boards/${id}/finished`, { cursor }),
 	export: (id, kind, range) => http.download(withQuery(`/boards/${id}/exports/${kind}`, range)),
 };

@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { isWorkingDay, nextWorkingDay, timeOn, WHOLE_HOURS, workingHours } from "../../../rules/calendar.js";
 import { deadlineState } from "../../../rules/deadlines.js";
 import { toIso } from "../../../rules/time.js";
-import { addDays, dayOf, instantAt, inZone, nextWorkingDay } from "../../../rules/zones.js";
+import { addDays, dayOf, inZone } from "../../../rules/zones.js";
 import { useClock } from "../../hooks/common/useClock";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
-import { formatDay, formatInstant } from "../../locales/format";
+import { formatInstant } from "../../locales/format";
 import Button from "../ui/Button";
 import Chip from "../ui/Chip";
 import { MonthCalendar } from "../ui/DayPicker";
@@ -15,19 +16,20 @@ import { PickerButton } from "../ui/Select";
 import Sheet from "../ui/Sheet";
 import Text from "../ui/Text";
 
-const END_OF_SHIFT = 17;
-// Working hours come first, so that they need no scrolling.
-const HOURS = Array.from({ length: 24 }, (_, index) => (index + 6) % 24);
-
-/** A day and a whole hour on the workshop's clock. An empty one starts from the deadline `after`. */
-export default function DeadlinePicker({ value, after, onChange, ...props }) {
+/**
+ * A day and an hour on the workshop's clock. An empty one starts from the deadline `after`.
+ * `action` words the button that confirms it.
+ */
+export default function DeadlinePicker({ value, after, action, canClear = true, onChange, ...props }) {
 	const { t } = useTranslation();
 	const { zone } = useWorkshop();
 	const [isOpen, setIsOpen] = useState(false);
+
 	function pick(dueAt) {
 		setIsOpen(false);
 		onChange(dueAt);
 	}
+
 	return (
 		<>
 			<PickerButton
@@ -40,8 +42,9 @@ export default function DeadlinePicker({ value, after, onChange, ...props }) {
 			{isOpen && (
 				<DeadlineSheet
 					title={props.label}
+					action={action ?? t("Set deadline")}
 					start={value ?? after}
-					canClear={Boolean(value)}
+					canClear={canClear && Boolean(value)}
 					onPick={pick}
 					onClose={() => setIsOpen(false)}
 				/>
@@ -50,25 +53,17 @@ export default function DeadlinePicker({ value, after, onChange, ...props }) {
 	);
 }
 
-function DeadlineSheet({ title, start, canClear, onPick, onClose }) {
+function DeadlineSheet({ title, action, start, canClear, onPick, onClose }) {
 	const { t } = useTranslation();
-	const { zone } = useWorkshop();
+	const { zone, calendar } = useWorkshop();
 	const today = useClock((now) => dayOf(now, zone));
-	const [day, setDay] = useState(start ? dayOf(start, zone) : addDays(today, 1));
-	const [hour, setHour] = useState(start ? inZone(start, zone).hour() : END_OF_SHIFT);
-	const [showsMonth, setShowsMonth] = useState(false);
-	const dueAt = instantAt(day, hour, zone);
-	const isPast = useClock((now) => deadlineState(dueAt, now) === "late");
 
-	const shortcuts = [
-		[t("Today"), today],
-		[t("Tomorrow"), addDays(today, 1)],
-		[t("Next working day"), nextWorkingDay(today)],
-	];
-	function pickDay(picked) {
-		setDay(picked);
-		setShowsMonth(false);
-	}
+	const [day, setDay] = useState(start ? dayOf(start, zone) : nextWorkingDay(today, calendar));
+	const [time, setTime] = useState(start ? inZone(start, zone).format("HH:mm") : calendar.closes);
+
+	const dueAt = timeOn(day, time, calendar);
+	const isPast = useClock((now) => deadlineState(dueAt, now) === "late");
+	const remark = isPast ? t("in the past") : !isWorkingDay(day, calendar) && t("closed that day");
 
 	return (
 		<Sheet
@@ -80,56 +75,64 @@ function DeadlineSheet({ title, start, canClear, onPick, onClose }) {
 					<Button
 						grow
 						kind="main"
-						label={t("Set deadline")}
-						detail={formatInstant(dueAt, zone) + (isPast ? ` · ${t("in the past")}` : "")}
+						label={action}
+						detail={[formatInstant(dueAt, zone), remark].filter(Boolean).join(" · ")}
 						onPress={() => onPick(toIso(dueAt))}
 					/>
 				</>
 			}
 		>
-			<Row wrap>
-				{shortcuts.map(([label, shortcut]) => (
-					<Chip
-						key={label}
-						label={label}
-						isOn={day === shortcut}
-						onPress={() => pickDay(shortcut)}
-					/>
-				))}
-				<Chip
-					icon="calendar-outline"
-					label={formatDay(day)}
-					name={`${t("Pick a day")}: ${formatDay(day)}`}
-					isOn={showsMonth}
-					onPress={() => setShowsMonth(!showsMonth)}
-				/>
-			</Row>
-			{showsMonth ? (
-				<MonthCalendar value={day} onChange={pickDay} />
-			) : (
-				<>
-					<Text size="small" tone="muted" bold>
-						{t("Hour in {{zone}}", { zone: zone.replaceAll("_", " ") })}
-					</Text>
-					<Row wrap gap="xs">
-						{HOURS.map((each) => {
-							const label = String(each).padStart(2, "0");
-							return (
-								<Chip
-									key={each}
-									label={label}
-									name={`${label}:00`}
-									isOn={each === hour}
-									style={styles.hour}
-									onPress={() => setHour(each)}
-								/>
-							);
-						})}
-					</Row>
-				</>
-			)}
+			<MonthCalendar value={day} workingCalendar={calendar} onChange={setDay} />
+			<NearDays today={today} value={day} onChange={setDay} />
+			<Hours value={time} onChange={setTime} />
 		</Sheet>
 	);
 }
 
-const styles = StyleSheet.create({ hour: { flexBasis: "15%", flexGrow: 1, paddingHorizontal: 0 } });
+function NearDays({ today, value, onChange }) {
+	const { t } = useTranslation();
+	const next = nextWorkingDay(today, useWorkshop().calendar);
+
+	const days = [
+		[t("Today"), today],
+		[next === addDays(today, 1) ? t("Tomorrow") : t("Next working day"), next],
+	];
+
+	return (
+		<Row wrap gap="xs">
+			{days.map(([label, day]) => (
+				<Chip key={label} label={label} isOn={day === value} onPress={() => onChange(day)} />
+			))}
+		</Row>
+	);
+}
+
+function Hours({ value, onChange }) {
+	const { t } = useTranslation();
+	const { zone, calendar } = useWorkshop();
+	const [showsAll, setShowsAll] = useState(false);
+	const times = [...new Set([...(showsAll ? WHOLE_HOURS : []), ...workingHours(calendar), value])].sort();
+
+	return (
+		<>
+			<Text size="small" tone="muted" bold>
+				{t("Hour in {{zone}}", { zone: zone.replaceAll("_", " ") })}
+			</Text>
+			<Row wrap gap="xs">
+				{times.map((time) => (
+					<Chip
+						key={time}
+						label={time.replace(":00", "")}
+						name={time}
+						isOn={time === value}
+						style={styles.hour}
+						onPress={() => onChange(time)}
+					/>
+				))}
+				{!showsAll && <Button kind="quiet" label={t("Other hours")} onPress={() => setShowsAll(true)} />}
+			</Row>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({ hour: { paddingHorizontal: 4 } });

@@ -5,55 +5,81 @@ import { cardDetails } from "../../../rules/inputs/cards.js";
 import { changedKeys } from "../../../rules/rebase.js";
 import { decimalSeparator, formatNumber } from "../../locales/format";
 
-const DETAILS = ["title", "customer", "customer_phone"];
+const TEXTS = ["title", "customer", "customer_phone", "reference", "description"];
 
 const typedFields = (board) => board.fields.filter(({ type }) => type !== "file");
 
 export function formValuesOf(board, card = {}) {
-	const values = Object.fromEntries(DETAILS.map((key) => [key, card[key] ?? ""]));
+	const values = {
+		...Object.fromEntries(TEXTS.map((key) => [key, card[key] ?? ""])),
+		promised_at: card.promised_at ?? null,
+		rush: card.rush ?? false,
+	};
+
 	for (const { id } of typedFields(board)) {
 		const value = card.values?.[id] ?? "";
 		values[`value:${id}`] = typeof value === "number" ? formatNumber(value) : value;
 	}
+
 	for (const { id } of board.stages) {
-		const step = card.schedule?.find(({ stage_id: stageId }) => stageId === id);
+		const step = stepOf(card, id);
 		const isHeldHere = card.status === "open" && card.stage_id === id;
+
+		values[`skip:${id}`] = card.skipped_stage_ids?.includes(id) ?? false;
 		values[`due:${id}`] = step?.due_at ?? null;
 		values[`holder:${id}`] = (isHeldHere ? card.holder_id : step?.holder_id) ?? null;
 	}
+
 	return values;
 }
 
-/** What `values` change from `base`, as the API takes it, in `{ value }`, or else `{ problems }`. */
+export const stepOf = (card, stageId) => card?.schedule?.find((step) => step.stage_id === stageId);
+
+export const skippedIn = (board, values) =>
+	board.stages.map(({ id }) => id).filter((id) => values[`skip:${id}`]);
+
+/**
+ * What `values` change from `base`, as the API takes it, in `{ value }`, or else `{ problems }`.
+ * There is no `card` yet in the form for a new one.
+ */
 export function readCardForm(board, base, values, card) {
 	const changed = changedKeys(base, values);
-	const ifChanged = (key, name) => (changed.includes(key) ? { [name]: values[key] } : {});
+	const ifChanged = (key, name = key) => (changed.includes(key) ? { [name]: values[key] } : {});
 
 	const details = check(cardDetails, values);
-	const typed = Object.assign(
-		{},
-		...typedFields(board).map(({ id }) => ifChanged(`value:${id}`, id)),
+	const custom = readCardValues(
+		typedFields(board),
+		Object.assign({}, ...typedFields(board).map(({ id }) => ifChanged(`value:${id}`, id))),
+		{ isNew: !card, decimalSeparator: decimalSeparator() },
 	);
-	const custom = readCardValues(typedFields(board), typed, {
-		isNew: !card,
-		decimalSeparator: decimalSeparator(),
-	});
+
 	const problems = [
 		...(details.problems ?? []),
-		...Object.entries(custom.problems).map(([id, problem]) => ({
-			...problem,
-			field: `value:${id}`,
-		})),
+		...Object.entries(custom.problems).map(([id, problem]) => ({ ...problem, field: `value:${id}` })),
 	];
 	if (problems.length) return { problems };
 
 	const schedule = board.stages
+		.filter(({ id }) => !values[`skip:${id}`])
 		.map(({ id }) => ({
 			stage_id: id,
 			...ifChanged(`due:${id}`, "due_at"),
 			...ifChanged(`holder:${id}`, "holder_id"),
 		}))
 		.filter((step) => Object.keys(step).length > 1);
-	const holder = card?.status === "open" && ifChanged(`holder:${card.stage_id}`, "holder_id");
-	return { value: { ...details.value, values: custom.values, schedule, ...holder } };
+
+	return {
+		value: {
+			...details.value,
+			...ifChanged("promised_at"),
+			...ifChanged("rush"),
+			...(card?.status === "open" && ifChanged(`holder:${card.stage_id}`, "holder_id")),
+			...(isRerouted(board, base, values) && { skipped_stage_ids: skippedIn(board, values) }),
+			values: custom.values,
+			schedule,
+		},
+	};
 }
+
+export const isRerouted = (board, base, values) =>
+	skippedIn(board, base).join() !== skippedIn(board, values).join();

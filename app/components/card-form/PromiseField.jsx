@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { HOUR } from "../../../rules/time.js";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
+import { formatInstant } from "../../locales/format";
+import DeadlinePicker from "../deadlines/DeadlinePicker";
+import Banner from "../ui/Banner";
+import Labelled from "../ui/Labelled";
+import Text from "../ui/Text";
+
+export default function PromiseField({ form, plan, isFixed }) {
+	const { t } = useTranslation();
+	const { zone } = useWorkshop();
+	const promise = form.field("promised_at");
+
+	if (isFixed) {
+		return (
+			<Labelled label={t("Promised for")} hint={t("Only an admin can change it now")}>
+				<Text>{promise.value ? formatInstant(promise.value, zone) : t("No promise")}</Text>
+			</Labelled>
+		);
+	}
+
+	return (
+		<>
+			<DeadlinePicker label={t("Promised for")} placeholder={t("No promise")} action={t("Set promise")} {...promise} />
+			{plan.shortfall > 0 && (
+				<Banner
+					icon="hourglass-outline"
+					text={t("That is {{hours}} h of working time less than these stages usually take.", {
+						hours: Math.ceil(plan.shortfall / HOUR),
+					})}
+				/>
+			)}
+		</>
+	);
+}
