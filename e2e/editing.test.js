@@ -21,12 +21,15 @@ atBothSizes(
 		await user.press("Keep editing");
 
 		await user.type("Stage 2", "Estimate");
-		await user.type("Field 1", "Fuel");
+		await user.type("Field 4", "Fuel");
 		await user.press(/^Type of Fuel/);
 		await user.press("Choice");
 		await user.type("Options, one a line", "Petrol\n\n Diesel ");
-		await user.tick("Fuel (required)");
-		await user.press("Move Estimate up");
+		await user.press("Fuel: Required");
+		await user.page.getByRole("button", { name: "Move Estimate up" }).press("Enter");
+		await user.page.locator("[aria-label='Move Estimate up']:focus").waitFor();
+		await user.press("Woodwork");
+		await user.press("Keep mine");
 		await user.press(/^Default assignees of Estimate/);
 		await user.tick("Olga Owner");
 		await user.press("Done");
@@ -35,10 +38,10 @@ atBothSizes(
 
 		const { name, stages, fields } = (await owner.list(`${path}/boards`))[1];
 		assert.deepEqual(
-			[name, stages[0].name, stages[0].assignee_ids],
-			["Car repair", "Estimate", [owner.id]],
+			[name, stages[0].name, stages[0].usual_hours, stages[0].assignee_ids],
+			["Car repair", "Estimate", 2, [owner.id]],
 		);
-		assert.deepEqual([fields[0].options, fields[0].required], [["Petrol", "Diesel"], true]);
+		assert.deepEqual([fields[3].options, fields[3].required], [["Petrol", "Diesel"], true]);
 	},
 );
 
@@ -65,34 +68,37 @@ story(
 		await user.sees("Stages: Cut → Weld → Paint → Deliver");
 		assert.equal(await user.input("Board name").inputValue(), "Mine");
 		await user.press("Save board");
+		await user.sees("would pass by a stage they have yet to do: 1");
+		await user.press("Save anyway");
 		await user.card(1).waitFor();
 		assert.deepEqual(await stageNames(shop), ["Paint", "Cut", "Weld", "Deliver"]);
 	},
 );
 
 story(
-	"retyping warns with a count, a deleted field is restored, and a board is archived and brought back",
+	"a change of type names the orders and can be undone, and archiving keeps the edits",
 	async () => {
 		const { owner, board, addCard } = await openShop(server, {
 			fields: [{ label: "Size", type: "text" }],
 		});
-		const cards = await Promise.all(
-			["12", "big"].map((size) => addCard({ values: { [board.fields[0].id]: size } })),
-		);
+		const card = await addCard({ values: { [board.fields[0].id]: "00742" } });
+		const size = async () => (await owner.call(`GET /cards/${card.id}`)).values[board.fields[0].id];
 		await owner.editBoard(board, { fields: [] });
 		const user = await open(owner, `boards/${board.id}/edit`);
 		await user.press("Restore Size");
 		await user.press(/^Type of Size/);
 		await user.press("Number");
 		await user.press("Save board");
-		await user.sees("would be cleared: 1");
-		await user.press("Clear them and save");
+		await user.sees(/The new type of Size.*\s+#1\s+00742 → 742/);
+		await user.press("Save anyway");
 		await user.press("Edit board");
-		assert.deepEqual(Object.values((await owner.call(`GET /cards/${cards[0].id}`)).values), [12]);
+		assert.equal(await size(), 742);
 
+		await user.press("Restore Size");
 		await user.press("Archive board");
-		await user.press("Archive");
+		await user.press("Save and archive");
 		await user.sees("Archived boards");
+		assert.equal(await size(), "00742");
 		await user.press(/^Orders/);
 		await user.press("Edit board");
 		await user.press("Unarchive");

@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
 import * as z from "zod";
+import { text } from "../../rules/inputs/basics.js";
 import { boardChangeInput, boardInput } from "../../rules/inputs/boards.js";
+import { LIMITS } from "../../rules/limits.js";
+import { findCustomers } from "../cards/customers.js";
 import { relayed, sql } from "../database/sql.js";
 import { wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
@@ -68,6 +71,16 @@ export function boardRoutes(route, { database, now }) {
 			gives: effectsShape,
 		},
 		({ db, params, body }) => previewChange(database, db, params.id, body),
+	);
+
+	route(
+		"GET /workshops/:id/customers",
+		{
+			summary: "Customers of the visible orders whose name holds the text, most recent first",
+			query: z.object({ q: text(LIMITS.customer).default("") }),
+			gives: shapes.list(shapes.object({ name: shapes.text, phone: shapes.text })),
+		},
+		({ db, params, query }) => findCustomers(db, params.id, query.q),
 	);
 
 	route(

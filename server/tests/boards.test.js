@@ -124,6 +124,21 @@ test("a preview counts the open orders that would lose a planned step or pass a 
 	assert.equal((await owner.call(`GET /boards/${board.id}`)).version, 1);
 });
 
+test("a deleted stage's deadline and holder go into the order's history", async () => {
+	const { owner, board, cut, weld, paint, addCard } = await openShop(server);
+	const dueAt = "2030-01-01T00:00:00.000Z";
+	const card = await addCard({ schedule: [{ stage_id: weld.id, due_at: dueAt, holder_id: owner.id }] });
+
+	const { cards } = await owner.editBoard(board, { stages: [cut, paint] });
+	assert.deepEqual([cards[0].next_stage_id, cards[0].later], [paint.id, null]);
+
+	const history = await owner.list(`/cards/${card.id}/history`);
+	const dropped = (kind) => history.find((event) => event.kind === kind);
+	assert.deepEqual(dropped("deadline").details, { stage_id: weld.id, from: dueAt, to: null });
+	assert.equal(dropped("planned_holder").details.from, owner.id);
+	assert.equal(dropped("deadline").by_user_id, owner.id);
+});
+
 test("usual hours stay until they are changed or cleared", async () => {
 	const { owner, board, cut, weld } = await openShop(server);
 	const save = async (...stages) =>

@@ -119,6 +119,14 @@ test("a change of type that is cut short goes on from where it stopped", async (
 	assert.deepEqual(await values(), typed);
 });
 
+test("a value shows on open orders' cards once its field does, and leaves when that is for admins only", async () => {
+	const { field, change } = await shopWithValues({ type: "text" }, ["M8"]);
+	const shown = async (uses) => JSON.stringify((await change(uses)).cards[0].shown_values);
+
+	assert.match(await shown({ on_card: true }), new RegExp(`${field.id}.*M8`));
+	assert.doesNotMatch(await shown({ on_card: true, admins_only: true }), /M8/);
+});
+
 test("a member's board and its events leave out a field for admins only", async () => {
 	const { owner, board, cut, hire } = await openShop(server);
 	const bao = await hire("Bảo", { stages: [cut] });

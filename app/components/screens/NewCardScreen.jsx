@@ -59,7 +59,7 @@ function NewCardForm({ board, ownStages, original }) {
 
 	return (
 		<Page footer={<FormFooter form={form} label={t("Save order")} />}>
-			<CardFields isNew form={form} board={board} planning={planning} files={<NewFiles files={files} original={original} />} />
+			<CardFields isNew form={form} board={board} planning={planning} files={<NewFiles files={files} />} />
 		</Page>
 	);
 }

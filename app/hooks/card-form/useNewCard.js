@@ -17,7 +17,7 @@ export function useNewCard(board, ownStages, original) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const { person } = useWorkshop();
-	const files = useNewFiles(original);
+	const files = useNewFiles();
 	const firstTry = useRef(null);
 
 	const [initialValues] = useState(() => ({

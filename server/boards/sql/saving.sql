@@ -38,7 +38,7 @@ language plpgsql security definer as $$
 declare
 	before boards := app.claim_board(p_id, (input ->> 'version')::int);
 	stages_before uuid[] := app.stage_order(p_id);
-	on_card_before uuid[] := app.fields_on_card(p_id);
+	summary_basis jsonb := app.summary_basis(p_id);
 	b boards;
 begin
 	update boards set
@@ -57,9 +57,7 @@ begin
 	if input ? 'stages' then perform app.save_stages(b, input -> 'stages'); end if;
 	if input ? 'fields' then perform app.save_fields(b, input -> 'fields'); end if;
 
-	if conversions <> '[]'
-		or (app.stage_order(p_id), app.fields_on_card(p_id)) <> (stages_before, on_card_before)
-	then
+	if conversions <> '[]' or app.summary_basis(p_id) <> summary_basis then
 		perform app.start_sweep(b, jsonb_strip_nulls(
 			jsonb_build_object('conversions', nullif(conversions, '[]'), 'stages', stages_before)));
 	end if;
@@ -70,4 +68,11 @@ begin
 		perform app.stop_stranded_timers(b.workshop_id);
 		perform app.announce_plan(b.workshop_id);
 	end if;
+end $$;
+
+-- What of a board its orders' summaries are derived from.
+create function app.summary_basis(p_board uuid) returns jsonb language plpgsql stable as $$
+begin
+	return jsonb_build_array(app.stage_order(p_board), app.fields_on_card(p_board),
+		array(select id from field_defs where board_id = p_board and admins_only order by id));
 end $$;

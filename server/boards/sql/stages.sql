@@ -25,9 +25,10 @@ begin
 			'losing_a_step', count(*) filter (where deleted is not null and (
 				select true from stage_deadlines d
 				where d.card_id = c.id and d.stage_id = any (deleted)
+					and d.stage_id <> all (c.skipped_stage_ids)
 					and (d.due_at is not null or d.holder_id is not null) limit 1)),
-			'passing_a_stage', count(*) filter (where passed is not null),
-			'repeating_a_stage', count(*) filter (where repeated is not null))
+			'passing_a_stage', count(*) filter (where not passed <@ c.skipped_stage_ids),
+			'repeating_a_stage', count(*) filter (where not repeated <@ c.skipped_stage_ids))
 		from cards c join changes on here = c.stage_id
 		where c.board_id = p_board and c.status = 'open');
 end $$;
@@ -56,7 +57,9 @@ begin
 			values (b.workshop_id, b.id, stage ->> 'name', cardinality(kept),
 				(stage ->> 'usual_hours')::float8)
 			returning id into saved_id;
+			perform app.extend_access(saved_id, before);
 		end if;
+
 		kept := kept || saved_id;
 		if stage ? 'assignee_ids' then
 			perform app.set_assignees(b, saved_id,
@@ -103,5 +106,23 @@ begin
 	loop
 		perform app.announce_member(lost.id);
 		perform app.announce_access(s.workshop_id, array[lost.user_id]);
+	end loop;
+end $$;
+
+-- Takes the deleted stages that lay ahead of an order out of its plan, and says so in its history.
+create function app.drop_deleted_steps(c cards, stages_before uuid[]) returns void
+language plpgsql as $$
+declare
+	step stage_deadlines;
+begin
+	for step in
+		delete from stage_deadlines d
+		where card_id = c.id
+			and stage_id = any (stages_before[array_position(stages_before, c.stage_id) + 1:])
+			and (select deleted_at is not null from stages where id = d.stage_id)
+		returning *
+	loop
+		perform app.record_change(c, 'deadline', to_jsonb(app.iso(step.due_at)), null, step.stage_id);
+		perform app.record_change(c, 'planned_holder', to_jsonb(step.holder_id), null, step.stage_id);
 	end loop;
 end $$;

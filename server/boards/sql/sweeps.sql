@@ -63,12 +63,21 @@ language plpgsql security definer as $$
 declare
 	b boards := (select boards from boards where id = p_board);
 	purged text[] := array(select jsonb_array_elements_text(b.sweep -> 'purged'));
+	stages_before uuid[] := array(select jsonb_array_elements_text(b.sweep -> 'stages'));
+	lost_a_stage boolean := not stages_before <@ app.stage_order(p_board);
 	card_id uuid;
 	changed jsonb;
 begin
 	perform app.require_actor('job');
+	-- History names the admin who made the change.
+	perform set_config('request.user_id', coalesce(b.sweep ->> 'by', ''), true);
 
 	for card_id, changed in select * from jsonb_each(changes) loop
+		if lost_a_stage then
+			perform app.drop_deleted_steps(c, stages_before)
+			from cards c where id = card_id and status = 'open';
+		end if;
+
 		update cards set
 			"values" = case when changed = '{}' and not "values" ?| purged then "values"
 				else jsonb_strip_nulls("values" || changed) - purged end,

@@ -7,6 +7,7 @@ export const ROUTES = {
 		stages: [{ name: "S", assignee_ids: [shop.an.id] }],
 		fields: [{ label: "F", type: "choice", options: ["A"], required: true }],
 	})),
+	"GET /workshops/:id/customers": inWorkshop(MEMBERS),
 	"GET /boards/:id": onBoard(MEMBERS),
 	"PATCH /boards/:id": {
 		...onBoard(ADMINS, ({ board }) => ({
