@@ -7,7 +7,11 @@ import { dayOf, daysBetween, inZone } from "./zones.js";
 export const postpone = (schedule, route, shift, calendar) =>
 	schedule
 		.filter((step) => step.due_at && route.some(({ id }) => id === step.stage_id))
-		.map(({ stage_id, due_at }) => ({ stage_id, from: due_at, to: shiftDeadline(due_at, shift, calendar) }));
+		.map(({ stage_id, due_at }) => ({
+			stage_id,
+			from: due_at,
+			to: shiftDeadline(due_at, shift, calendar),
+		}));
 
 /** Hours are elapsed time. Days are working days, and keep the hour on the workshop's clock. */
 export function shiftDeadline(dueAt, { amount, unit }, calendar) {

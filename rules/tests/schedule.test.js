@@ -12,7 +12,8 @@ const SCHEDULE = [
 	{ stage_id: "deliver", due_at: "2026-03-30T10:00:00.000Z" },
 ];
 
-const shifted = (dueAt, amount, unit, calendar = CALENDAR) => shiftDeadline(dueAt, { amount, unit }, calendar);
+const shifted = (dueAt, amount, unit, calendar = CALENDAR) =>
+	shiftDeadline(dueAt, { amount, unit }, calendar);
 
 test("over a clock change, a day keeps the hour and 24 hours do not", () => {
 	assert.equal(shifted("2026-03-27T11:00:00.000Z", 1, "days"), "2026-03-30T10:00:00.000Z");
@@ -22,7 +23,10 @@ test("over a clock change, a day keeps the hour and 24 hours do not", () => {
 test("days pass over closed ones", () => {
 	const withHoliday = { ...CALENDAR, closed_days: ["2026-03-16"] };
 
-	assert.equal(shifted("2026-03-13T11:00:00.000Z", 1, "days", withHoliday), "2026-03-17T11:00:00.000Z");
+	assert.equal(
+		shifted("2026-03-13T11:00:00.000Z", 1, "days", withHoliday),
+		"2026-03-17T11:00:00.000Z",
+	);
 });
 
 test("postponing moves the dated stages of the route", () => {
@@ -35,7 +39,10 @@ test("postponing moves the dated stages of the route", () => {
 });
 
 test("a deadline after the promise draws a warning", () => {
-	assert.deepEqual(scheduleWarnings(["2026-03-12", "2026-03-14"], 0, "2026-03-12"), [null, "after_promise"]);
+	assert.deepEqual(scheduleWarnings(["2026-03-12", "2026-03-14"], 0, "2026-03-12"), [
+		null,
+		"after_promise",
+	]);
 });
 
 test("a deadline in the past, or before an earlier stage's, draws a warning", () => {

@@ -127,7 +127,9 @@ test("a preview counts the open orders that would lose a planned step or pass a 
 test("a deleted stage's deadline and holder go into the order's history", async () => {
 	const { owner, board, cut, weld, paint, addCard } = await openShop(server);
 	const dueAt = "2030-01-01T00:00:00.000Z";
-	const card = await addCard({ schedule: [{ stage_id: weld.id, due_at: dueAt, holder_id: owner.id }] });
+	const card = await addCard({
+		schedule: [{ stage_id: weld.id, due_at: dueAt, holder_id: owner.id }],
+	});
 
 	const { cards } = await owner.editBoard(board, { stages: [cut, paint] });
 	assert.deepEqual([cards[0].next_stage_id, cards[0].later], [paint.id, null]);

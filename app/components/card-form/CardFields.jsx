@@ -29,12 +29,26 @@ export default function CardFields({ form, board, isNew, planning, files }) {
 				{planning}
 			</Panel>
 			<Panel>
-				<Field multiline numberOfLines={3} label={t("Description")} {...form.field("description")} />
+				<Field
+					multiline
+					numberOfLines={3}
+					label={t("Description")}
+					{...form.field("description")}
+				/>
 				<Field label={t("Job number")} autoCorrect={false} {...form.field("reference")} />
 				{board.fields.map((field) => (
-					<CustomField key={field.id} field={field} isNew={isNew} {...form.field(`value:${field.id}`)} />
+					<CustomField
+						key={field.id}
+						field={field}
+						isNew={isNew}
+						{...form.field(`value:${field.id}`)}
+					/>
 				))}
-				<Toggle label={t("Rush")} detail={t("Goes to the top of its column")} {...form.field("rush")} />
+				<Toggle
+					label={t("Rush")}
+					detail={t("Goes to the top of its column")}
+					{...form.field("rush")}
+				/>
 				{files}
 			</Panel>
 		</SideBySide>

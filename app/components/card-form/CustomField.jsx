@@ -12,7 +12,9 @@ export default function CustomField({ field, isNew, value = "", ...input }) {
 	switch (field.type) {
 		case "file":
 			if (!isNew || !field.required) return null;
-			return <Labelled label={label} hint={t("You will be asked for it once the order is saved.")} />;
+			return (
+				<Labelled label={label} hint={t("You will be asked for it once the order is saved.")} />
+			);
 
 		case "date":
 			return <DayPicker canClear {...props} />;

@@ -25,7 +25,14 @@ export default function CustomerFields({ form, nameRef }) {
 	return (
 		<SideBySide minWidth={220} gap="md">
 			<Stack gap="xs">
-				<Field ref={nameRef} label={t("Customer")} autoCapitalize="words" autoComplete="off" {...form.field("customer")} onChange={type} />
+				<Field
+					ref={nameRef}
+					label={t("Customer")}
+					autoCapitalize="words"
+					autoComplete="off"
+					{...form.field("customer")}
+					onChange={type}
+				/>
 				{customers.length > 0 && (
 					<Row wrap gap="xs" role="group" aria-label={t("Earlier customers")}>
 						{customers.map((customer) => (
@@ -39,7 +46,12 @@ export default function CustomerFields({ form, nameRef }) {
 					</Row>
 				)}
 			</Stack>
-			<Field label={t("Customer phone")} inputMode="tel" autoComplete="off" {...form.field("customer_phone")} />
+			<Field
+				label={t("Customer phone")}
+				inputMode="tel"
+				autoComplete="off"
+				{...form.field("customer_phone")}
+			/>
 		</SideBySide>
 	);
 }

@@ -14,7 +14,14 @@ export default function NewFiles({ files }) {
 					key={file.uri}
 					icon="document-outline"
 					title={file.name}
-					trailing={<IconButton icon="close" tone="muted" label={t("Remove {{name}}", { name: file.name })} onPress={() => files.remove(file)} />}
+					trailing={
+						<IconButton
+							icon="close"
+							tone="muted"
+							label={t("Remove {{name}}", { name: file.name })}
+							onPress={() => files.remove(file)}
+						/>
+					}
 				/>
 			))}
 			<Row>

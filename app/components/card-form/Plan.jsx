@@ -7,7 +7,7 @@ import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant } from "../../locales/format";
 import DeadlinePicker from "../deadlines/DeadlinePicker";
 import Icon from "../ui/Icon";
-import { Row, Stack } from "../ui/Layout";
+import { layout, Row, Stack } from "../ui/Layout";
 import ListRow from "../ui/ListRow";
 import Select from "../ui/Select";
 import Text from "../ui/Text";
@@ -21,7 +21,9 @@ export default function Plan({ form, plan, isNew, children }) {
 
 	const outline = plan.steps
 		.filter(({ isOnRoute }) => isOnRoute)
-		.map(({ stage, dueAt }) => (dueAt ? `${stage.name} ${inZone(dueAt, zone).format("ddd D")}` : stage.name))
+		.map(({ stage, dueAt }) =>
+			dueAt ? `${stage.name} ${inZone(dueAt, zone).format("ddd D")}` : stage.name,
+		)
 		.join(" → ");
 
 	return (
@@ -51,22 +53,34 @@ export default function Plan({ form, plan, isNew, children }) {
 
 function Step({ form, step, isNew, after }) {
 	const { t } = useTranslation();
-	const { nameOf } = useWorkshop();
+	const { zone, nameOf } = useWorkshop();
 	const people = usePeopleOptions(t("Nobody in particular"));
 
 	const { id, name, assignee_ids: assignees } = step.stage;
 	const isSkipped = form.values[`skip:${id}`] && !step.isCurrent;
+	const isReplanned = step.isFilled && Boolean(step.savedDueAt) && step.savedDueAt !== step.dueAt;
 	const holder = form.field(`holder:${id}`);
 	const goesTo = (isNew || !step.isCurrent) && assignees.length === 1 && nameOf(assignees[0]);
 
 	return (
 		<Stack gap="xs">
-			<Row wrap>
+			<Row wrap style={layout.fromTop}>
 				<Stack style={styles.stage}>
 					{step.isCurrent ? (
-						<ListRow title={name} trailing={<Text size="small" tone="muted">{isNew ? t("First") : t("Now")}</Text>} />
+						<ListRow
+							title={name}
+							trailing={
+								<Text size="small" tone="muted">
+									{isNew ? t("First") : t("Now")}
+								</Text>
+							}
+						/>
 					) : (
-						<Toggle label={name} value={!isSkipped} onChange={(isOn) => form.set(`skip:${id}`, !isOn)} />
+						<Toggle
+							label={name}
+							value={!isSkipped}
+							onChange={(isOn) => form.set(`skip:${id}`, !isOn)}
+						/>
 					)}
 				</Stack>
 				<Row wrap style={styles.inputs}>
@@ -80,6 +94,9 @@ function Step({ form, step, isNew, after }) {
 									canClear={!step.isFilled}
 									{...form.field(`due:${id}`)}
 									value={step.dueAt}
+									hint={
+										isReplanned && t("Was {{time}}", { time: formatInstant(step.savedDueAt, zone) })
+									}
 								/>
 							</Stack>
 							<Stack style={styles.holder}>
@@ -96,41 +113,24 @@ function Step({ form, step, isNew, after }) {
 					)}
 				</Row>
 			</Row>
-			<Remarks step={step} />
+			{step.warning ? (
+				<Text size="small" tone="soon" role="status">
+					{warningTexts(t)[step.warning]}
+				</Text>
+			) : null}
 		</Stack>
 	);
 }
 
-function Remarks({ step: { warning, isFilled, dueAt, savedDueAt } }) {
-	const { t } = useTranslation();
-	const { zone } = useWorkshop();
-
-	const warnings = {
-		past: t("This is in the past"),
-		out_of_order: t("This is before an earlier stage's deadline"),
-		after_promise: t("This is after the promise"),
-	};
-
-	return (
-		<>
-			{isFilled && savedDueAt && savedDueAt !== dueAt ? (
-				<Text size="small" tone="muted" style={styles.remark}>
-					{t("Was {{time}}", { time: formatInstant(savedDueAt, zone) })}
-				</Text>
-			) : null}
-			{warning ? (
-				<Text size="small" tone="soon" role="status" style={styles.remark}>
-					{warnings[warning]}
-				</Text>
-			) : null}
-		</>
-	);
-}
+const warningTexts = (t) => ({
+	past: t("This is in the past"),
+	out_of_order: t("This is before an earlier stage's deadline"),
+	after_promise: t("This is after the promise"),
+});
 
 const styles = StyleSheet.create({
 	stage: { flexGrow: 1, flexBasis: 150 },
-	inputs: { flexGrow: 3, flexShrink: 1, flexBasis: 280 },
+	inputs: { flexGrow: 3, flexShrink: 1, flexBasis: 280, alignItems: "flex-start" },
 	deadline: { flexGrow: 3, flexBasis: 160 },
 	holder: { flexGrow: 2, flexBasis: 110 },
-	remark: { alignSelf: "flex-end" },
 });

@@ -22,7 +22,12 @@ export default function PromiseField({ form, plan, isFixed }) {
 
 	return (
 		<>
-			<DeadlinePicker label={t("Promised for")} placeholder={t("No promise")} action={t("Set promise")} {...promise} />
+			<DeadlinePicker
+				label={t("Promised for")}
+				placeholder={t("No promise")}
+				action={t("Set promise")}
+				{...promise}
+			/>
 			{plan.shortfall > 0 && (
 				<Banner
 					icon="hourglass-outline"

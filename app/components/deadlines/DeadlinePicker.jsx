@@ -1,7 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { isWorkingDay, nextWorkingDay, timeOn, WHOLE_HOURS, workingHours } from "../../../rules/calendar.js";
+import {
+	isWorkingDay,
+	nextWorkingDay,
+	timeOn,
+	WHOLE_HOURS,
+	workingHours,
+} from "../../../rules/calendar.js";
 import { deadlineState } from "../../../rules/deadlines.js";
 import { toIso } from "../../../rules/time.js";
 import { addDays, dayOf, inZone } from "../../../rules/zones.js";
@@ -20,7 +26,14 @@ import Text from "../ui/Text";
  * A day and an hour on the workshop's clock. An empty one starts from the deadline `after`.
  * `action` words the button that confirms it.
  */
-export default function DeadlinePicker({ value, after, action, canClear = true, onChange, ...props }) {
+export default function DeadlinePicker({
+	value,
+	after,
+	action,
+	canClear = true,
+	onChange,
+	...props
+}) {
 	const { t } = useTranslation();
 	const { zone } = useWorkshop();
 	const [isOpen, setIsOpen] = useState(false);
@@ -111,7 +124,9 @@ function Hours({ value, onChange }) {
 	const { t } = useTranslation();
 	const { zone, calendar } = useWorkshop();
 	const [showsAll, setShowsAll] = useState(false);
-	const times = [...new Set([...(showsAll ? WHOLE_HOURS : []), ...workingHours(calendar), value])].sort();
+	const times = [
+		...new Set([...(showsAll ? WHOLE_HOURS : []), ...workingHours(calendar), value]),
+	].sort();
 
 	return (
 		<>
@@ -129,7 +144,9 @@ function Hours({ value, onChange }) {
 						onPress={() => onChange(time)}
 					/>
 				))}
-				{!showsAll && <Button kind="quiet" label={t("Other hours")} onPress={() => setShowsAll(true)} />}
+				{!showsAll && (
+					<Button kind="quiet" label={t("Other hours")} onPress={() => setShowsAll(true)} />
+				)}
 			</Row>
 		</>
 	);

@@ -16,8 +16,19 @@ export default function PostponeSheet({ card, onClose }) {
 	const passesPromise = card.promised_at && steps.some(({ to }) => to > card.promised_at);
 
 	return (
-		<FormSheet form={form} title={t("Postpone this stage and all later ones")} action={t("Postpone")} onClose={onClose}>
-			<Field label={t("How many")} inputMode="numeric" selectTextOnFocus onSubmit={form.submit} {...form.field("amount")} />
+		<FormSheet
+			form={form}
+			title={t("Postpone this stage and all later ones")}
+			action={t("Postpone")}
+			onClose={onClose}
+		>
+			<Field
+				label={t("How many")}
+				inputMode="numeric"
+				selectTextOnFocus
+				onSubmit={form.submit}
+				{...form.field("amount")}
+			/>
 			<ChipChoice
 				label={t("Unit")}
 				options={[
@@ -33,7 +44,9 @@ export default function PostponeSheet({ card, onClose }) {
 			))}
 			{passesPromise ? (
 				<Banner
-					text={t("This goes past the promise, which stays {{time}}.", { time: formatInstant(card.promised_at, zone) })}
+					text={t("This goes past the promise, which stays {{time}}.", {
+						time: formatInstant(card.promised_at, zone),
+					})}
 				/>
 			) : null}
 		</FormSheet>

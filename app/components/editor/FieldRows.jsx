@@ -18,7 +18,15 @@ export default function FieldRows({ form, board }) {
 	const { fields } = form.values;
 	const setFields = (next) => form.set("fields", next);
 
-	const builtIn = [t("Title"), t("Customer"), t("Customer phone"), t("Job number"), t("Description"), t("Promised for"), t("Files")];
+	const builtIn = [
+		t("Title"),
+		t("Customer"),
+		t("Customer phone"),
+		t("Job number"),
+		t("Description"),
+		t("Promised for"),
+		t("Files"),
+	];
 	const isBuiltIn = (label) => [...builtIn, t("Phone")].map(fold).includes(fold(label.trim()));
 
 	function renderRow(field, index) {
@@ -26,7 +34,11 @@ export default function FieldRows({ form, board }) {
 		const name = field.label || label;
 
 		const change = (part) =>
-			setFields(fields.map((other) => (other === field ? { ...field, ...part, isFromSet: undefined } : other)));
+			setFields(
+				fields.map((other) =>
+					other === field ? { ...field, ...part, isFromSet: undefined } : other,
+				),
+			);
 
 		const input = (key) => ({
 			value: field[key],
@@ -60,7 +72,12 @@ export default function FieldRows({ form, board }) {
 			body: (
 				<>
 					{field.type === "choice" && (
-						<Field multiline numberOfLines={3} label={t("Options, one a line")} {...input("options")} />
+						<Field
+							multiline
+							numberOfLines={3}
+							label={t("Options, one a line")}
+							{...input("options")}
+						/>
 					)}
 					<Renames field={field} board={board} onChange={change} />
 					<Uses field={field} name={name} onChange={change} />
@@ -74,12 +91,18 @@ export default function FieldRows({ form, board }) {
 		<Stack gap="sm">
 			<Heading>{t("Custom fields")}</Heading>
 			<Text size="small" tone="muted">
-				{t("Every order already has: {{fields}}. Add what else yours need.", { fields: builtIn.join(", ") })}
+				{t("Every order already has: {{fields}}. Add what else yours need.", {
+					fields: builtIn.join(", "),
+				})}
 			</Text>
 			<Reorderable items={fields} onChange={setFields} renderRow={renderRow} />
 			{fields.length < LIMITS.fields && (
 				<Row>
-					<Button icon="add" label={t("Add a field")} onPress={() => setFields([...fields, newField()])} />
+					<Button
+						icon="add"
+						label={t("Add a field")}
+						onPress={() => setFields([...fields, newField()])}
+					/>
 				</Row>
 			)}
 			{board ? <RestorableFields board={board} fields={fields} onChange={setFields} /> : null}
@@ -97,7 +120,11 @@ function Renames({ field, board, onChange }) {
 			label={t("Orders with {{from}} change to {{to}}", { from, to })}
 			value={!notRenamed.includes(from)}
 			onChange={(isRenamed) =>
-				onChange({ notRenamed: isRenamed ? notRenamed.filter((other) => other !== from) : [...notRenamed, from] })
+				onChange({
+					notRenamed: isRenamed
+						? notRenamed.filter((other) => other !== from)
+						: [...notRenamed, from],
+				})
 			}
 		/>
 	));
@@ -109,7 +136,11 @@ function Uses({ field, name, onChange }) {
 	// Everyone who sees an order sees its card, so the last two exclude each other.
 	const uses = [
 		{ key: "required", label: t("Required") },
-		field.type !== "file" && { key: "on_card", label: t("On the card"), also: { admins_only: false } },
+		field.type !== "file" && {
+			key: "on_card",
+			label: t("On the card"),
+			also: { admins_only: false },
+		},
 		{ key: "admins_only", label: t("Admins only"), also: { on_card: false } },
 	].filter(Boolean);
 

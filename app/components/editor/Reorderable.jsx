@@ -80,7 +80,11 @@ function ReorderableRow({ name, head, body, tools, onHeight, onDrop, onUp, onDow
 					<Row grow>{tools}</Row>
 					<RowButton icon="arrow-up" label={t("Move {{name}} up", { name })} onPress={onUp} />
 					<RowButton icon="arrow-down" label={t("Move {{name}} down", { name })} onPress={onDown} />
-					<RowButton icon="trash-outline" label={t("Delete {{name}}", { name })} onPress={onDelete} />
+					<RowButton
+						icon="trash-outline"
+						label={t("Delete {{name}}", { name })}
+						onPress={onDelete}
+					/>
 				</Row>
 			</Row>
 			{body}
@@ -94,7 +98,12 @@ function RowButton({ onPress, ...props }) {
 
 	return (
 		<View style={!onPress && styles.unavailable}>
-			<IconButton tone="muted" aria-disabled={!onPress} onPress={() => onPress && onPress()} {...props} />
+			<IconButton
+				tone="muted"
+				aria-disabled={!onPress}
+				onPress={() => onPress && onPress()}
+				{...props}
+			/>
 		</View>
 	);
 }

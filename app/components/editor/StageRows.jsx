@@ -52,39 +52,39 @@ export default function StageRows({ form, cards = [] }) {
 			name,
 			head: (
 				<>
-				<Field
-					grow
-					hideLabel
-					autoFocus={stage.key === added}
-					label={label}
-					placeholder={label}
-					value={stage.name}
-					error={form.errors[`stages.${index}.name`]}
-					onChange={(text) => change(stage.key, { name: text })}
-					onSubmit={index === stages.length - 1 && stage.name ? add : undefined}
-				/>
-				<Stack style={styles.hours}>
-				<Field
-					hideLabel
-					inputMode="decimal"
-					label={t("Usual hours of {{name}}", { name })}
-					placeholder={t("Hours")}
-					value={stage.usual_hours}
-					aria-invalid={Boolean(hoursError)}
-					onChange={(text) => change(stage.key, { usual_hours: text })}
-				/>
-				</Stack>
+					<Field
+						grow
+						hideLabel
+						autoFocus={stage.key === added}
+						label={label}
+						placeholder={label}
+						value={stage.name}
+						error={form.errors[`stages.${index}.name`]}
+						onChange={(text) => change(stage.key, { name: text })}
+						onSubmit={index === stages.length - 1 && stage.name ? add : undefined}
+					/>
+					<Stack style={styles.hours}>
+						<Field
+							hideLabel
+							inputMode="decimal"
+							label={t("Usual hours of {{name}}", { name })}
+							value={stage.usual_hours}
+							beside={<Text tone="muted">{t("h")}</Text>}
+							aria-invalid={Boolean(hoursError)}
+							onChange={(text) => change(stage.key, { usual_hours: text })}
+						/>
+					</Stack>
 				</>
 			),
 			body: hoursError ? <Labelled error={hoursError} /> : null,
 			tools: (
-					<Chip
-						icon="people-outline"
-						label={assignees}
-						name={`${t("Default assignees of {{name}}", { name })}: ${assignees}`}
-						style={styles.assignees}
-						onPress={() => setAssigning(stage.key)}
-					/>
+				<Chip
+					icon="people-outline"
+					label={assignees}
+					name={`${t("Default assignees of {{name}}", { name })}: ${assignees}`}
+					style={styles.assignees}
+					onPress={() => setAssigning(stage.key)}
+				/>
 			),
 			onDelete: stages.length > 1 && (() => remove(stage)),
 		};
@@ -96,11 +96,15 @@ export default function StageRows({ form, cards = [] }) {
 		<Stack gap="sm">
 			<Heading>{t("Stages")}</Heading>
 			<Text size="small" tone="muted">
-				{t("Hours are the working time that an order usually spends in a stage, waiting included. A promise is shared out by them.")}
+				{t(
+					"Hours are the working time that an order usually spends in a stage, waiting included. A promise is shared out by them.",
+				)}
 			</Text>
 			<Reorderable items={stages} onChange={setStages} renderRow={renderRow} />
 			{stages.length < LIMITS.stages ? (
-				<Row><Button icon="add" label={t("Add a stage")} onPress={add} /></Row>
+				<Row>
+					<Button icon="add" label={t("Add a stage")} onPress={add} />
+				</Row>
 			) : (
 				<Text tone="muted">
 					{describeProblem({ reason: "too_many_items", maximum: LIMITS.stages })}
@@ -145,4 +149,4 @@ function AssigneeSheet({ stage, onChange, onClose }) {
 	);
 }
 
-const styles = StyleSheet.create({ hours: { width: 84 }, assignees: { flexShrink: 1 } });
+const styles = StyleSheet.create({ hours: { width: 92 }, assignees: { flexShrink: 1 } });

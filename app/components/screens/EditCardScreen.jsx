@@ -14,7 +14,11 @@ export default function EditCardScreen({ route }) {
 	const entry = useCard(route.params.id);
 
 	return (
-		<Screen isBroad title={t("Edit order")} subtitle={entry.data && `#${entry.data.number} · ${entry.data.board.name}`}>
+		<Screen
+			isBroad
+			title={t("Edit order")}
+			subtitle={entry.data && `#${entry.data.number} · ${entry.data.board.name}`}
+		>
 			<Loaded entry={entry}>{(card) => <EditCardForm card={card} />}</Loaded>
 		</Screen>
 	);
@@ -28,7 +32,11 @@ function EditCardForm({ card }) {
 		<>
 			<PromiseField form={form} plan={plan} isFixed={!mayPromise} />
 			{replanning && (
-				<Toggle label={t("Plan again from the promise")} detail={t("Deadlines set by hand stay")} {...replanning} />
+				<Toggle
+					label={t("Plan again from the promise")}
+					detail={t("Deadlines set by hand stay")}
+					{...replanning}
+				/>
 			)}
 			<Plan form={form} plan={plan} />
 		</>

@@ -29,7 +29,10 @@ export default function NewCardScreen({ route }) {
 					ownStages.length > 0 ? (
 						<NewCardForm board={board.data} ownStages={ownStages} original={original.data} />
 					) : (
-						<EmptyState icon="lock-closed-outline" title={describeProblem({ reason: "stage_hidden" })} />
+						<EmptyState
+							icon="lock-closed-outline"
+							title={describeProblem({ reason: "stage_hidden" })}
+						/>
 					)
 				}
 			</Loaded>
@@ -59,7 +62,13 @@ function NewCardForm({ board, ownStages, original }) {
 
 	return (
 		<Page footer={<FormFooter form={form} label={t("Save order")} />}>
-			<CardFields isNew form={form} board={board} planning={planning} files={<NewFiles files={files} />} />
+			<CardFields
+				isNew
+				form={form}
+				board={board}
+				planning={planning}
+				files={<NewFiles files={files} />}
+			/>
 		</Page>
 	);
 }

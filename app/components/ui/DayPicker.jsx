@@ -102,5 +102,11 @@ export default function DayPicker({ value, onChange, canClear, ...props }) {
 
 const useStyles = themedStyles(({ colors }) => ({
 	calendar: { height: 420 },
-	closed: { width: 40, height: 40, borderRadius: RADIUS.md, backgroundColor: colors.edge, opacity: 0.25 },
+	closed: {
+		width: 40,
+		height: 40,
+		borderRadius: RADIUS.md,
+		backgroundColor: colors.edge,
+		opacity: 0.25,
+	},
 }));

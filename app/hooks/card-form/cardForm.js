@@ -55,7 +55,10 @@ export function readCardForm(board, base, values, card) {
 
 	const problems = [
 		...(details.problems ?? []),
-		...Object.entries(custom.problems).map(([id, problem]) => ({ ...problem, field: `value:${id}` })),
+		...Object.entries(custom.problems).map(([id, problem]) => ({
+			...problem,
+			field: `value:${id}`,
+		})),
 	];
 	if (problems.length) return { problems };
 

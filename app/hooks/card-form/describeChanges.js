@@ -18,7 +18,10 @@ function describeEntry(key, value, board, { zone, nameOf }) {
 
 	switch (kind) {
 		case "due":
-			return [t("{{stage}} deadline", { stage: stageName(board, id) }), value && formatInstant(value, zone)];
+			return [
+				t("{{stage}} deadline", { stage: stageName(board, id) }),
+				value && formatInstant(value, zone),
+			];
 		case "holder":
 			return [t("{{stage}} holder", { stage: stageName(board, id) }), nameOf(value)];
 		case "skip":

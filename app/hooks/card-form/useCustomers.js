@@ -17,7 +17,9 @@ export function useCustomers(typed) {
 		let isCurrent = true;
 		const timer = setTimeout(async () => {
 			// Without a connection the name is simply typed in full.
-			const { items } = await customerService.find(workshop.id, query).catch(() => ({ items: NONE }));
+			const { items } = await customerService
+				.find(workshop.id, query)
+				.catch(() => ({ items: NONE }));
 			if (isCurrent) setCustomers(items);
 		}, TYPING_PAUSE);
 

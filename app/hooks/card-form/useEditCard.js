@@ -28,7 +28,8 @@ export function useEditCard(card) {
 	// Until the user says otherwise, a new promise or route is planned again.
 	const plansAgain = (values) =>
 		canPlan(values) &&
-		(values.replan ?? (values.promised_at !== baseValues.promised_at || isRerouted(board, baseValues, values)));
+		(values.replan ??
+			(values.promised_at !== baseValues.promised_at || isRerouted(board, baseValues, values)));
 
 	const form = useForm({
 		initialValues: baseValues,
@@ -51,7 +52,10 @@ export function useEditCard(card) {
 		const changed = changedKeys(baseValues, latestValues).map((key) => [key, latestValues[key]]);
 
 		setBase(latest);
-		resume(rebase(baseValues, latestValues, typed), describeChanges(base, latest, changed, workshop));
+		resume(
+			rebase(baseValues, latestValues, typed),
+			describeChanges(base, latest, changed, workshop),
+		);
 	}
 
 	const plans = plansAgain(form.values);
@@ -59,7 +63,10 @@ export function useEditCard(card) {
 	return {
 		form,
 		plan: usePlan({ board, card: base, stageId: base.stage_id, values: form.values, plans }),
-		replanning: canPlan(form.values) && { value: plans, onChange: (isOn) => form.set("replan", isOn) },
+		replanning: canPlan(form.values) && {
+			value: plans,
+			onChange: (isOn) => form.set("replan", isOn),
+		},
 		mayPromise: useClock((now) => mayChangePromise(card, workshop.me, now)),
 	};
 }

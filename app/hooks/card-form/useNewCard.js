@@ -40,7 +40,9 @@ export function useNewCard(board, ownStages, original) {
 			await files.attachTo(card);
 
 			const needsFile = board.fields.some(({ type, required }) => type === "file" && required);
-			leave(() => (needsFile ? navigation.replace("Card", { id }) : returnToBoard(navigation, board.id)));
+			leave(() =>
+				needsFile ? navigation.replace("Card", { id }) : returnToBoard(navigation, board.id),
+			);
 			showToast({
 				icon: "checkmark-circle",
 				text: t("Order #{{number}} was added", { number: card.number }),

@@ -13,7 +13,11 @@ export function useNewFiles() {
 
 	return {
 		picked,
-		pick: () => pickFiles({ multiple: true }).then((files) => setPicked((held) => [...held, ...files]), showProblem),
+		pick: () =>
+			pickFiles({ multiple: true }).then(
+				(files) => setPicked((held) => [...held, ...files]),
+				showProblem,
+			),
 		remove: (file) => setPicked(picked.filter((other) => other !== file)),
 		attachTo,
 	};

@@ -17,13 +17,19 @@ export function usePlan({ board, card, stageId, values, plans }) {
 	const order = { route, promisedAt: values.promised_at, now, calendar };
 
 	const byHand = Object.fromEntries(
-		route.filter(({ id }) => isSetByHand(card, id, values)).map(({ id }) => [id, values[`due:${id}`]]),
+		route
+			.filter(({ id }) => isSetByHand(card, id, values))
+			.map(({ id }) => [id, values[`due:${id}`]]),
 	);
 	const filled = plans && order.promisedAt ? planDeadlines({ ...order, byHand }) : [];
 
 	const filledFor = (id) => filled.find((step) => step.stage_id === id);
 	const dueAtOf = (id) => (filledFor(id) ? filledFor(id).due_at : values[`due:${id}`]);
-	const warnings = scheduleWarnings(route.map(({ id }) => dueAtOf(id)), now, order.promisedAt);
+	const warnings = scheduleWarnings(
+		route.map(({ id }) => dueAtOf(id)),
+		now,
+		order.promisedAt,
+	);
 
 	const steps = board.stages.map((stage) => ({
 		stage,

@@ -39,7 +39,11 @@ const stageRow = (stage) => ({
 export function formValuesOf(board) {
 	if (!board) return { name: "", stages: [newStage()], fields: [] };
 
-	return { name: board.name, stages: board.stages.map(stageRow), fields: board.fields.map(fieldRow) };
+	return {
+		name: board.name,
+		stages: board.stages.map(stageRow),
+		fields: board.fields.map(fieldRow),
+	};
 }
 
 /** `values` as the API takes them, in `{ value }`, or else `{ problems }`. */
@@ -50,13 +54,16 @@ export const readBoardForm = (values, board) =>
 		fields: values.fields.map((field) => ({
 			...field,
 			options: linesIn(field.options),
-			renamed_options: renamesIn(field, board).filter(({ from }) => !field.notRenamed?.includes(from)),
+			renamed_options: renamesIn(field, board).filter(
+				({ from }) => !field.notRenamed?.includes(from),
+			),
 		})),
 	});
 
 /** The options of a row that look renamed. Those in its `notRenamed` were replaced instead. */
 export function renamesIn(field, board) {
-	const saved = board && [...board.fields, ...board.deleted_fields].find(({ id }) => id === field.id);
+	const saved =
+		board && [...board.fields, ...board.deleted_fields].find(({ id }) => id === field.id);
 	if (saved?.type !== "choice" || field.type !== "choice") return [];
 
 	return likelyRenames(saved.options, linesIn(field.options));

@@ -21,11 +21,20 @@ export function effectsQuestion(effects) {
 	};
 }
 
-function stageLines({ losing_a_step: losing, passing_a_stage: passing, repeating_a_stage: repeating }) {
+function stageLines({
+	losing_a_step: losing,
+	passing_a_stage: passing,
+	repeating_a_stage: repeating,
+}) {
 	return [
-		losing && t("Open orders that would lose a planned deadline or holder: {{total}}", { total: losing }),
-		passing && t("Open orders that would pass by a stage they have yet to do: {{total}}", { total: passing }),
-		repeating && t("Open orders that would go through a stage again: {{total}}", { total: repeating }),
+		losing &&
+			t("Open orders that would lose a planned deadline or holder: {{total}}", { total: losing }),
+		passing &&
+			t("Open orders that would pass by a stage they have yet to do: {{total}}", {
+				total: passing,
+			}),
+		repeating &&
+			t("Open orders that would go through a stage again: {{total}}", { total: repeating }),
 	].filter(Boolean);
 }
 

@@ -19,7 +19,10 @@ export function useBoardEditor(board) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const workshop = useWorkshop();
-	const [base, setBase] = useState(() => ({ version: board?.version, values: formValuesOf(board) }));
+	const [base, setBase] = useState(() => ({
+		version: board?.version,
+		values: formValuesOf(board),
+	}));
 	const isArchiving = useRef(false);
 
 	const form = useForm({
@@ -67,7 +70,10 @@ export function useBoardEditor(board) {
 		};
 
 		setBase({ version: saved.version, values: latest });
-		resume(merged, changedKeys(was, latest).map((key) => descriptions[key]));
+		resume(
+			merged,
+			changedKeys(was, latest).map((key) => descriptions[key]),
+		);
 	}
 
 	const close = (saved) =>
@@ -96,7 +102,8 @@ export function useStartingSets(form) {
 	const { stages } = form.values;
 
 	async function apply(set) {
-		const hasOwnStages = stages.some(({ name }) => name) && !sets.some((any) => standsAsSet(stages, any));
+		const hasOwnStages =
+			stages.some(({ name }) => name) && !sets.some((any) => standsAsSet(stages, any));
 		const question = {
 			title: t("Replace your stages?"),
 			text: set.stages.map(({ name }) => name).join(" → "),
@@ -105,10 +112,15 @@ export function useStartingSets(form) {
 		};
 		if (hasOwnStages && !(await confirm(question))) return;
 
-		for (const [key, value] of Object.entries(withSet(form.values, set, sets))) form.set(key, value);
+		for (const [key, value] of Object.entries(withSet(form.values, set, sets)))
+			form.set(key, value);
 	}
 
-	return sets.map((set) => ({ trade: set.trade, isOn: standsAsSet(stages, set), apply: () => apply(set) }));
+	return sets.map((set) => ({
+		trade: set.trade,
+		isOn: standsAsSet(stages, set),
+		apply: () => apply(set),
+	}));
 }
 
 const archiveQuestion = (t, board, hasEdits) => ({

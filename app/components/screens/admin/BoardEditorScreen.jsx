@@ -58,7 +58,12 @@ function Editor({ board }) {
 				</SideBySide>
 				{board ? (
 					<Row>
-						<Button kind="quiet" icon="archive-outline" label={t("Archive board")} onPress={archive} />
+						<Button
+							kind="quiet"
+							icon="archive-outline"
+							label={t("Archive board")}
+							onPress={archive}
+						/>
 					</Row>
 				) : null}
 			</Page>
