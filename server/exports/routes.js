@@ -1,49 +1,100 @@
-import contentDisposition from "content-disposition";
-import { XLSX_TYPE } from "../../rules/files.js";
-import { exportRangeInput } from "../../rules/inputs/workshops.js";
+import { exportRangeInput, orderExportInput } from "../../rules/inputs/exports.js";
 import { toIso } from "../../rules/time.js";
 import { addDays, instantAt } from "../../rules/zones.js";
 import { sql } from "../database/sql.js";
 import * as shapes from "../http/shapes.js";
 import { hoursSheet } from "./hours.js";
-import { ordersSheet } from "./orders.js";
-import { writeWorkbook } from "./workbook.js";
+import { ordersCreated, ordersSheet } from "./orders.js";
+import { sendWorkbook } from "./send.js";
+import { timeSheets } from "./time.js";
 
-const EXPORTS = {
-	hours: {
-		summary: "Hours per stage, of entries that ended in the range (admins)",
-		sheet: hoursSheet,
-	},
-	orders: { summary: "The orders created in the range (admins)", sheet: ordersSheet },
-};
+export function exportRoutes(route, { now, log }) {
+	route(
+		"GET /boards/:id/exports/orders",
+		{
+			summary: "The orders created in the range (admins)",
+			query: orderExportInput,
+			gives: shapes.file,
+		},
+		async ({ db, params, query }, reply) => {
+			const { workshop, board } = await readBoard(db, params.id);
+			const name = [board.name, "orders", query.from, query.to];
 
-export function exportRoutes(route) {
-	for (const [kind, { summary, sheet }] of Object.entries(EXPORTS)) {
-		route(
-			`GET /boards/:id/exports/${kind}`,
-			{ summary, query: exportRangeInput, gives: shapes.file },
-			async ({ db, params, query: { from, to } }, reply) => {
-				const { board, workshop } = await db.value(sql`
-					select json_build_object('board', app.board_json(b),
-						'workshop', app.workshop_json(app.require_role(b.workshop_id, 'admin')))
-					from app.visible_board(${params.id}) b`);
-				const midnight = (day) => toIso(instantAt(day, 0, workshop.time_zone));
-				const range = {
-					start: from ? midnight(from) : "-infinity",
-					end: to ? midnight(addDays(to, 1)) : "infinity",
-				};
-				const workbook = await writeWorkbook(
-					() => sheet(db, { board, workshop, range }),
-					() => reply.raw.destroyed,
-				);
-				const name = [board.name.replace(/[\\/:*?"<>|\p{Cc}]/gu, "-"), kind, from, to].filter(
-					Boolean,
-				);
-				reply
-					.type(XLSX_TYPE)
-					.header("content-disposition", contentDisposition(`${name.join(" ")}.xlsx`));
-				return workbook ?? "";
-			},
-		);
-	}
+			return sendWorkbook({ reply, log }, workshop, name, async () => {
+				const ids = await ordersCreated(db, board, rangeOf(query, workshop), query.status);
+				return [ordersSheet(db, { workshop, boards: [board], now: now() }, ids)];
+			});
+		},
+	);
+
+	route(
+		"GET /boards/:id/exports/orders/count",
+		{
+			summary: "How many orders that export would list (admins)",
+			query: orderExportInput,
+			gives: shapes.object({ count: shapes.count }),
+		},
+		async ({ db, params, query }) => {
+			const { workshop, board } = await readBoard(db, params.id);
+			const ids = await ordersCreated(db, board, rangeOf(query, workshop), query.status);
+
+			return { count: ids.length };
+		},
+	);
+
+	route(
+		"GET /boards/:id/exports/hours",
+		{
+			summary: "Hours per stage, of entries that ended in the range (admins)",
+			query: exportRangeInput,
+			gives: shapes.file,
+		},
+		async ({ db, params, query }, reply) => {
+			const { workshop, board } = await readBoard(db, params.id);
+			const name = [board.name, "hours", query.from, query.to];
+
+			return sendWorkbook({ reply, log }, workshop, name, async () => [
+				await hoursSheet(db, board, rangeOf(query, workshop)),
+			]);
+		},
+	);
+
+	route(
+		"GET /workshops/:id/exports/time",
+		{
+			summary: "Every time entry that ended in the range, and their sums (admins)",
+			query: exportRangeInput,
+			gives: shapes.file,
+		},
+		async ({ db, params, query }, reply) => {
+			const { workshop, boards } = await readWorkshop(db, params.id);
+			const name = [workshop.name, "time", query.from, query.to];
+
+			return sendWorkbook({ reply, log }, workshop, name, () =>
+				timeSheets(db, { workshop, boards }, rangeOf(query, workshop)),
+			);
+		},
+	);
+}
+
+const readBoard = (db, id) =>
+	db.value(sql`
+		select json_build_object('board', app.board_json(b),
+			'workshop', app.workshop_json(app.require_role(b.workshop_id, 'admin')))
+		from app.visible_board(${id}) b`);
+
+const readWorkshop = (db, id) =>
+	db.value(sql`
+		select json_build_object('workshop', app.workshop_json(w), 'boards',
+			array(select app.board_json(b) from boards b where workshop_id = w order by position))
+		from app.require_role(${id}, 'admin') w`);
+
+/** Both days are included, in the workshop's time. */
+function rangeOf({ from, to }, workshop) {
+	const midnight = (day) => toIso(instantAt(day, 0, workshop.time_zone));
+
+	return {
+		start: from ? midnight(from) : "-infinity",
+		end: to ? midnight(addDays(to, 1)) : "infinity",
+	};
 }

@@ -1,47 +1,87 @@
-import { parentPort, receiveMessageOnPort, workerData as sent } from "node:worker_threads";
-import { deflateRawSync } from "node:zlib";
-// This build leaves out the code pages of old formats, which take longer to load than a shop's export.
+import { deflateSync } from "node:zlib";
+// This build leaves out the code pages of old formats, which take longer to load than an export.
 import * as XLSX from "xlsx/xlsx.mjs";
-import { addZone } from "../../rules/zones.js";
-import { cellOf } from "./cells.js";
+import { addZone, isKnownZone } from "../../rules/zones.js";
+import { cellOf, EVERY_FORMAT } from "./cells.js";
 
-// Node's deflate is faster than xlsx's own, and halves the file. xlsx accepts it only beside an
-// inflater with a property that Node has dropped, and the server inflates nothing.
-XLSX.CFB.utils.use_zlib({
-	deflateRawSync: (bytes) => deflateRawSync(bytes, { level: 1 }),
-	InflateRaw: class {
-		bytesRead = 1;
-		_processChunk() {}
-	},
-});
+const TEXTS_PATH = "xl/sharedStrings.xml";
+const sheetPath = (index) => `xl/worksheets/sheet${index + 1}.xml`;
 
-let received = 0;
+/**
+ * The files of a workbook with no rows yet. Those of its `sheets` and of their cells' `texts` come
+ * in two parts, `before` and `after` the content.
+ */
+export function emptyWorkbook(layouts) {
+	const archive = write(
+		layouts.map(({ name, widths }) => [
+			name,
+			Object.assign(formatsSheet(), { "!cols": widths.map((wch) => ({ wch })) }),
+		]),
+	);
 
-function awaitMessage() {
-	while (Atomics.load(sent, 0) === received) Atomics.wait(sent, 0, received);
-	received++;
-	return receiveMessageOnPort(parentPort).message;
+	// The sizes that these files may state are not known yet.
+	const frame = (path, tag, sizes) => ({
+		path,
+		...split(read(archive, path).replace(sizes, ""), tag),
+	});
+	const sheets = layouts.map((_, index) => frame(sheetPath(index), "sheetData", /<dimension .*?>/));
+	const texts = frame(TEXTS_PATH, "sst", / (count|uniqueCount)="\d+"/g);
+
+	const others = archive.FullPaths.map((path) => path.slice(path.indexOf("/") + 1))
+		.filter((path) => /\.(xml|rels)$/.test(path))
+		.filter((path) => ![...sheets, texts].some((file) => file.path === path))
+		.map((path) => ({ path, content: read(archive, path) }));
+
+	return { sheets, texts, others };
 }
 
-const { name, zone, zoneData, columns, rowCount } = awaitMessage();
-if (zoneData) addZone(zoneData);
+/** The XML of `rows` and, deflated, of their texts, to follow `firstRow` and `firstText` others. */
+export function writePage({ rows, kinds, firstRow, firstText, zone, zoneData }) {
+	if (!isKnownZone(zone)) addZone(zoneData);
 
-const sheet = [columns.map(({ title }) => cellOf(title, "text"))];
-sheet["!ref"] = XLSX.utils.encode_range({ r: 0, c: 0 }, { r: rowCount, c: columns.length - 1 });
-sheet["!cols"] = columns.map(({ width = 18 }) => ({ wch: width }));
+	const cells = [];
+	rows.forEach((row, index) => {
+		cells[firstRow + index] = row.map((value, column) => cellOf(value, kinds[column], zone));
+	});
+	const archive = write([
+		["Formats", formatsSheet()],
+		["Page", sheetOf(cells, firstRow)],
+	]);
 
-// xlsx takes only a whole sheet. Asking this one for a row that has yet to come waits for it.
-const waitForRow = {
-	get(array, key) {
-		if (key !== String(sheet.length)) return array[key];
-		for (const row of awaitMessage()) {
-			sheet.push(row.map((value, index) => cellOf(value, columns[index].kind, zone)));
-		}
-		return sheet[key];
-	},
-};
-Object.setPrototypeOf(sheet, new Proxy([], waitForRow));
+	const texts = split(read(archive, TEXTS_PATH), "sst").content;
+	return {
+		xml: split(read(archive, sheetPath(1)), "sheetData").content.replace(
+			/t="s"><v>(\d+)/g,
+			(_, index) => `t="s"><v>${firstText + Number(index)}`,
+		),
+		texts: new Uint8Array(deflateSync(texts, { level: 1 })),
+		textCount: texts.split("<si>").length - 1,
+	};
+}
 
-const workbook = XLSX.utils.book_new();
-XLSX.utils.book_append_sheet(workbook, sheet, name);
-parentPort.postMessage(XLSX.write(workbook, { type: "buffer", compression: true, bookSST: true }));
+// A cell names its format by number. Every workbook here uses all of them first, and in one order.
+const formatsSheet = () => sheetOf([[...EVERY_FORMAT]], 0);
+
+const sheetOf = (cells, firstRow) =>
+	Object.assign(cells, {
+		"!ref": XLSX.utils.encode_range(
+			{ r: firstRow, c: 0 },
+			{ r: cells.length - 1, c: cells[firstRow].length - 1 },
+		),
+	});
+
+function write(sheets) {
+	const workbook = XLSX.utils.book_new();
+	for (const [name, sheet] of sheets) XLSX.utils.book_append_sheet(workbook, sheet, name);
+
+	return XLSX.CFB.read(XLSX.write(workbook, { type: "buffer", bookSST: true }), { type: "buffer" });
+}
+
+const read = (archive, path) => XLSX.CFB.find(archive, `/${path}`).content.toString();
+
+function split(xml, tag) {
+	const start = xml.indexOf(">", xml.indexOf(`<${tag}`)) + 1;
+	const end = xml.lastIndexOf(`</${tag}>`);
+
+	return { before: xml.slice(0, start), content: xml.slice(start, end), after: xml.slice(end) };
+}

@@ -1,35 +1,92 @@
-import { once } from "node:events";
-import { Worker } from "node:worker_threads";
-import { Semaphore } from "async-mutex";
+// xlsx writes only whole workbooks, at some 300 bytes of memory a cell. So it is given a page of
+// rows at a time, and the pages are joined into one file on their way to the reader.
+import { Readable } from "node:stream";
+import { pipeline } from "node:stream/promises";
+import { inflateSync } from "node:zlib";
+import Tinypool from "tinypool";
+import { ZipFile } from "yazl";
+import { withZoneData } from "../workshops/zones.js";
 
-// A large workbook takes a few hundred MB while it is written.
-const writers = new Semaphore(2);
+const USUAL_WIDTH = 18;
+const CELLS_A_PAGE = 15_000;
+
+// All exports share one thread, page by page, so a large one neither adds memory nor holds others up.
+const writer = new Tinypool({
+	filename: new URL("workbook-worker.js", import.meta.url).href,
+	minThreads: 0,
+	maxThreads: 1,
+	idleTimeout: 2_000,
+	resourceLimits: { maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 24 },
+});
+
+export const pageSizeFor = (columns) => Math.min(1_000, Math.ceil(CELLS_A_PAGE / columns.length));
+
+export function* pagesOf(items, size) {
+	for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}
 
 /**
- * Writes one sheet as .xlsx on a thread of its own, as xlsx blocks for seconds on a large one.
- * `describeSheet` gives its columns, its `rowCount`, and `pages` of rows, which are written as they come.
- * It gives nothing where the workbook `isAbandoned` by the time that its turn comes.
+ * Writes `sheets` as .xlsx to `output`. Each has a `name`, `columns` of `{ title, kind, width, of }`
+ * and `pages`, an iterator over lists of what `of` reads. The sheets are read one after another.
  */
-export const writeWorkbook = (describeSheet, isAbandoned) =>
-	writers.runExclusive(async () => {
-		if (isAbandoned()) return null;
-		const sent = new Int32Array(new SharedArrayBuffer(4));
-		const worker = new Worker(new URL("workbook-worker.js", import.meta.url), { workerData: sent });
-		function send(message) {
-			worker.postMessage(message);
-			Atomics.add(sent, 0, 1);
-			Atomics.notify(sent, 0);
-		}
-		async function feed() {
-			const { pages, ...sheet } = await describeSheet();
-			send(sheet);
-			for await (const rows of pages) send(rows);
-			send(null);
-		}
-		try {
-			const [[bytes]] = await Promise.all([once(worker, "message"), feed()]);
-			return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-		} finally {
-			worker.terminate();
-		}
-	});
+export async function writeWorkbook(sheets, workshop, output) {
+	const layouts = sheets.map(({ name, columns }) => ({
+		name,
+		widths: columns.map(({ width = USUAL_WIDTH }) => width),
+	}));
+	const files = await writer.run(layouts, { name: "emptyWorkbook" });
+
+	const zip = new ZipFile();
+	function add({ path, before, after }, content) {
+		const stream = Readable.from(between(before, content, after), { objectMode: false });
+		stream.on("error", (error) => zip.outputStream.destroy(error));
+		zip.addReadStreamLazy(path, { compressionLevel: 1 }, (give) => give(null, stream));
+	}
+
+	// A workbook keeps its cells' texts in one file of their own, so they wait until the rows are out.
+	const texts = { count: 0, pages: [] };
+	for (const { path, content } of files.others) zip.addBuffer(Buffer.from(content), path);
+	sheets.forEach((sheet, index) => add(files.sheets[index], writeSheet(sheet, workshop, texts)));
+	add(files.texts, inflated(texts.pages));
+	zip.end();
+
+	await pipeline(zip.outputStream, output);
+}
+
+async function* between(before, content, after) {
+	yield before;
+	yield* content;
+	yield after;
+}
+
+async function* writeSheet({ columns, pages }, workshop, texts) {
+	const clock = { zone: workshop.time_zone, zoneData: withZoneData(workshop).zone_data };
+	let firstRow = 0;
+
+	async function write(rows, kinds) {
+		const task = { rows, kinds, firstRow, firstText: texts.count, ...clock };
+		const page = await writer.run(task, { name: "writePage" });
+
+		firstRow += rows.length;
+		texts.count += page.textCount;
+		texts.pages.push(page.texts);
+		return page.xml;
+	}
+
+	const kinds = columns.map(({ kind }) => kind);
+	let writing = write([columns.map(({ title }) => title)], []);
+
+	// The next page is read while one is written.
+	for (;;) {
+		const [xml, { value: items, done }] = await Promise.all([writing, pages.next()]);
+		yield xml;
+		if (done) return;
+
+		const rows = items.map((item) => columns.map((column) => column.of(item)));
+		writing = rows.length > 0 ? write(rows, kinds) : "";
+	}
+}
+
+function* inflated(pages) {
+	for (const page of pages) yield inflateSync(page);
+}

@@ -83,6 +83,7 @@ test("orders: numbers and dates are real cells in workshop time, and text is nev
 			Stage: "Cut",
 			Holder: "Olga Owner",
 			Created: new Date("2026-03-10T15:00:00Z"),
+			"Hours logged": 0,
 			text: "@SUM(1)\nline",
 			number: 2.5,
 			date: new Date("2026-03-25T00:00:00Z"),
@@ -115,4 +116,113 @@ test("orders: a board's orders from many slices of numbers come out whole and in
 		rows.map(([number]) => number),
 		numbers,
 	);
+});
+
+const byHeading = ([header, ...rows]) =>
+	rows.map((row) => Object.fromEntries(header.map((title, n) => [title, row[n]])));
+
+const logTime = (person, card, stage, minutes, endedAt) =>
+	person.call(`POST /cards/${card.id}/time-logs`, {
+		id: randomUUID(),
+		stage_id: stage.id,
+		minutes,
+		ended_at: endedAt,
+	});
+
+test("orders: the open ones are counted and listed, with promise, hold, Behind and hours", async () => {
+	server.setTime("2026-03-09T08:00:00Z");
+	const { owner, board, cut, paint, addCard } = await openShop(server);
+	const missed = await addCard({
+		reference: "00741",
+		description: "Two\nlines",
+		promised_at: "2026-03-10",
+	});
+	await addCard({ schedule: [{ stage_id: paint.id, due_at: "2026-03-10T08:00:00Z" }] });
+	await addCard({ promised_at: "2026-04-10" });
+	await owner.move(await addCard({ promised_at: "2026-03-10" }), cut, null);
+	await owner.call(`POST /cards/${missed.id}/hold`, { reason: "No steel" });
+	for (const minutes of [20, 70]) await logTime(owner, missed, cut, minutes);
+
+	server.setTime("2026-03-12T08:00:00Z");
+	const path = `GET /boards/${board.id}/exports/orders`;
+	assert.deepEqual(await owner.call(`${path}/count?status=open`), { count: 3 });
+	assert.deepEqual(await owner.call(`${path}/count?from=2026-03-09`), { count: 4 });
+
+	const orders = byHeading(await readRows(await owner.call(`${path}?status=open`)));
+	assert.deepEqual(
+		orders.map((order) => order.Behind),
+		["Promise missed", "Later deadline passed", undefined],
+	);
+	assert.deepEqual(
+		["Job number", "Description", "Promised", "On hold", "Hours logged"].map(
+			(key) => orders[0][key],
+		),
+		["00741", "Two\nlines", new Date("2026-03-10T17:00:00Z"), "No steel", 1.5],
+	);
+});
+
+test("time: every entry of every board, by person and day, and by order, across a clock change", async () => {
+	server.setTime("2026-04-01T08:00:00Z");
+	const { path, owner, cut, addCard, addBoard, hire } = await openShop(server);
+	const anna = await hire("Anna", { stages: [cut] });
+	const gate = await addCard();
+	const repairs = await addBoard({ name: "Repairs" });
+	const pump = await owner.call(`POST /boards/${repairs.id}/cards`, { title: "Pump" });
+
+	await logTime(owner, gate, cut, 600, "2026-03-28T23:59:59+01:00");
+	await logTime(owner, pump, repairs.stages[1], 20, "2026-03-29T00:00:00+01:00");
+	await logTime(anna, gate, cut, 45, "2026-03-29T12:00:00+02:00");
+	await logTime(owner, gate, cut, 40, "2026-03-29T23:59:00+02:00");
+	await logTime(owner, gate, cut, 5, "2026-03-30T00:30:00+02:00");
+	await logTime(owner, gate, cut, 600, "2026-03-31T00:00:00+02:00");
+
+	const file = await owner.call(`GET ${path}/exports/time?from=2026-03-29&to=2026-03-30`);
+	const [sunday, monday] = [new Date("2026-03-29"), new Date("2026-03-30")];
+	assert.deepEqual(
+		byHeading(await readRows(file)).map((row) => [row.Day, row.Board, row.Stage, row.Minutes]),
+		[
+			[sunday, "Repairs", "Weld", 20],
+			[sunday, "Orders", "Cut", 45],
+			[sunday, "Orders", "Cut", 40],
+			[monday, "Orders", "Cut", 5],
+		],
+	);
+	assert.deepEqual(await readRows(file, 1), [
+		["Person", "Day", "Hours"],
+		["Anna", sunday, 0.75],
+		["Olga Owner", sunday, 1],
+		["Olga Owner", monday, 5 / 60],
+	]);
+	assert.deepEqual(
+		byHeading(await readRows(file, 2)).map((row) => [row.Title, row.Hours]),
+		[
+			["Gate", 1.5],
+			["Pump", 20 / 60],
+		],
+	);
+});
+
+test("pages are joined whole, for exports at once and after one that was abandoned", async () => {
+	const { path, owner, cut, addCard } = await openShop(server);
+	const entry = await logTime(owner, await addCard(), cut, 1);
+	await server.sql(
+		`insert into time_logs (
+			id, workshop_id, card_id, card_number, stage_id, user_id, started_at, ended_at, minutes)
+		select gen_random_uuid(), workshop_id, card_id, 1, stage_id, user_id, started_at, ended_at, n
+		from time_logs, generate_series(2, 3000) n where id = $1`,
+		entry.id,
+	);
+
+	const headers = { authorization: `Bearer ${owner.token}` };
+	await (await fetch(`${server.url}${path}/exports/time`, { headers })).body.cancel();
+	const files = await Promise.all([1, 2].map(() => owner.call(`GET ${path}/exports/time`)));
+
+	for (const file of files) {
+		const rows = byHeading(await readRows(file));
+		assert.deepEqual(
+			rows.map((row) => row.Minutes),
+			Array.from({ length: 3_000 }, (_, n) => n + 1),
+		);
+		assert.ok(rows.every((row) => row.Day instanceof Date && row.Ended instanceof Date));
+	}
 });

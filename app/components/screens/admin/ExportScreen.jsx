@@ -9,7 +9,7 @@ import { ChipChoice } from "../../ui/Chip";
 import DayPicker from "../../ui/DayPicker";
 import EmptyState from "../../ui/EmptyState";
 import FormFooter from "../../ui/FormFooter";
-import { Panel } from "../../ui/Layout";
+import { Panel, SideBySide } from "../../ui/Layout";
 import Loaded from "../../ui/Loaded";
 import Select from "../../ui/Select";
 import Text from "../../ui/Text";
@@ -46,26 +46,56 @@ export default function ExportScreen({ navigation }) {
 function ExportForm({ boards }) {
 	const { t } = useTranslation();
 	const form = useExport(boards);
-	const kinds = [
-		{ value: "orders", label: t("Order list") },
-		{ value: "hours", label: t("Hours per stage") },
+	const { content } = form.values;
+
+	const contents = [
+		{
+			value: "open",
+			label: t("Open orders"),
+			text: t("Lists the orders that are on the board now."),
+		},
+		{
+			value: "created",
+			label: t("Orders by date"),
+			text: t("Lists the orders that were created on these days."),
+		},
+		{
+			value: "hours",
+			label: t("Hours per stage"),
+			text: t("Sums the time entries that ended on these days."),
+		},
+		{
+			value: "time",
+			label: t("Time on all boards"),
+			text: t(
+				"Lists each entry that ended on these days, with sums by person and day, and by order.",
+			),
+		},
 	];
+
 	return (
 		<Page footer={<FormFooter form={form} label={t("Export to Excel")} />}>
 			<Panel>
-				<Select
-					label={t("Board")}
-					options={boards.map(({ id, name }) => ({ value: id, label: name }))}
-					{...form.field("board")}
-				/>
-				<ChipChoice label={t("Content")} options={kinds} {...form.field("kind")} />
-				<DayPicker label={t("First day")} {...form.field("from")} />
-				<DayPicker label={t("Last day")} {...form.field("to")} />
-				<Text tone="muted">
-					{form.values.kind === "orders"
-						? t("Lists the orders that were created on these days.")
-						: t("Sums the time entries that ended on these days.")}
-				</Text>
+				<ChipChoice label={t("Content")} options={contents} {...form.field("content")} />
+				<Text tone="muted">{contents.find(({ value }) => value === content).text}</Text>
+
+				{content !== "time" && (
+					<Select
+						label={t("Board")}
+						options={boards.map(({ id, name }) => ({ value: id, label: name }))}
+						{...form.field("board")}
+					/>
+				)}
+				{content !== "open" && (
+					<SideBySide minWidth={240}>
+						<DayPicker label={t("First day")} {...form.field("from")} />
+						<DayPicker label={t("Last day")} {...form.field("to")} />
+					</SideBySide>
+				)}
+
+				{form.orderCount !== undefined && (
+					<Text>{t("{{count}} orders will be exported.", { count: form.orderCount })}</Text>
+				)}
 			</Panel>
 		</Page>
 	);

@@ -1,4 +1,4 @@
-import { ADMINS, onBoard } from "../callers.js";
+import { ADMINS, inWorkshop, onBoard } from "../callers.js";
 
 export const ROUTES = {
 	"GET /boards/:id/exports/hours": {
@@ -6,4 +6,6 @@ export const ROUTES = {
 		query: () => ({ from: "2020-01-01", to: "2040-01-01" }),
 	},
 	"GET /boards/:id/exports/orders": onBoard(ADMINS),
+	"GET /boards/:id/exports/orders/count": onBoard(ADMINS),
+	"GET /workshops/:id/exports/time": inWorkshop(ADMINS),
 };
