@@ -10,12 +10,12 @@ import { backupRoutes } from "../backups/routes.js";
 import { boardRoutes } from "../boards/routes.js";
 import { cardRoutes } from "../cards/routes.js";
 import { commentRoutes } from "../comments/routes.js";
-import { sql } from "../database/sql.js";
 import { Refusal } from "../errors.js";
 import { exportRoutes } from "../exports/routes.js";
 import { fileRoutes } from "../files/routes.js";
 import { messageRoutes } from "../messages/routes.js";
 import { noticeRoutes } from "../notices/routes.js";
+import { serverRoutes } from "../operator/routes.js";
 import { planRoutes } from "../plans/routes.js";
 import { teamRoutes } from "../team/routes.js";
 import { timeRoutes } from "../time/routes.js";
@@ -23,7 +23,6 @@ import { workshopRoutes } from "../workshops/routes.js";
 import { asRefusal } from "./failures.js";
 import { collectOpenApi, serveOpenApi } from "./openapi.js";
 import { createRouter, rateLimits, validatorCompiler } from "./router.js";
-import * as shapes from "./shapes.js";
 import { webApp } from "./web-app.js";
 
 const SUBJECTS = {
@@ -100,18 +99,6 @@ export async function buildApp(services) {
 	await app.register(serveOpenApi);
 	await app.register(webApp);
 	return app;
-}
-
-function serverRoutes(route, { database }) {
-	route(
-		"GET /health",
-		{
-			summary: "200 once the database answers",
-			open: true,
-			gives: shapes.object({ ok: shapes.flag }),
-		},
-		() => database.visitor.json(sql`select json_build_object('ok', true)`),
-	);
 }
 
 // Many clients send the JSON content type with every call, also with a DELETE that has no body.

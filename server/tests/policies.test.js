@@ -20,7 +20,9 @@ before(async () => {
 	[mine, theirs] = [await openBusyShop(server), await openBusyShop(server)];
 	await backUpDueWorkshops(server.services);
 	workshopTables = await server.sql(
-		"select json_agg(table_name) from information_schema.columns where table_schema = 'public' and column_name = 'workshop_id'",
+		`select json_agg(table_name) from information_schema.columns
+		where table_schema = 'public' and column_name = 'workshop_id'
+			and table_name not in ('closed_workshops', 'deleted_workshops', 'storage_use')`,
 	);
 });
 after(() => server.close());

@@ -132,7 +132,7 @@ test("the owner deletes a workshop by typing its name, and nothing of it stays",
 	await owner.call(`DELETE ${path}`, { name: "test works" });
 
 	const tables = await server.sql(
-		"select json_agg(table_name) from information_schema.columns where table_schema = 'public' and column_name = 'workshop_id'",
+		"select json_agg(table_name) from information_schema.columns where table_schema = 'public' and column_name = 'workshop_id' and table_name <> 'deleted_workshops'",
 	);
 	for (const table of tables)
 		assert.equal(

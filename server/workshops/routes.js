@@ -2,6 +2,7 @@ import * as z from "zod";
 import { id } from "../../rules/inputs/basics.js";
 import * as inputs from "../../rules/inputs/workshops.js";
 import { sql } from "../database/sql.js";
+import { Refusal } from "../errors.js";
 import * as shapes from "../http/shapes.js";
 import { listPlaces } from "./places.js";
 import { changeWorkshop, createWorkshop, deleteWorkshop, readOwnWorkshops } from "./workshops.js";
@@ -48,7 +49,10 @@ export function workshopRoutes(route, services) {
 			body: inputs.workshopInput,
 			gives: workshopShape,
 		},
-		({ db, body }) => createWorkshop(db, body),
+		({ db, body }) => {
+			if (!services.settings.NEW_WORKSHOPS) throw new Refusal("no_new_workshops");
+			return createWorkshop(db, body);
+		},
 	);
 
 	route("GET /workshops/:id", { summary: "A workshop", gives: workshopShape }, ({ db, params }) =>
@@ -68,7 +72,7 @@ export function workshopRoutes(route, services) {
 	route(
 		"DELETE /workshops/:id",
 		{
-			summary: "Delete a workshop with its files and backups (owner)",
+			summary: "Delete a workshop with its files. Its last backup stays for 30 days (owner)",
 			body: inputs.workshopDeletionInput,
 		},
 		({ db, params, body }) => deleteWorkshop(db, services, params.id, body.name),

@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { handleFor } from "../../rules/mentions.js";
+import { removeWorkshop } from "../backups/deletion.js";
 import { sql } from "../database/sql.js";
 import { requireZone, withZoneData } from "./zones.js";
-
-export const storagePrefix = (workshopId) => `workshops/${workshopId}`;
 
 export const wantedHandle = async (db) =>
 	handleFor(
@@ -32,14 +31,7 @@ export async function changeWorkshop(db, id, { name, time_zone: zone, calendar }
 	return withZoneData(await db.value(sql`select app.change_workshop(${id}, ${change})`));
 }
 
-export async function deleteWorkshop(db, { files, archives, log }, id, typedName) {
-	await db.json(sql`select app.delete_workshop(${id}, ${typedName})`);
-	// The workshop is gone either way, so a storage fault is the operator's to see.
-	for (const store of new Set([files, archives])) {
-		await store
-			.deleteAll(storagePrefix(id))
-			.catch((error) =>
-				log.error({ err: error }, `Could not delete ${storagePrefix(id)} from storage`),
-			);
-	}
+export async function deleteWorkshop(db, services, id, typedName) {
+	await db.json(sql`select app.confirm_deletion(${id}, ${typedName})`);
+	await removeWorkshop(services, id);
 }

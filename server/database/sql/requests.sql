@@ -40,6 +40,7 @@ begin
 			when 'reset' then 'reset_link_expired'
 			else 'signed_out' end);
 	end if;
+	perform app.require_open_workshops(found_id);
 	return found_id;
 end $$;
 

@@ -70,20 +70,11 @@ begin
 	return changed;
 end $$;
 
-create function app.erase_workshop(p_id uuid) returns void language plpgsql as $$
-begin
-	perform app.announce_access(p_id, app.member_ids(p_id), removed => true);
-	delete from notices where workshop_id = p_id
-		and user_id in (select user_id from memberships where workshop_id = p_id);
-	delete from workshops where id = p_id;
-end $$;
-
-create function app.delete_workshop(p_id uuid, typed_name text) returns void
+create function app.confirm_deletion(p_id uuid, typed_name text) returns void
 language plpgsql security definer as $$
 begin
 	perform app.claim_workshop(p_id, 'owner');
 	if not exists (select from workshops where id = p_id and lower(name) = lower(typed_name)) then
 		perform app.refuse('name_mismatch', '{"field": "name"}');
 	end if;
-	perform app.erase_workshop(p_id);
 end $$;
