@@ -16,6 +16,12 @@ export const formatNumber = (value) =>
 
 export const formatDay = (day) => moment.utc(day).format(t("ddd D MMM YYYY"));
 
+/** A type that has just been changed reaches the board a moment before its values do. */
+export function formatFieldValue(field, value) {
+	if (typeof value === "number") return formatNumber(value);
+	return field.type === "date" && /^\d{4}-\d\d-\d\d$/.test(value) ? formatDay(value) : value;
+}
+
 export const formatDate = (instant, zone) => inZone(instant, zone).format(t("D MMM YYYY"));
 
 /** An instant on the workshop's clock, which is named where the device's shows another time. */
