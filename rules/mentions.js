@@ -5,17 +5,20 @@ const LETTER = "\\p{L}\\p{M}\\p{N}_";
 // The character before the @ must not be part of an email address. These scripts have no spaces.
 const UNSPACED = "\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}\\p{sc=Thai}";
 const OPENING = `(?:(?<![${LETTER}@])|(?<=[${UNSPACED}]))@`;
-const MENTION = new RegExp(`(${OPENING}[${LETTER}]+)`, "u");
-const UNFINISHED_MENTION = new RegExp(`${OPENING}([${LETTER}]*)$`, "u");
+// Jean-Luc and O'Neil are one name each, whereas An's is An.
+const JOINT = `(?:[-‐‑]|['’](?!(?:s|d|ll|ve)(?![${LETTER}])))`;
+const NAME = `[${LETTER}]+(?:${JOINT}[${LETTER}]+)*`;
+const MENTION = new RegExp(`(${OPENING}${NAME})`, "u");
+const UNFINISHED_MENTION = new RegExp(`${OPENING}((?:${NAME}${JOINT}?)?)$`, "u");
 const NOT_A_LETTER = new RegExp(`[^${LETTER}]`, "gu");
+
+const asHandle = (name) => fold(name).replace(NOT_A_LETTER, "");
 
 export const isHandle = (text) => text !== "" && text === text.replace(NOT_A_LETTER, "");
 
 /** The handle that a name asks for. The database adds a number where it is taken. */
 export function handleFor(displayName) {
-	const words = fold(displayName)
-		.split(/\s+/)
-		.map((word) => word.replace(NOT_A_LETTER, ""));
+	const words = displayName.split(/\s+/).map(asHandle);
 	return [...(words.find(Boolean) ?? "member")].slice(0, LIMITS.handle - 3).join("");
 }
 
@@ -23,7 +26,7 @@ export function handleFor(displayName) {
 export const splitMentions = (text) =>
 	text
 		.split(MENTION)
-		.map((piece, index) => ({ text: piece, handle: index % 2 ? fold(piece.slice(1)) : null }));
+		.map((piece, index) => ({ text: piece, handle: index % 2 ? asHandle(piece) : null }));
 
 export const mentionedHandles = (text) => [
 	...new Set(splitMentions(text).flatMap(({ handle }) => handle ?? [])),
@@ -32,14 +35,13 @@ export const mentionedHandles = (text) => [
 /** The mention being typed just before the caret, as `{ start, query }`, or null. */
 export function mentionAt(text, caret) {
 	const match = UNFINISHED_MENTION.exec(text.slice(0, caret));
-	return match && { start: match.index, query: fold(match[1]) };
+	return match && { start: match.index, query: asHandle(match[1]) };
 }
 
-export const suggestPeople = (people, query) =>
-	people.filter(
-		(person) =>
-			person.handle.startsWith(query) ||
-			fold(person.display_name)
-				.split(/\s+/)
-				.some((word) => word.startsWith(query)),
-	);
+/** Those whose handle or any name starts with `query`, with a handle that is typed in full first. */
+export function suggestPeople(people, query) {
+	const fits = ({ handle, display_name: name }) =>
+		[handle, ...name.split(/\s+/).map(asHandle)].some((word) => word.startsWith(query));
+
+	return people.filter(fits).sort((a, b) => (b.handle === query) - (a.handle === query));
+}

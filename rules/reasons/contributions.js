@@ -6,6 +6,8 @@ export default {
 		message_to_self: "Pick someone other than yourself",
 		no_file: "Send the file as a multipart part named file",
 		empty_file: "The file is empty",
+		not_a_picture: "This file cannot be shown as a picture",
+		file_lost: "This device no longer has the file. Add it again",
 		upload_interrupted: "The upload was interrupted. Try again",
 	},
 	no_access: {
@@ -15,6 +17,10 @@ export default {
 	},
 	conflict: {
 		timer_running: "Stop the timer first",
+		removed_since: "This had arrived, and has been removed since",
+	},
+	stale: {
+		taken_meanwhile: "{{name}} has just taken this order",
 	},
 	too_large: {
 		file_too_large: "A file can be at most 25 MB",

@@ -43,6 +43,9 @@ for (const [text, handles] of [
 	["ask @Bảo".normalize("NFD"), ["bao"]],
 	["@anh", ["anh"]],
 	["(@an2) and @AN2 and @duc.", ["an2", "duc"]],
+	["@Jean-Luc, look", ["jeanluc"]],
+	["@Zoë-Marie and @O’Neil", ["zoemarie", "oneil"]],
+	["@An's drawing, @Jean - today, @duc-", ["an", "jean", "duc"]],
 	["x@an.com", []],
 	["请@李 看图", ["李"]],
 	["3 @ 40 mm", []],
@@ -61,6 +64,8 @@ test("splitting keeps the text as it was typed", () =>
 test("the mention being typed ends at the caret", () => {
 	assert.deepEqual(mentionAt("Hi @Bả there", 6), { start: 3, query: "ba" });
 	assert.deepEqual(mentionAt("@", 1), { start: 0, query: "" });
+	assert.deepEqual(mentionAt("@Jean-", 6), { start: 0, query: "jean" });
+	assert.deepEqual(mentionAt("@Jean-L", 7), { start: 0, query: "jeanl" });
 	assert.equal(mentionAt("Hi @bao there", 13), null);
 	assert.equal(mentionAt("x@an", 4), null);
 });
@@ -78,4 +83,9 @@ test("suggestions match the start of a handle or of any name", () => {
 		["welder"],
 		[],
 	]);
+});
+
+test("a handle that is typed in full is suggested first", () => {
+	const people = ["Anna", "An"].map((name) => ({ handle: handleFor(name), display_name: name }));
+	assert.equal(suggestPeople(people, "an")[0].handle, "an");
 });

@@ -1,11 +1,12 @@
-import { messageBody, messageInput } from "../../rules/inputs/cards.js";
+import { messageBody, messageInput } from "../../rules/inputs/contributions.js";
 import { mentionedHandles } from "../../rules/mentions.js";
 import { sql } from "../database/sql.js";
+import { deleteFromStorage } from "../files/removal.js";
 import { page, PAGE_SIZE, pageQuery } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
 import { commentShape } from "./shapes.js";
 
-export function commentRoutes(route) {
+export function commentRoutes(route, services) {
 	route(
 		"GET /cards/:id/comments",
 		{
@@ -18,7 +19,8 @@ export function commentRoutes(route) {
 				await db.value(sql`
 					select to_json(array(
 						select app.comment_json(m) from comments m
-						where card_id = c.id and arrival < ${query.cursor} order by arrival desc limit ${PAGE_SIZE + 1}))
+						where card_id = c.id and arrival < ${query.cursor}
+						order by arrival desc limit ${PAGE_SIZE + 1}))
 					from app.visible_card(${params.id}) c`),
 			),
 	);
@@ -42,6 +44,16 @@ export function commentRoutes(route) {
 		({ db, params, body: { body } }) =>
 			db.json(
 				sql`select app.edit_comment(${params.id}, ${params.comment_id}, ${body}, ${mentionedHandles(body)})`,
+			),
+	);
+
+	route(
+		"DELETE /cards/:id/comments/:comment_id",
+		{ summary: "Remove a comment with its files (its author, or an admin)" },
+		async ({ db, params }) =>
+			deleteFromStorage(
+				services,
+				await db.value(sql`select app.remove_comment(${params.id}, ${params.comment_id})`),
 			),
 	);
 }

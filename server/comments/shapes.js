@@ -4,7 +4,7 @@ export const commentShape = named("Comment", {
 	id,
 	card_id: id,
 	author_id: id,
-	body: text,
+	body: text.describe("Empty where a file was sent without words"),
 	mentions: ids,
 	created_at: instant,
 	edited_at: instant.nullable(),

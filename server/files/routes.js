@@ -1,13 +1,34 @@
-import contentDisposition from "content-disposition";
 import * as z from "zod";
 import { id } from "../../rules/inputs/basics.js";
 import { sql } from "../database/sql.js";
 import { Refusal } from "../errors.js";
 import * as shapes from "../http/shapes.js";
-import { isPreviewable } from "../../rules/files.js";
+import { sendFile } from "./download.js";
 import { checkLink, signedPath } from "./links.js";
-import { receiveUpload } from "./upload.js";
+import { deleteFromStorage } from "./removal.js";
 import { attachmentShape } from "./shapes.js";
+import { receiveUpload } from "./upload.js";
+
+const MOST_COPIED = 100;
+
+const uploadQuery = z
+	.object({
+		id,
+		comment_id: id,
+		as_comment: z.stringbool().describe("Show it in the thread, as a comment without words"),
+		field_id: id,
+		filename: z.string().describe("In place of the part's own name"),
+	})
+	.partial();
+
+const downloadQuery = z
+	.object({
+		user: z.string(),
+		expires: z.string(),
+		signature: z.string(),
+		thumbnail: z.stringbool().describe("A picture's small version, as WebP"),
+	})
+	.partial();
 
 export function fileRoutes(route, services) {
 	const withUrl = (attachment, userId, publicUrl) => ({
@@ -15,40 +36,62 @@ export function fileRoutes(route, services) {
 		url: publicUrl + signedPath(services, attachment.id, userId),
 	});
 
+	async function listFiles({ db, params, publicUrl }) {
+		const { user, attachments } = await db.value(sql`
+			select json_build_object('user', request.user_id(), 'attachments', array(
+				select app.attachment_json(a) from attachments a
+				where card_id = c.id order by created_at desc))
+			from app.visible_card(${params.id}) c`);
+
+		return { items: attachments.map((file) => withUrl(file, user, publicUrl)), next: null };
+	}
+
 	route(
 		"POST /cards/:id/attachments",
 		{
 			summary:
 				"Upload a file of up to 25 MB, as the multipart part `file`. A repeated id stores it once",
-			query: z
-				.object({
-					id,
-					comment_id: id,
-					field_id: id,
-					filename: z.string().describe("In place of the part's own name"),
-				})
-				.partial(),
+			query: uploadQuery,
 			gives: attachmentShape,
 		},
 		async (request) => {
 			const attachment = await receiveUpload(request, services);
-			return withUrl(attachment, attachment.uploaded_by, request.publicUrl);
+			const isInSight = await request.db.value(
+				sql`select to_json(exists (select from attachments where id = ${attachment.id}))`,
+			);
+
+			return isInSight
+				? withUrl(attachment, attachment.uploaded_by, request.publicUrl)
+				: attachment;
+		},
+	);
+
+	route(
+		"POST /cards/:id/attachments/copies",
+		{
+			summary: "Copy other cards' files to this one, once each. Gives the card's files",
+			body: z.object({ attachment_ids: z.array(id).max(MOST_COPIED) }),
+			gives: shapes.list(attachmentShape),
+		},
+		async (request) => {
+			const { db, params, body } = request;
+			await db.json(sql`select app.copy_attachments(${params.id}, ${body.attachment_ids})`);
+
+			return listFiles(request);
 		},
 	);
 
 	route(
 		"GET /cards/:id/attachments",
 		{ summary: "A card's files, newest first", gives: shapes.list(attachmentShape) },
-		async ({ db, params, publicUrl }) => {
-			const { user, attachments } = await db.value(sql`
-				select json_build_object('user', request.user_id(), 'attachments', array(
-					select app.attachment_json(a) from attachments a where card_id = c.id order by created_at desc))
-				from app.visible_card(${params.id}) c`);
-			return {
-				items: attachments.map((attachment) => withUrl(attachment, user, publicUrl)),
-				next: null,
-			};
-		},
+		listFiles,
+	);
+
+	route(
+		"DELETE /attachments/:id",
+		{ summary: "Remove a file and its bytes (whoever added it, or an admin)" },
+		async ({ db, params }) =>
+			deleteFromStorage(services, await db.value(sql`select app.remove_attachment(${params.id})`)),
 	);
 
 	route(
@@ -56,7 +99,7 @@ export function fileRoutes(route, services) {
 		{
 			summary: "Download through a signed link",
 			open: true,
-			query: z.object({ user: z.string(), expires: z.string(), signature: z.string() }).partial(),
+			query: downloadQuery,
 			gives: shapes.file,
 		},
 		async ({ params, query }, reply) => {
@@ -65,17 +108,8 @@ export function fileRoutes(route, services) {
 				sql`select to_json(a) from attachments a where id = ${params.id}`,
 			);
 			if (!file) throw new Refusal("card_hidden");
-			const stream = await services.files.get(file.object_key);
-			if (!stream) throw new Refusal("missing");
-			// Whatever the file claims to be, a browser may show it only as a plain picture.
-			reply.type(isPreviewable(file.mime) ? file.mime : "application/octet-stream").headers({
-				"content-disposition": contentDisposition(file.filename),
-				"content-length": file.size_bytes,
-				"content-security-policy": "sandbox; default-src 'none'",
-				// Compression would take a file that is gzip already for its own work, and change its bytes.
-				"cache-control": "private, max-age=900, no-transform",
-			});
-			return stream;
+
+			return sendFile(services, reply, file, query);
 		},
 	);
 }

@@ -4,6 +4,7 @@ import { readdir, rename, rm, writeFile } from "node:fs/promises";
 import http from "node:http";
 import { test } from "node:test";
 import { gzipSync } from "node:zlib";
+import sharp from "sharp";
 import { MINUTE } from "../../rules/time.js";
 import { fileForm } from "./support/client.js";
 import { eventually } from "./support/eventually.js";
@@ -133,4 +134,79 @@ test("failing storage gives a clear error, and uploads work again when it is bac
 	await rename(`${folder}.away`, folder);
 	await owner.call(upload, fileForm("a", "a"));
 	assert.equal((await owner.list(`/cards/${card.id}/attachments`)).length, 1);
+});
+
+test("a picture has a small upright thumbnail, and what only claims to be one has none", async () => {
+	const { owner, upload } = await shopWithCard();
+	const thumbnailOf = async (bytes) =>
+		fetch(`${(await owner.call(upload, fileForm("a", bytes, "image/jpeg"))).url}&thumbnail=true`);
+	const sideways = await sharp({
+		create: { width: 4000, height: 3000, channels: 3, background: "teal" },
+	})
+		.withMetadata({ orientation: 6 })
+		.jpeg()
+		.toBuffer();
+
+	const made = await thumbnailOf(sideways);
+	const bytes = await made.arrayBuffer();
+	const { width, height } = await sharp(bytes).metadata();
+	assert.deepEqual([width, height], [480, 640]);
+	assert.deepEqual(await (await fetch(made.url)).arrayBuffer(), bytes);
+
+	const drawing = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
+	assert.equal((await (await thumbnailOf(drawing)).json()).reason, "not_a_picture");
+});
+
+test("the files of a field for admins only reach a member by no route or event", async () => {
+	const { id, owner, board, card, cut, upload, hire, addCard } = await shopWithCard({
+		fields: [{ label: "Quote", type: "file" }],
+	});
+	const [field] = board.fields;
+	const an = await hire("An", { stages: [cut] });
+	const toField = `${upload}?field_id=${field.id}`;
+	const earlier = await an.call(toField, fileForm("Secret 1.pdf", "a"));
+
+	await owner.editBoard(board, { fields: [{ ...field, admins_only: true }] });
+	const hears = await an.listen({ workshop_id: id });
+	const quote = await owner.call(toField, fileForm("Secret 2.pdf", "b"));
+	const mistake = await owner.call(toField, fileForm("Secret 3.pdf", "c"));
+	await owner.call(`DELETE /attachments/${mistake.id}`);
+
+	assert.deepEqual(await an.list(`/cards/${card.id}/attachments`), []);
+	assert.equal((await an.call(`GET /cards/${card.id}`)).has_files, false);
+	assert.doesNotMatch(JSON.stringify(await hears.drain()), /attachment|Secret/);
+	assert.equal((await fetch(earlier.url)).status, 403);
+	await an.refused("400 invalid unknown_field", toField, fileForm("a", "a"));
+	await an.refused("404 not_found missing", `DELETE /attachments/${earlier.id}`);
+	await an.refused(
+		"404 not_found missing",
+		`POST /cards/${(await addCard()).id}/attachments/copies`,
+		{
+			attachment_ids: [quote.id],
+		},
+	);
+	assert.equal((await owner.list(`/cards/${card.id}/attachments`)).length, 2);
+});
+
+test("a copy fills the same field, is made once, and outlasts its original", async () => {
+	const { owner, board, upload, addCard, stored } = await shopWithCard({
+		fields: [{ label: "Drawing", type: "file" }],
+	});
+	const fieldId = board.fields[0].id;
+	const original = await owner.call(`${upload}?field_id=${fieldId}`, fileForm("a.pdf", "plan"));
+	const repeat = await addCard();
+	const copyOver = () =>
+		owner.call(`POST /cards/${repeat.id}/attachments/copies`, { attachment_ids: [original.id] });
+
+	await copyOver();
+	const { items } = await copyOver();
+	assert.deepEqual((await owner.call(`GET /cards/${repeat.id}`)).values, {
+		[fieldId]: items[0].id,
+	});
+	assert.equal(items.length, 1);
+
+	await owner.call(`DELETE /attachments/${original.id}`);
+	assert.equal(await (await fetch(items[0].url)).text(), "plan");
+	await owner.call(`DELETE /attachments/${items[0].id}`);
+	assert.deepEqual(await stored(), []);
 });

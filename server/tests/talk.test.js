@@ -41,7 +41,7 @@ test("a mention gives no access, and its notice carries the number only", async 
 	const card = await addCard({ title: "Secret gate" });
 	await owner.comment(card, "@an secret plans");
 	const seen = [await an.list("/notices"), await hears.drain()];
-	assert.equal(seen[0][0].text, "You were mentioned on order #1");
+	assert.equal(seen[0][0].text, "Olga Owner mentioned you on order #1");
 	assert.doesNotMatch(JSON.stringify(seen), /secret/i);
 	await an.refused("403 no_access card_hidden", `GET /cards/${card.id}/comments`);
 });
@@ -93,4 +93,15 @@ test("a private message is live, counted, marked read, and hidden from admins", 
 	await bao.call(`POST /threads/${thread.id}/read`);
 	assert.equal((await bao.call("GET /notices")).unread, 0);
 	assert.ok((await an.list(`/threads/${thread.id}/messages`))[0].read_at);
+});
+
+test("a hyphenated name calls that person and no other", async () => {
+	const { owner, addCard, hire } = await openShop(server, { pro: true });
+	const [, jeanLuc, zoe] = await Promise.all(
+		["Jean", "Jean-Luc", "Zoë-Marie"].map((name) => hire(name)),
+	);
+
+	const { mentions } = await owner.comment(await addCard(), "@Jean-Luc and @Zoë-Marie, look");
+
+	assert.deepEqual(mentions.sort(), [jeanLuc.id, zoe.id].sort());
 });

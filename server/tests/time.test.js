@@ -117,3 +117,96 @@ test("a corrected timer keeps its start, and corrected hours keep their end", as
 	assert.deepEqual(await correct(timer), ["2026-03-31T12:00:00.000Z", "2026-03-31T14:00:00.000Z"]);
 	assert.deepEqual(await correct(typed), ["2026-04-01T06:00:00.000Z", "2026-04-01T08:00:00.000Z"]);
 });
+
+test("whoever's timer is stopped by someone else is told", async () => {
+	const { owner, an, card, cut, weld } = await shopWithTimer();
+	const told = async () =>
+		(await an.list("/notices"))
+			.filter(({ kind }) => kind === "timer_stopped")
+			.map(({ text }) => text);
+
+	await an.call(`DELETE /cards/${card.id}/timer`);
+	assert.deepEqual(await told(), []);
+
+	await an.call(`POST /cards/${card.id}/timer`);
+	server.advance(25 * MINUTE);
+	await owner.move(card, cut, weld);
+	assert.deepEqual(await told(), ["Your timer on order #1 was stopped after 25 min"]);
+});
+
+test("a board shows whose timer runs, also while two people swap orders", async () => {
+	const { owner, an, board, card, addCard } = await shopWithTimer();
+	const other = await addCard();
+	const timing = async () =>
+		(await owner.call(`GET /boards/${board.id}`)).cards
+			.sort((a, b) => a.number - b.number)
+			.map((each) => each.timing_ids);
+	const start = (person, { id }) => person.call(`POST /cards/${id}/timer`);
+	assert.deepEqual(await timing(), [[an.id], []]);
+
+	for (let round = 0; round < 10; round++) {
+		await Promise.all([start(an, card), start(owner, other)]);
+		await Promise.all([start(an, other), start(owner, card)]);
+	}
+	assert.deepEqual(await timing(), [[owner.id], [an.id]]);
+
+	await an.call(`DELETE /cards/${other.id}/timer`);
+	assert.deepEqual(await timing(), [[owner.id], []]);
+});
+
+test("Start takes an unheld order once, and never from a colleague or in another stage", async () => {
+	const { owner, cut, weld, addCard, hire } = await openShop(server);
+	const workers = [
+		await hire("An", { stages: [cut, weld] }),
+		await hire("Bảo", { stages: [cut, weld] }),
+	];
+	const card = await addCard();
+	const start = [`POST /cards/${card.id}/timer`, { take_in_stage_id: cut.id }];
+
+	const replies = await Promise.all(workers.map((worker) => worker.attempt(...start)));
+	const [winner, loser] = replies[0].status === 200 ? workers : workers.toReversed();
+	const { message } = await loser.refused("409 stale taken_meanwhile", ...start);
+	assert.equal(message, `${winner.name} has just taken this order`);
+
+	await winner.call(...start);
+	assert.equal((await owner.call(`GET /cards/${card.id}`)).holder_id, winner.id);
+	assert.deepEqual(await logged(owner, card), [[cut.id, "running"]]);
+
+	await winner.move(card, cut, weld);
+	await loser.refused("409 stale moved_meanwhile", ...start);
+});
+
+test("an entry moves to another day, and to a stage that takes its author's hours", async () => {
+	const { owner, an, card, cut, weld, paint, timer } = await shopWithTimer();
+	server.advance(HOUR);
+	await owner.move(card, cut, weld);
+	const correct = `PATCH /time-logs/${timer.id}`;
+
+	const dated = await an.call(correct, { ended_at: "2026-02-27T15:00:00Z" });
+	assert.deepEqual([dated.started_at, dated.minutes], ["2026-02-27T14:00:00.000Z", 60]);
+
+	await an.refused("403 no_access card_hidden", correct, { stage_id: paint.id });
+	await owner.refused("400 invalid unknown_stage", correct, { stage_id: randomUUID() });
+	assert.deepEqual(await owner.call(correct, { stage_id: weld.id }), {
+		...dated,
+		stage_id: weld.id,
+	});
+});
+
+test("an order that was handed on is offered for hours, by its number and one's own stages", async () => {
+	const { owner, an, card, path, cut, weld, paint, hire } = await shopWithTimer();
+	const painter = await hire("Bảo", { stages: [paint] });
+	await an.move(card, cut, weld);
+	await owner.move(card, weld, paint);
+
+	assert.deepEqual(await an.list(`${path}/handed-on`), [
+		{
+			card_id: card.id,
+			card_number: 1,
+			title: null,
+			stage_id: cut.id,
+			stages: [{ id: cut.id, name: "Cut" }],
+		},
+	]);
+	assert.deepEqual(await painter.list(`${path}/handed-on`), []);
+});

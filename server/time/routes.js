@@ -1,18 +1,19 @@
 import * as z from "zod";
 import { id, instant } from "../../rules/inputs/basics.js";
-import { timeCorrectionInput, timeLogInput } from "../../rules/inputs/cards.js";
+import { timeCorrectionInput, timeLogInput, timerInput } from "../../rules/inputs/contributions.js";
 import { sql } from "../database/sql.js";
 import { page, PAGE_SIZE, pageQuery, wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
-import { timeLogShape } from "./shapes.js";
+import { handedOnShape, ownTimeLogShape, timeLogShape } from "./shapes.js";
 
 export function timeRoutes(route) {
 	const gives = timeLogShape;
 
 	route(
 		"POST /cards/:id/timer",
-		{ summary: "Start the user's timer, which stops their other one", gives },
-		({ db, params }) => db.json(sql`select app.start_timer(${params.id})`),
+		{ summary: "Start the user's timer, which stops their other one", body: timerInput, gives },
+		({ db, params, body }) =>
+			db.json(sql`select app.start_timer(${params.id}, ${body.take_in_stage_id})`),
 	);
 
 	route(
@@ -57,24 +58,38 @@ export function timeRoutes(route) {
 		{
 			summary: "The user's own entries, newest first",
 			query: pageQuery,
-			gives: shapes.list(gives.extend({ title: shapes.text.nullable() })),
+			gives: shapes.list(ownTimeLogShape),
 		},
 		async ({ db, params, query }) =>
 			page(
-				await db.value(sql`
-					select to_json(array(
-						select app.time_log_json(t)::jsonb
-							|| jsonb_build_object('title', (select title from cards where id = t.card_id))
-						from time_logs t
-						where user_id = request.user_id() and workshop_id = w and arrival < ${query.cursor}
-						order by arrival desc limit ${PAGE_SIZE + 1}))
-					from app.require_role(${params.id}, 'member') w`),
+				await db.value(
+					sql`select app.own_time_logs(${params.id}, ${query.cursor}, ${PAGE_SIZE + 1})`,
+				),
 			),
+	);
+
+	route(
+		"GET /workshops/:id/handed-on",
+		{
+			summary:
+				"The cards that left the user's hands in the last two weeks, which still take their hours",
+			gives: shapes.list(handedOnShape),
+		},
+		async ({ db, params }) => wholeList(await db.json(sql`select app.handed_on(${params.id})`)),
 	);
 
 	route(
 		"PATCH /time-logs/:id",
 		{ summary: "Correct an entry (its author, or an admin)", body: timeCorrectionInput, gives },
-		({ db, params, body }) => db.json(sql`select app.correct_time(${params.id}, ${body.minutes})`),
+		({ db, params, body }) =>
+			db.json(
+				sql`select app.correct_time(${params.id}, ${body.minutes}, ${body.stage_id}, ${body.ended_at})`,
+			),
+	);
+
+	route(
+		"DELETE /time-logs/:id",
+		{ summary: "Remove an entry (its author, or an admin)" },
+		({ db, params }) => db.json(sql`select app.remove_time(${params.id})`),
 	);
 }

@@ -1,6 +1,6 @@
-import { count, flag, id, instant, named } from "../http/shapes.js";
+import { array, count, flag, id, instant, named, object, text } from "../http/shapes.js";
 
-export const timeLogShape = named("TimeLog", {
+const entry = {
 	id,
 	workshop_id: id,
 	card_id: id,
@@ -12,4 +12,17 @@ export const timeLogShape = named("TimeLog", {
 	minutes: count,
 	flagged: flag,
 	arrival: count,
-});
+};
+
+const cardForHours = {
+	card_id: id,
+	card_number: count,
+	title: text.nullable().describe("Null once the card is out of sight"),
+	stages: array(object({ id, name: text })).describe("Those that take the user's hours"),
+};
+
+export const timeLogShape = named("TimeLog", entry);
+
+export const ownTimeLogShape = named("OwnTimeLog", { ...entry, ...cardForHours });
+
+export const handedOnShape = named("HandedOn", { ...cardForHours, stage_id: id });

@@ -11,6 +11,11 @@ export const ROUTES = {
 		...onCard(["an"], () => ({ body: "Classified" })),
 		comment_id: (shop) => shop.comment.id,
 	},
+	"DELETE /cards/:id/comments/:comment_id": {
+		...onCard(READERS),
+		comment_id: (shop) => shop.comment.id,
+		spoils: true,
+	},
 	"GET /workshops/:id/threads": inWorkshop(MEMBERS),
 	"POST /workshops/:id/threads": inWorkshop(MEMBERS, (shop, caller) => ({
 		user_id: (caller === shop.bao ? shop.an : shop.bao).id,
@@ -23,6 +28,7 @@ export const ROUTES = {
 export const EVENTS = {
 	"comment.new": READERS,
 	"comment.changed": READERS,
+	"comment.removed": READERS,
 	"dm.new": TALKERS,
 	"dm.read": TALKERS,
 };

@@ -11,6 +11,8 @@ export const ROUTES = {
 		minutes: 5,
 	})),
 	"GET /workshops/:id/my-time-logs": inWorkshop(MEMBERS),
+	"GET /workshops/:id/handed-on": inWorkshop(MEMBERS),
+	"DELETE /time-logs/:id": { who: READERS, id: (shop) => shop.entry.id, spoils: true },
 	"PATCH /time-logs/:id": {
 		who: READERS,
 		id: (shop) => shop.entry.id,
@@ -20,4 +22,5 @@ export const ROUTES = {
 
 export const EVENTS = {
 	"time.changed": READERS,
+	"time.removed": READERS,
 };
