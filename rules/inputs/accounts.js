@@ -47,6 +47,8 @@ export const changePasswordInput = z.object({ password, new_password: newPasswor
 
 export const resetPasswordInput = z.object({ token, new_password: newPassword });
 
+export const claimInput = z.object({ token, email, password: newPassword });
+
 export const profileInput = z
 	.object({
 		display_name: requiredText(LIMITS.name),

@@ -9,7 +9,8 @@ import { calendarInput } from "./calendar.js";
 
 const name = requiredText(LIMITS.name);
 const role = z.enum(["admin", "member"]);
-const stageIds = z.array(id).max(5_000);
+
+export const stageIds = z.array(id).max(5_000);
 
 export const workshopInput = z.object({ id: id.optional(), name, time_zone: requiredText(64) });
 

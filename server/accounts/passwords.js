@@ -2,7 +2,7 @@ import { hash, verify } from "@node-rs/argon2";
 import { sql } from "../database/sql.js";
 import { Refusal } from "../errors.js";
 import { hashToken } from "../tokens.js";
-import { endOtherSessions } from "./sessions.js";
+import { endOtherSessions, requireOwnDevice } from "./sessions.js";
 
 const WRONG_PASSWORDS_ALLOWED = 10;
 
@@ -32,6 +32,8 @@ export async function isRightPassword(db, passwordHash, password, guesser) {
 }
 
 export async function confirmPassword(db, password) {
+	await requireOwnDevice(db);
+
 	const credentials = await db.value(
 		sql`select to_json(c) from credentials c where user_id = request.user_id()`,
 	);

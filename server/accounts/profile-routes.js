@@ -5,7 +5,7 @@ import { timeLogShape } from "../time/shapes.js";
 import { workshopShape } from "../workshops/shapes.js";
 import { readOwnWorkshops } from "../workshops/workshops.js";
 import { confirmPassword } from "./passwords.js";
-import { renewSession } from "./sessions.js";
+import { renewSession, requireOwnDevice } from "./sessions.js";
 import { userShape } from "./shapes.js";
 
 export function profileRoutes(route, { settings }) {
@@ -47,6 +47,8 @@ export function profileRoutes(route, { settings }) {
 		},
 		({ db, body }) =>
 			db.transaction(async (tx) => {
+				await requireOwnDevice(tx);
+
 				await tx.json(sql`
 					update users set display_name = coalesce(${body.display_name}, display_name),
 						muted_kinds = coalesce(${body.muted_kinds}, muted_kinds)

@@ -13,6 +13,9 @@ export async function issueToken(db, purpose) {
 	return token;
 }
 
+/** Whatever changes an account starts with this. */
+export const requireOwnDevice = (db) => db.json(sql`select app.require_own_device()`);
+
 export const openSession = async (tx) => ({
 	token: await issueToken(tx, "session"),
 	user: await tx.value(sql`select app.user_json()`),

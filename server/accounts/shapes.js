@@ -4,7 +4,7 @@ import { array, flag, id, named, object, text } from "../http/shapes.js";
 
 export const userShape = named("User", {
 	id,
-	email: text,
+	email: text.nullable().describe("Null for a worker who signs in on stations only"),
 	display_name: text,
 	totp_enabled: flag,
 	muted_kinds: array(z.enum(NOTICE_KINDS)),

@@ -5,7 +5,7 @@ import { sql } from "../database/sql.js";
 import { Refusal } from "../errors.js";
 import { hashToken } from "../tokens.js";
 import { readCredentials } from "./passwords.js";
-import { endSession, holdChallengesUntil, openSession } from "./sessions.js";
+import { endSession, holdChallengesUntil, openSession, requireOwnDevice } from "./sessions.js";
 
 const WRONG_CODES_TO_LOCK = 5;
 const LOCK_TIME = 15 * MINUTE;
@@ -23,6 +23,8 @@ export function stepOf(secret, code, now) {
 
 export const enableTwoFactor = (db, code, now) =>
 	db.transaction(async (tx) => {
+		await requireOwnDevice(tx);
+
 		const credentials = await readCredentials(tx);
 		if (credentials.totp_enabled) throw new Refusal("two_factor_on");
 		return code === undefined ? offerSecret(tx) : confirmSecret(tx, credentials, code, now);

@@ -13,6 +13,8 @@ export const memberShape = named("Member", {
 	active: flag,
 	joined_at: instant,
 	stage_ids: ids,
+	has_pin: flag,
+	station_only: flag.describe("A worker with no email"),
 	email: text.nullish().describe("For admins"),
 	held_count: count.optional().describe("Open orders held, of those that the caller can see"),
 });

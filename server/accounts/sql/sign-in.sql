@@ -25,7 +25,7 @@ begin
 	return (
 		select json_build_object(
 			'id', u.id, 'email', u.email, 'display_name', u.display_name, 'muted_kinds', u.muted_kinds,
-			'totp_enabled', (select totp_enabled from credentials where user_id = u.id),
+			'totp_enabled', exists (select from credentials where user_id = u.id and totp_enabled),
 			'push_tokens', array(select distinct token from push_tokens where user_id = u.id))
 		from users u where u.id = request.user_id());
 end $$;
@@ -35,6 +35,8 @@ create function app.renew_session(p_token_hash text, lifetime interval) returns 
 language plpgsql as $$
 begin
 	if current_setting('transaction_read_only')::boolean then return; end if;
+
 	update sessions set expires_at = request.now() + lifetime
-	where token_hash = p_token_hash and expires_at < request.now() + lifetime - interval '24 hours';
+	where token_hash = p_token_hash and station_id is null
+		and expires_at < request.now() + lifetime - interval '24 hours';
 end $$;

@@ -68,9 +68,10 @@ declare
 	i invites;
 	m memberships;
 begin
+	perform app.require_own_device();
 	perform app.lock_workshop((app.usable_invite(p_token_hash)).workshop_id);
 	i := app.usable_invite(p_token_hash);
-	if i.email <> (select email from users where id = request.user_id()) then
+	if i.email is distinct from (select email from users where id = request.user_id()) then
 		perform app.refuse('invite_wrong_address', jsonb_build_object('email', i.email));
 	end if;
 	update invites set accepted_at = request.now() where id = i.id;

@@ -39,6 +39,7 @@ declare
 	m memberships := app.claim_member(p_id, 'member');
 	is_leaving boolean := m.user_id = request.user_id();
 begin
+	perform app.require_own_device();
 	if not is_leaving then perform app.require_role(m.workshop_id, 'admin'); end if;
 	if m.role = 'owner' then perform app.refuse('owner_stays'); end if;
 
@@ -61,6 +62,9 @@ begin
 	update memberships set active = false, role = 'member' where id = p_id returning * into m;
 	perform app.require_members(m.workshop_id, array[successor]);
 	perform app.set_stage_access(m, '{}');
+	perform app.shut_out_of_stations(m);
+	delete from sessions where user_id = m.user_id and purpose = 'claim';
+
 	perform app.stop_stranded_timers(m.workshop_id);
 	perform app.pass_work_on(m, successor);
 

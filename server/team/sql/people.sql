@@ -19,8 +19,10 @@ create function app.member_json(m memberships) returns setof jsonb language sql 
 	select jsonb_build_object(
 		'id', m.id, 'workshop_id', m.workshop_id, 'user_id', m.user_id, 'role', m.role,
 		'handle', m.handle, 'active', m.active, 'joined_at', app.iso(m.joined_at),
-		'display_name', (select display_name from users where id = m.user_id),
+		'display_name', u.display_name, 'station_only', u.email is null,
+		'has_pin', exists (select from pins where membership_id = m.id),
 		'stage_ids', array(select stage_id from stage_access where membership_id = m.id))
+	from users u where u.id = m.user_id
 $$;
 
 create function app.announce_member(p_membership uuid) returns jsonb language plpgsql as $$
@@ -66,7 +68,9 @@ language plpgsql security definer as $$
 declare
 	changed uuid;
 begin
+	perform app.require_own_device();
 	perform app.claim_workshop(p_workshop, 'member');
+
 	update memberships set handle = p_handle
 	where workshop_id = p_workshop and user_id = request.user_id() returning id into changed;
 	return app.announce_member(changed);

@@ -6,8 +6,11 @@ declare
 	held member_role;
 begin
 	select role into held from memberships
-	where user_id = request.user_id() and workshop_id = p_workshop and active;
+	where user_id = request.user_id() and workshop_id = p_workshop and active
+		and coalesce(workshop_id = request.station_workshop_id(), true);
 	if not found then perform app.refuse_unseen('workshop', p_workshop); end if;
+
+	if needed <> 'member' and held <= needed then perform app.require_own_device(); end if;
 	if held > needed then
 		perform app.refuse(case needed when 'owner' then 'owner_only' else 'admins_only' end);
 	end if;
@@ -41,6 +44,8 @@ end $$;
 create function app.create_workshop(p_id uuid, p_name text, p_time_zone text, p_handle text)
 returns json language plpgsql security definer as $$
 begin
+	perform app.require_own_device();
+
 	insert into workshops (id, name, time_zone, trial_ends_at)
 	values (p_id, p_name, p_time_zone, request.now() + app.trial_length())
 	on conflict (id) do nothing;
