@@ -82,15 +82,15 @@ test("hours are typed with a decimal comma", async () => {
 test("a new order gets its deadline from the picker", async () => {
 	openApp(`boards/${shop.board.id}/new-order`);
 	await type("Title", "Fire pit");
+	await press(/^Stages and deadlines/);
 	await press(/^Weld deadline/);
-	await press(/^Pick a day/);
 	// The calendar draws its month once it has been measured.
 	const layout = { x: 0, y: 0, width: 360, height: 400 };
 	for (const view of screen.root.findAll(({ type, props }) => type === "View" && props.onLayout))
 		fireEvent(view, "layout", { nativeEvent: { layout }, persist() {} });
 	await screen.findAllByText("28");
 	expect(looseText()).toEqual([]);
-	await press("Tomorrow");
+	await press(/^(Tomorrow|Next working day)$/);
 	await press("15:00");
 	await press(/Set deadline/);
 	await press("Save order");

@@ -24,6 +24,9 @@ export async function signUp(user, name, email, password) {
 
 /** In an order's form. */
 export async function setDeadline(user, stage, day, hour) {
+	const plan = user.byId("plan");
+	if ((await plan.getAttribute("aria-expanded")) === "false") await plan.click();
+
 	await user.press(new RegExp(`^${stage} deadline`));
 	await user.press(day);
 	if (hour) await user.press(hour);
