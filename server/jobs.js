@@ -3,11 +3,13 @@ import { finishInterruptedWork } from "./backups/closing.js";
 import { backUpDueWorkshops } from "./backups/schedule.js";
 import { finishSweeps } from "./boards/sweeps.js";
 import { clearExpired } from "./clearing/clear-expired.js";
+import { deleteRemovedFiles } from "./files/removal.js";
 import { sendDueReminders } from "./notices/reminders.js";
 
 // Each is safe to run on several servers at once, and none waits for another.
 const JOBS = {
 	reminders: sendDueReminders,
+	removals: deleteRemovedFiles,
 	backups: backUpDueWorkshops,
 	recovery: finishInterruptedWork,
 	sweeps: finishSweeps,

@@ -31,6 +31,11 @@ const join = (page, older) => ({
 	wasExtended: true,
 });
 
+export const withoutItem = (list, id) => ({
+	...list,
+	items: list.items.filter((item) => item.id !== id),
+});
+
 /** `list` with `item` in it, in place of an earlier copy. */
 export function withItem(list, item) {
 	const isKnown = list.items.some(({ id }) => id === item.id);

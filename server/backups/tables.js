@@ -54,6 +54,7 @@ export const TABLES = [
 	ofCards("time_logs"),
 	ofCards("comments"),
 	ofCards("attachments"),
+	ofCards("removals"),
 	{ name: "direct_threads", where: OF_WORKSHOP },
 	inPages("direct_messages", `thread_id = any (array(${THREADS}))`),
 	inPages("notices", `${OF_WORKSHOP} and user_id = any (array${PEOPLE})`),

@@ -11,6 +11,8 @@ export async function catchUp(db, workshopId) {
 			select count(app.record_earlier_moves(id)) from cards
 			where workshop_id = ${workshopId} and number > ${after} and number <= ${upTo}`);
 
+		await db.json(sql`select app.tie_files_to_fields(${workshopId}, ${after}, ${upTo})`);
+
 		// Writing a card makes its trigger derive the summary.
 		await db.json(sql`
 			update cards set version = version

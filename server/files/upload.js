@@ -14,9 +14,7 @@ const LONGEST_SILENCE = 30_000;
 /** The file reaches storage only once it is whole, and the database only once it is stored. */
 export async function receiveUpload(request, services) {
 	const { db, params, headers } = request;
-	const workshopId = await db.value(
-		sql`select to_json((app.visible_card(${params.id})).workshop_id)`,
-	);
+	const workshopId = await db.value(sql`select to_json(app.upload_workshop_id(${params.id}))`);
 
 	const size = Number(headers["content-length"] ?? LARGEST_REQUEST);
 	if (size > LARGEST_REQUEST) throw new Refusal("file_too_large");

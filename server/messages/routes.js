@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { id } from "../../rules/inputs/basics.js";
-import { messageInput } from "../../rules/inputs/cards.js";
+import { messageInput } from "../../rules/inputs/contributions.js";
 import { sql } from "../database/sql.js";
 import { page, PAGE_SIZE, pageQuery, wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";

@@ -61,12 +61,13 @@ end $$;
 
 create function app.card_signs(p_card uuid)
 returns table (timing_ids uuid[], has_files boolean, has_comments boolean)
-language sql stable as $$
-	select
+language plpgsql stable as $$
+begin
+	return query select
 		array(select user_id from time_logs where card_id = p_card and ended_at is null order by 1),
-		exists (select from attachments where card_id = p_card),
-		exists (select from comments where card_id = p_card)
-$$;
+		exists (select from attachments a where card_id = p_card and app.is_shared_file(a)),
+		exists (select from comments where card_id = p_card);
+end $$;
 
 -- For after a timer, file or comment has come or gone. It does nothing where no sign has turned.
 create function app.refresh_card(c cards) returns void language plpgsql as $$

@@ -28,6 +28,8 @@ export async function openBusyShop(server, options) {
 			{ stage_id: weld.id, due_at: "2020-01-02T00:00:00Z" },
 		],
 	});
+	const mistake = await an.comment(card, "Wrong order");
+	await an.call(`DELETE /cards/${card.id}/comments/${mistake.id}`);
 	const thread = await an.call(`POST ${path}/threads`, { user_id: admin.id });
 	await an.call(`POST /threads/${thread.id}/messages`, { id: randomUUID(), body: "Private word" });
 	await an.call("POST /me/push-token", { token: "phone" });
