@@ -30,6 +30,8 @@ const ON_CARD = [
 /** What each live event does to the stores, in order. */
 const LIVE_EVENTS = {
 	connect: [catchUp],
+	// A station gets this in place of an event that may not be for a shared device.
+	refresh: [catchUp],
 	disconnect: [() => apiSettings.onReachable(false)],
 
 	"card.created": ON_CARD,

@@ -17,6 +17,7 @@ import { messageRoutes } from "../messages/routes.js";
 import { noticeRoutes } from "../notices/routes.js";
 import { serverRoutes } from "../operator/routes.js";
 import { planRoutes } from "../plans/routes.js";
+import { stationRoutes } from "../stations/routes.js";
 import { teamRoutes } from "../team/routes.js";
 import { timeRoutes } from "../time/routes.js";
 import { workshopRoutes } from "../workshops/routes.js";
@@ -31,6 +32,7 @@ const SUBJECTS = {
 	Workshops: workshopRoutes,
 	Plans: planRoutes,
 	Team: teamRoutes,
+	Stations: stationRoutes,
 	Boards: boardRoutes,
 	Cards: cardRoutes,
 	Comments: commentRoutes,

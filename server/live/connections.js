@@ -4,6 +4,7 @@ import { MINUTE } from "../../rules/time.js";
 import { sql } from "../database/sql.js";
 import { Refusal, refusalOf } from "../errors.js";
 import { asRefusal } from "../http/failures.js";
+import { stationRoom } from "../stations/events.js";
 import { hashToken } from "../tokens.js";
 import { scopeRoom, sessionRoom, userRoom } from "./live.js";
 
@@ -18,9 +19,9 @@ export function acceptConnections(httpServer, { live, database, log, now }) {
 		const { token } = socket.handshake.auth;
 		socket.data.tokenHash = typeof token === "string" && hashToken(token);
 		try {
-			socket.data.userId = await database
+			[socket.data.userId, socket.data.stationWorkshopId] = await database
 				.asSession(socket.data.tokenHash)
-				.value(sql`select to_json(request.user_id())`);
+				.value(sql`select json_build_array(request.user_id(), request.station_workshop_id())`);
 			next();
 		} catch (error) {
 			const { body } = asRefusal(error, log);
@@ -29,10 +30,16 @@ export function acceptConnections(httpServer, { live, database, log, now }) {
 	});
 
 	live.io.on("connection", (socket) => {
-		const { userId, tokenHash } = socket.data;
+		const { userId, stationWorkshopId, tokenHash } = socket.data;
 		const db = database.asSession(tokenHash);
 		const allowance = { minute: 0, used: 0 };
-		socket.join([userRoom(userId), sessionRoom(tokenHash)]);
+
+		socket.join(sessionRoom(tokenHash));
+		socket.join(
+			stationWorkshopId
+				? [stationRoom(userId), stationRoom(userId, stationWorkshopId)]
+				: userRoom(userId),
+		);
 
 		socket.on("join", async (input, acknowledge) => {
 			const answer = typeof acknowledge === "function" ? acknowledge : () => {};

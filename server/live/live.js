@@ -1,4 +1,5 @@
 import { Server } from "socket.io";
+import { emitWithCare } from "../stations/events.js";
 
 // Every room belongs to one user. The database names an event's readers as it happens, so sitting
 // in a room gives nobody a thing that they may no longer read.
@@ -24,7 +25,7 @@ export function createLive() {
 				const rooms = scopes.length
 					? scopes.flatMap((scopeId) => readers.map((userId) => scopeRoom(scopeId, userId)))
 					: readers.map(userRoom);
-				io.local.to(rooms).emit(name, payload);
+				emitWithCare(io.local, rooms, readers, name, payload);
 				if (name === "access.changed" && payload.removed) {
 					actions.disconnect(readers.map((userId) => scopeRoom(payload.workshop_id, userId)));
 				}

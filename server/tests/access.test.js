@@ -66,7 +66,7 @@ test("every route is in the table", () => {
 	);
 });
 
-for (const [signature, { who, answers, spoils }] of Object.entries(ROUTES)) {
+for (const [signature, { who, bearer, answers, spoils }] of Object.entries(ROUTES)) {
 	test(`${signature} lets through ${who.join(", ") || "only the invited"}`, async () => {
 		const refusedFirst = CALLERS.toSorted((a, b) => who.includes(a) - who.includes(b));
 		for (const name of refusedFirst) {
@@ -79,7 +79,7 @@ for (const [signature, { who, answers, spoils }] of Object.entries(ROUTES)) {
 				assert.equal(body?.reason ?? status, answers ?? 200, `${name}: ${body?.message}`);
 				world.spoiled = spoils;
 			} else {
-				assert.equal(status, name === "signedOut" ? 401 : 403, name);
+				assert.equal(status, name === "signedOut" || bearer ? 401 : 403, name);
 			}
 			assertNoLeak(name, body);
 			await assertEventsReachedOnlyReaders(status !== 200);

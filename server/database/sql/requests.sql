@@ -27,18 +27,25 @@ begin
 	return current_setting('request.token_hash', true);
 end $$;
 
+-- For a session on a station, it also confines the transaction to that station's workshop.
 create function app.session_user_id(p_token_hash text, p_purpose text) returns uuid
 language plpgsql security definer as $$
 declare
 	found_id uuid;
+	station uuid;
 begin
-	select user_id into found_id from sessions
+	select user_id, station_id into found_id, station from sessions
 	where token_hash = p_token_hash and purpose = p_purpose and expires_at > request.now();
 	if not found then
 		perform app.refuse(case p_purpose
 			when 'challenge' then 'challenge_expired'
-			when 'reset' then 'reset_link_expired'
-			else 'signed_out' end);
+			when 'session' then 'signed_out'
+			else 'reset_link_expired' end);
+	end if;
+
+	if station is not null then
+		perform set_config('request.station_workshop_id',
+			(select workshop_id::text from stations where id = station), true);
 	end if;
 	perform app.require_open_workshops(found_id);
 	return found_id;

@@ -18,6 +18,7 @@ create function app.own_thread(p_id uuid) returns direct_threads language plpgsq
 declare
 	t direct_threads;
 begin
+	perform app.require_own_device();
 	select * into t from direct_threads where id = p_id
 		and request.user_id() in (member_a, member_b) and workshop_id = any (request.workshop_ids());
 	if not found then perform app.refuse_unseen('thread', p_id); end if;
@@ -30,6 +31,7 @@ declare
 	t direct_threads;
 begin
 	perform app.require_role(p_workshop, 'member');
+	perform app.require_own_device();
 	perform app.require_members(p_workshop, array[p_user]);
 	if p_user = request.user_id() then perform app.refuse('message_to_self'); end if;
 	insert into direct_threads (workshop_id, member_a, member_b)

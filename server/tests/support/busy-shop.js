@@ -33,6 +33,8 @@ export async function openBusyShop(server, options) {
 	const thread = await an.call(`POST ${path}/threads`, { user_id: admin.id });
 	await an.call(`POST /threads/${thread.id}/messages`, { id: randomUUID(), body: "Private word" });
 	await an.call("POST /me/push-token", { token: "phone" });
+	const pin = "0042";
+	await an.call(`PUT /members/${an.membership.id}/pin`, { pin });
 	return {
 		...shop,
 		board,
@@ -41,6 +43,8 @@ export async function openBusyShop(server, options) {
 		bao,
 		card,
 		thread,
+		pin,
+		station: await owner.call(`POST ${path}/stations`, { name: "Saw" }),
 		pending: await shop.invite(`${randomUUID()}@example.com`),
 		comment: await an.comment(card, "Classified remark for @ada"),
 		entry: await an.call(`POST /cards/${card.id}/time-logs`, {
