@@ -11,6 +11,7 @@ export const cardService = {
 	postpone: (id, steps) => http.post(`/cards/${id}/postponements`, { steps }),
 	hold: (id, reason) => http.post(`/cards/${id}/hold`, { reason }),
 	liftHold: (id) => http.delete(`/cards/${id}/hold`),
+	changeMany: (workshopId, input) => http.post(`/workshops/${workshopId}/bulk-changes`, input),
 	history: (id) => http.get(`/cards/${id}/history`),
 	listOpen: (workshopId) => http.get(`/workshops/${workshopId}/open-cards`),
 	search: (workshopId, q, cursor) => http.get(`/workshops/${workshopId}/search`, { q, cursor }),

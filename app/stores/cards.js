@@ -36,6 +36,15 @@ export const holdCard = (card, reason) => save(card, cardService.hold(card.id, r
 
 export const liftHold = (card) => save(card, cardService.liftHold(card.id));
 
+/** One change to many cards, as the user saw them. The same `id` makes it once. */
+export async function changeCards(workshopId, id, seen, change) {
+	const versions = seen.map((card) => ({ id: card.id, version: card.version }));
+	const result = await cardService.changeMany(workshopId, { id, cards: versions, change });
+
+	result.changed.forEach(applyCardEvent);
+	return result;
+}
+
 const save = (card, request) =>
 	request.then(applySaved, (error) => {
 		if (error.code === "stale") cards.invalidate(card.id);

@@ -49,6 +49,32 @@ export const postponementInput = z.object({
 		.superRefine(distinct("stage_id", "duplicate_entry")),
 });
 
+const bulkChange = z.discriminatedUnion("kind", [
+	z.object({ kind: z.literal("holder"), holder_id: id.nullable() }),
+	z.object({
+		kind: z.literal("postpone"),
+		amount: z.int().min(1).max(999),
+		unit: z.enum(["hours", "days"]),
+	}),
+	z.object({
+		kind: z.literal("move"),
+		to_stage_id: id.nullish().describe("Left out: each order's next stage. Null: done"),
+		reason: moveInput.shape.reason,
+	}),
+	z.object({ kind: z.literal("hold"), reason: holdInput.shape.reason.nullable() }),
+	z.object({ kind: z.literal("cancel") }),
+]);
+
+export const bulkChangeInput = z.object({
+	id,
+	change: bulkChange,
+	cards: z
+		.array(z.object({ id, version }))
+		.min(1, "required")
+		.max(LIMITS.cardsAtOnce)
+		.superRefine(distinct("id", "duplicate_entry")),
+});
+
 export const messageBody = z.object({ body: requiredText(LIMITS.message) });
 
 export const messageInput = messageBody.extend({ id, created_at: instant.optional() });

@@ -14,10 +14,12 @@ export default {
 	},
 	stale: {
 		moved_meanwhile: "Someone else has just moved this order",
+		card_changed: "Someone else has just changed this order",
 		deadlines_changed: "Someone else has just changed this order's deadlines",
 	},
 	conflict: {
 		card_closed: "This order is already done or cancelled",
+		nothing_to_postpone: "This order has no deadline to postpone",
 		card_open: "This order is still open",
 		undo_expired: "A move can be undone for 5 minutes, while the order has not moved on",
 	},

@@ -50,13 +50,17 @@ function fillDeadlines(card, steps, { board, calendar, now }) {
 	const isOnBoard = board.stages.some(({ id }) => id === card.stage_id);
 	if (!card.promised_at || card.status !== "open" || !isOnBoard) return [];
 
-	return planDeadlines({
-		route: remainingRoute(board.stages, card.stage_id, card.skipped_stage_ids),
-		byHand: deadlinesByHand(card.schedule, steps),
-		promisedAt: card.promised_at,
-		now,
-		calendar,
-	}).map((step) => ({ ...step, filled: true }));
+	const route = remainingRoute(board.stages, card.stage_id, card.skipped_stage_ids);
+	const byHand = deadlinesByHand(card.schedule, steps);
+	const planned = planDeadlines({ route, byHand, promisedAt: card.promised_at, now, calendar });
+
+	// A stage that is now skipped loses what an earlier plan gave it.
+	const cleared = card.schedule
+		.filter(({ stage_id: id }) => id !== card.stage_id && card.skipped_stage_ids.includes(id))
+		.filter(({ stage_id: id }) => !byHand[id])
+		.map(({ stage_id }) => ({ stage_id, due_at: null }));
+
+	return [...planned, ...cleared].map((step) => ({ ...step, filled: true }));
 }
 
 /** A filled deadline that is sent back unchanged stays filled. */

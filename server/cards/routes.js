@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { id, text } from "../../rules/inputs/basics.js";
 import {
+	bulkChangeInput,
 	cardChangeInput,
 	cardInput,
 	holdInput,
@@ -11,9 +12,10 @@ import { LIMITS } from "../../rules/limits.js";
 import { sql } from "../database/sql.js";
 import { pageQuery, wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
+import { changeCards } from "./change-many.js";
 import { listFinished, searchCards } from "./find-cards.js";
 import { changeCard, createCard } from "./save-card.js";
-import { cardShape, eventShape, moveResultShape, summaryShape } from "./shapes.js";
+import { bulkResultShape, cardShape, eventShape, moveResultShape, summaryShape } from "./shapes.js";
 
 const listedCard = summaryShape.extend({
 	arrival: shapes.count.optional(),
@@ -48,6 +50,16 @@ export function cardRoutes(route) {
 		"GET /cards/:id/history",
 		{ summary: "All that has happened to an order, newest first", gives: shapes.list(eventShape) },
 		async ({ db, params }) => wholeList(await db.json(sql`select app.read_history(${params.id})`)),
+	);
+
+	route(
+		"POST /workshops/:id/bulk-changes",
+		{
+			summary: "Make one change to many cards, and list those refused. A repeated id makes it once",
+			body: bulkChangeInput,
+			gives: bulkResultShape,
+		},
+		({ db, params, body }) => changeCards(db, params.id, body),
 	);
 
 	delayRoutes(route);

@@ -50,6 +50,11 @@ export const moveResultShape = move.extend({
 	card: summaryShape.nullable().describe("Null once out of sight"),
 });
 
+export const bulkResultShape = object({
+	changed: array(object({ card_id: id, card: moveResultShape.shape.card })),
+	refused: array(object({ card_id: id, reason: text, message: text })),
+});
+
 export const cardShape = summaryShape
 	.extend({
 		workshop_id: id,

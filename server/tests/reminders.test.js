@@ -150,6 +150,57 @@ test("jobs running side by side, or after a crash halfway, send each notice once
 	assert.equal(new Set(notices.map(({ card_id }) => card_id)).size, 45);
 });
 
+test("reminders that a clock a year ahead used up come at their right times", async () => {
+	const { bao } = await shopWithDeadline(DAYS_BEFORE, at("18:00"));
+
+	for (const instant of [
+		"2027-03-05T12:00:00Z",
+		DAYS_BEFORE,
+		at("07:00"),
+		at("12:00"),
+		at("11:59"),
+	]) {
+		server.setTime(instant);
+		await runJob();
+	}
+
+	assert.deepEqual(
+		(await remindersOf(bao)).map(({ kind, created_at }) => [kind, created_at]),
+		[
+			["due_6h", at("12:00")],
+			["due_morning", at("07:00")],
+		],
+	);
+});
+
+test("a clock a year behind makes no reminder come twice", async () => {
+	const { bao } = await shopWithDeadline(at("10:00"), at("15:00"));
+
+	for (const instant of ["2025-03-10T10:00:00Z", at("10:05")]) {
+		server.setTime(instant);
+		await runJob();
+	}
+
+	assert.deepEqual(await kinds(bao), ["due_6h"]);
+});
+
+test("the job and a reordering of the stages never deadlock", async () => {
+	server.setTime(DAYS_BEFORE);
+	const { owner, board, cut, weld, paint, addCard } = await openShop(server, { zone: "UTC" });
+	const rounds = Array.from({ length: 10 }, (_, round) => Date.parse(at("20:00")) + round * MINUTE);
+	for (const dueAt of rounds.flatMap((instant) => Array(10).fill(toIso(instant)))) {
+		await addCard({ schedule: [{ stage_id: cut.id, due_at: dueAt }] });
+	}
+
+	for (const [round, dueAt] of rounds.entries()) {
+		server.setTime(dueAt - 6 * HOUR);
+		const stages = round % 2 ? [cut, weld, paint] : [cut, paint, weld];
+		await Promise.all([runJob(), owner.editBoard(board, { stages })]);
+	}
+
+	assert.equal((await owner.call("GET /notices")).unread, 200);
+});
+
 test("the job runs at start-up, and then on the clock's five minutes", async () => {
 	const { bao } = await shopWithDeadline(DAYS_BEFORE, at("18:00"));
 	server.setTime(at("08:00"));

@@ -1,11 +1,10 @@
--- Everyone who may read a card. The row policy on cards says the same from one user's side.
 create function app.card_readers(c cards) returns uuid[] language plpgsql stable as $$
 begin
 	return array(
 		select m.user_id from memberships m
-		where m.workshop_id = c.workshop_id and m.active and (
-			m.role <> 'member' or m.user_id = c.holder_id
-			or m.id = any (array(select membership_id from stage_access where stage_id = c.stage_id))));
+		left join stage_access a on a.membership_id = m.id and a.stage_id = c.stage_id
+		where m.workshop_id = c.workshop_id and m.active and request.sees_card(
+			m.role <> 'member', array[a.stage_id], m.user_id, c.stage_id, c.holder_id));
 end $$;
 
 create function app.works_in_stage(p_workshop uuid, p_stage uuid) returns boolean

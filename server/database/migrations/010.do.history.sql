@@ -7,6 +7,8 @@ create table card_events (
 	-- Null where it was none of the workshop's people, as in a restore.
 	by_user_id uuid,
 	at timestamptz not null default request.now(),
+	-- Set where the change was made to many orders at once, so that a repeat can be told.
+	batch_id uuid default nullif(current_setting('request.batch_id', true), '')::uuid,
 	-- A move's event has the arrival of its row in stage_moves.
 	arrival bigint not null default nextval('arrival_order'),
 	primary key (card_id, arrival)

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { ADMINS, inWorkshop, MEMBERS, onBoard, onCard, READERS, SIGNED_IN } from "../callers.js";
 import { moveInput } from "../client.js";
 
@@ -29,6 +30,14 @@ export const ROUTES = {
 		spoils: true,
 	},
 	"DELETE /cards/:id/hold": onCard(READERS),
+	"POST /workshops/:id/bulk-changes": {
+		...inWorkshop(MEMBERS, (shop) => ({
+			id: randomUUID(),
+			cards: [{ id: shop.card.id, version: 1 }],
+			change: { kind: "hold", reason: "Steel" },
+		})),
+		spoils: true,
+	},
 	"GET /qr/:token": { who: READERS, token: (shop) => shop.card.qr_token },
 	"POST /cards/:id/moves": {
 		...onCard(READERS, (shop) => moveInput(shop.cut, shop.weld)),
