@@ -33,7 +33,7 @@ const screensOf = ({ board, card, thread, an, pending }) => [
 	["team", "Pending invites"],
 	[`team/${an.membership.id}`, "All stages"],
 	["new-invite", "All stages"],
-	["export", "Last day", /^First day/],
+	["export", /will be exported/, /^Board/],
 	["settings", "Last good backup"],
 	["settings/two-factor", "Set it up"],
 	["workshops", "Were you invited?"],

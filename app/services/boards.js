@@ -1,5 +1,5 @@
 import { MINUTE } from "../../rules/time.js";
-import { http, withQuery } from "./http";
+import { http } from "./http";
 
 // A change of type goes through every order that the board has ever had.
 const FOR_EVERY_ORDER = { timeLimit: 5 * MINUTE };
@@ -11,5 +11,4 @@ export const boardService = {
 	preview: (id, input) => http.post(`/boards/${id}/preview`, input, FOR_EVERY_ORDER),
 	change: (id, input) => http.patch(`/boards/${id}`, input, FOR_EVERY_ORDER),
 	finished: (id, cursor) => http.get(`/boards/${id}/finished`, { cursor }),
-	export: (id, kind, range) => http.download(withQuery(`/boards/${id}/exports/${kind}`, range)),
 };

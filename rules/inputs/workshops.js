@@ -4,7 +4,7 @@ import { isHandle } from "../mentions.js";
 import { PRO_MONTHS } from "../plans.js";
 import { fold } from "../text.js";
 import { email } from "./accounts.js";
-import { day, id, requiredText } from "./basics.js";
+import { id, requiredText } from "./basics.js";
 import { calendarInput } from "./calendar.js";
 
 const name = requiredText(LIMITS.name);
@@ -42,8 +42,3 @@ export const purchaseInput = z.object({
 	plan_id: z.enum(Object.keys(PRO_MONTHS)),
 	receipt: requiredText(500),
 });
-
-export const exportRangeInput = z
-	.object({ from: day, to: day })
-	.partial()
-	.refine(({ from, to }) => !from || !to || from <= to, { error: "range_reversed", path: ["to"] });
