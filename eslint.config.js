@@ -18,6 +18,16 @@ const mayNotImport = (files, ...group) => ({
 });
 const SERVER = "**/server/**";
 
+// A browser draws text anywhere, and a phone throws on any that is outside a Text.
+const NOT_TEXT =
+	"JSXElement:not([openingElement.name.name=/(Text|Heading)$/], [openingElement.name.property.name='Title'])";
+const LOOSE_TEXT = [
+	"JSXText[value=/\\S/]",
+	"JSXExpressionContainer > TemplateLiteral",
+	"JSXExpressionContainer > CallExpression[callee.name='t']",
+	"JSXExpressionContainer > LogicalExpression[operator='&&'][left.property.name='length']",
+].map((text) => ({ selector: `${NOT_TEXT} > ${text}`, message: "Put text inside a Text." }));
+
 export default defineConfig([
 	{ ignores: ["dist", "app/dist", "app/android", "app/ios", "app/.expo"] },
 	js.configs.recommended,
@@ -48,6 +58,11 @@ export default defineConfig([
 		},
 	},
 	{ files: ["app/tests/**"], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+	{
+		files: ["app/**/*.jsx"],
+		ignores: ["**/*.web.jsx", ...TESTS],
+		rules: { "no-restricted-syntax": ["error", ...LOOSE_TEXT] },
+	},
 	mayNotImport("rules/**", "**/app/**", SERVER, "node:*", "react*"),
 	mayNotImport("server/**", "**/app/**"),
 	{

@@ -43,6 +43,7 @@ export const outboxShelf = shelf("outbox");
 export const outboxShelfOf = (userId) => shelf("outbox", userId);
 export const draftShelf = shelf("drafts");
 export const receiptShelf = shelf("receipts");
+export const announcedShelf = shelf("announced");
 const cacheShelf = shelf("cache");
 
 export const offlineCopies = {

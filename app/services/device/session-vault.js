@@ -11,7 +11,10 @@ export function createVault(key) {
 		read: async () =>
 			(await AsyncStorage.getItem(mark)) ? JSON.parse(await SecureStore.getItemAsync(key)) : null,
 		async write(value) {
-			await SecureStore.setItemAsync(key, JSON.stringify(value));
+			// iOS also starts the app while the phone is locked, to fetch notices.
+			await SecureStore.setItemAsync(key, JSON.stringify(value), {
+				keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+			});
 			await AsyncStorage.setItem(mark, "yes");
 		},
 		clear: () => SecureStore.deleteItemAsync(key),
