@@ -1,15 +1,7 @@
 import { boardService } from "../services/boards";
 import { cardService } from "../services/cards";
-import { reusing, withCard } from "./card-events";
 import { createPagedCache } from "./paged-cache";
-import { createServerCache } from "./server-cache";
 import { throttled } from "./throttled";
-
-/** By workshop: the open cards of all its live boards. */
-export const openCards = createServerCache({
-	fetch: async (workshopId, shown) =>
-		reusing(shown, (await cardService.listOpen(workshopId)).items),
-});
 
 /** By board. */
 export const finishedCards = createPagedCache({ fetchPage: boardService.finished });
@@ -29,8 +21,6 @@ const lookAgain = throttled(
 );
 
 export function placeInLists({ card_id: id, card }) {
-	// A card of another workshop may land in this list too. The workload reads it by board.
-	openCards.updateAll((cards) => withCard(cards, id, card));
 	if (card && card.status !== "open") finishedCards.invalidate(card.board_id);
 	for (const cache of [finishedCards, searches]) {
 		cache.updateAll((page) => {

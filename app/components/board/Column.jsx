@@ -1,8 +1,7 @@
 import { memo, useCallback, useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
-import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
+import { RADIUS, SPACE } from "../../constants/Theme";
 import { useDeadlineCounts } from "../../hooks/common/useClock";
-import { themedStyles } from "../../hooks/theme/useTheme";
+import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
 import StateCounts from "../deadlines/StateCounts";
 import { layout, Row } from "../ui/Layout";
 import LongList from "../ui/LongList";
@@ -11,24 +10,13 @@ import Text, { Heading } from "../ui/Text";
 import { DragSource, DropZone } from "./Dragging";
 import OrderCard, { USUAL_CARD_HEIGHT } from "./OrderCard";
 
-export default memo(function Column({ column, board, width, isNear, hasHead, filterKey, onDrop }) {
-	const { t } = useTranslation();
-	const styles = useStyles();
-	const { stage, cards } = column;
-	const list = useRef(null);
-	// The most urgent of what a filter finds are at the top.
-	useEffect(() => void list.current?.scrollToTop({ animated: false }), [filterKey]);
+// In a narrower column the name has a line to itself.
+const ONE_LINE_HEAD_FROM = 240;
 
-	const renderCard = useCallback(
-		(item) => (
-			<View style={styles.cell}>
-				<DragSource card={item} isOn={!board.archived}>
-					<OrderCard card={item} board={board} />
-				</DragSource>
-			</View>
-		),
-		[board, styles],
-	);
+export default memo(function Column({ column, width, hasHead, isNear, emptyText, onDrop, ...props }) {
+	const styles = useStyles();
+	const { scale } = useTheme();
+	const { stage, cards } = column;
 
 	return (
 		<View
@@ -39,48 +27,88 @@ export default memo(function Column({ column, board, width, isNear, hasHead, fil
 		>
 			<DropZone stageId={stage.id} onDrop={onDrop}>
 				{hasHead && (
-					<Row gap="xs" style={styles.head}>
-						<Heading lines={2}>{stage.name}</Heading>
-						<Text tone="muted" style={styles.count}>
-							{cards.length}
-						</Text>
-						<ColumnCounts column={column} />
-					</Row>
+					<View style={[styles.head, width >= ONE_LINE_HEAD_FROM * scale && layout.row]}>
+						<Heading lines={1}>{stage.name}</Heading>
+						<Row gap="xs" style={styles.counts}>
+							<ColumnCounts column={column} />
+						</Row>
+					</View>
 				)}
 				{cards.length === 0 && (
 					<Text centred tone="muted" style={layout.padded}>
-						{filterKey ? t("Nothing matches") : t("No orders")}
+						{emptyText}
 					</Text>
 				)}
-				{cards.length > 0 && isNear && (
-					<LongList
-						ref={list}
-						items={cards}
-						renderItem={renderCard}
-						rowHeight={USUAL_CARD_HEIGHT}
-						contentStyle={styles.list}
-					/>
-				)}
+				{cards.length > 0 && isNear && <Cards column={column} {...props} />}
 			</DropZone>
 		</View>
 	);
 });
 
-export const ColumnCounts = ({ column }) => (
-	<StateCounts counts={useDeadlineCounts(column.deadlines)} />
-);
+export function ColumnCounts({ column }) {
+	const styles = useStyles();
 
-const useStyles = themedStyles(({ colors, dark }) => ({
+	return (
+		<>
+			<Text tone="muted" style={styles.total}>
+				{column.cards.length}
+			</Text>
+			<StateCounts counts={useDeadlineCounts(column.deadlines)} />
+		</>
+	);
+}
+
+function Cards({ column, board, openId, filterKey }) {
+	const styles = useStyles();
+	const list = useRef(null);
+	const lastFilterKey = useRef(filterKey);
+
+	// The most urgent of what a filter finds are at the top.
+	useEffect(() => {
+		if (filterKey !== lastFilterKey.current) list.current.scrollToTop({ animated: false });
+		lastFilterKey.current = filterKey;
+	}, [filterKey]);
+
+	const renderCard = useCallback(
+		(card) => (
+			<View style={styles.cell}>
+				<DragSource card={card} isOn={!board.archived}>
+					<OrderCard card={card} board={board} isOpen={card.id === openId} />
+				</DragSource>
+			</View>
+		),
+		[board, openId, styles],
+	);
+
+	return (
+		<LongList
+			ref={list}
+			placeKey={`column-${column.stage.id}`}
+			items={column.cards}
+			renderItem={renderCard}
+			rowHeight={USUAL_CARD_HEIGHT}
+			contentStyle={styles.list}
+		/>
+	);
+}
+
+const useStyles = themedStyles(({ colors, dark, isWide, scale, touch }) => ({
 	column: { scrollSnapAlign: "start" },
 	framed: {
-		borderRadius: RADIUS.xl,
+		borderRadius: RADIUS.lg,
 		borderWidth: 1,
 		borderColor: colors.line,
 		backgroundColor: dark ? colors.page : colors.raised,
 	},
-	head: { minHeight: TOUCH.other, paddingHorizontal: SPACE.md },
-	count: { flexGrow: 1, flexShrink: 0, paddingHorizontal: SPACE.xs },
-	cell: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm },
-	// The last card can scroll clear of the floating "+".
-	list: { paddingBottom: 88 },
+	head: {
+		columnGap: SPACE.sm,
+		paddingHorizontal: SPACE.md,
+		paddingTop: SPACE.sm,
+		paddingBottom: SPACE.xs,
+	},
+	counts: { flexGrow: 1, minHeight: SPACE.xxl * scale },
+	total: { flexGrow: 1, flexShrink: 0 },
+	cell: { paddingHorizontal: isWide ? 6 : SPACE.sm, paddingVertical: isWide ? 3 : SPACE.xs },
+	// On a phone, the last card can scroll clear of the floating "+".
+	list: { paddingBottom: isWide ? 3 : touch.main + SPACE.huge },
 }));

@@ -2,3 +2,5 @@
 export const DragSource = ({ children }) => children;
 
 export const DropZone = ({ children }) => children;
+
+export function useScrollAtEdges() {}

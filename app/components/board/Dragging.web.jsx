@@ -1,8 +1,11 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { RADIUS } from "../../constants/Theme";
 import { useTheme } from "../../hooks/theme/useTheme";
 
 const hasMouse = matchMedia("(pointer: fine)").matches;
+
+const EDGE = 96;
+const PIXELS_A_FRAME = 20;
 
 // The card as it was picked up, so that a colleague's move meanwhile makes the drop stale.
 let dragged = null;
@@ -39,13 +42,15 @@ export function DropZone({ stageId, onDrop, children }) {
 		event.preventDefault();
 		setIsOver(false);
 		if (dragged) onDrop(dragged, stageId);
+		// The card may leave the page before its drag is reported to have ended.
+		hold(null);
 	}
 	const style = {
 		display: "flex",
 		flexDirection: "column",
 		flex: 1,
 		minHeight: 0,
-		borderRadius: RADIUS.xl,
+		borderRadius: RADIUS.lg,
 		outline: isOver ? `2px dashed ${colors.brand}` : "none",
 		outlineOffset: -2,
 	};
@@ -54,4 +59,32 @@ export function DropZone({ stageId, onDrop, children }) {
 			{children}
 		</div>
 	);
+}
+
+/** A card that is held near a side of the `pager` scrolls it, faster the nearer it is. */
+export function useScrollAtEdges(pager) {
+	useEffect(() => {
+		const element = pager.current.getScrollableNode();
+		let pointerX;
+		let frame = null;
+
+		function scroll() {
+			const { left, right } = element.getBoundingClientRect();
+			const depthAt = (gap) => Math.min(1, Math.max(0, 1 - gap / EDGE));
+
+			element.scrollLeft += PIXELS_A_FRAME * (depthAt(right - pointerX) - depthAt(pointerX - left));
+			frame = dragged && requestAnimationFrame(scroll);
+		}
+
+		function follow(event) {
+			pointerX = event.clientX;
+			if (dragged && frame === null) scroll();
+		}
+
+		element.addEventListener("dragover", follow);
+		return () => {
+			element.removeEventListener("dragover", follow);
+			cancelAnimationFrame(frame);
+		};
+	}, [pager]);
 }

@@ -1,46 +1,88 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
+import { SPACE } from "../../constants/Theme";
+import { useConcernWords } from "../../hooks/board/useConcernWords";
 import { useIsWide } from "../../hooks/theme/useTheme";
-import { STATE_ICONS } from "../deadlines/DeadlinePill";
 import Chip from "../ui/Chip";
 import { layout, Row, Stack } from "../ui/Layout";
 import SearchBox from "../ui/SearchBox";
+import Text from "../ui/Text";
 
-export default function Filters({ filters, onChange }) {
+const ALWAYS_OFFERED = ["late", "soon"];
+const OFFERED_IF_ANY = ["behind", "hold", "rush", "rework"];
+
+/** On a phone the search and the chips take no room until they are `unfolded`. */
+export default function Filters({ filters, counts, unfolded }) {
 	const { t } = useTranslation();
-	const isWide = useIsWide();
-	const [isSearching, setIsSearching] = useState(false);
-	const toggle = (name) => ({
-		isOn: filters[name],
-		onPress: () => onChange({ [name]: !filters[name] }),
-	});
 	const search = {
 		label: t("Search this board"),
 		value: filters.query,
-		onChange: (query) => onChange({ query }),
+		onChange: filters.setQuery,
 	};
 
-	function toggleSearch() {
-		onChange({ query: "" });
-		setIsSearching(!isSearching);
+	if (useIsWide()) {
+		return (
+			<Row wrap style={layout.inset}>
+				<SearchBox style={styles.search} {...search} />
+				<Chips filters={filters} counts={counts} />
+			</Row>
+		);
 	}
 
 	return (
-		<Stack gap="sm" style={layout.inset}>
-			<Row wrap gap={isWide ? "sm" : "xs"}>
-				<Chip icon={isWide && "person-outline"} label={t("Mine")} {...toggle("mine")} />
-				<Chip icon={STATE_ICONS.soon} iconTone="soon" label={t("Due soon")} {...toggle("soon")} />
-				<Chip icon={STATE_ICONS.late} iconTone="late" label={t("Late")} {...toggle("late")} />
-				{isWide ? (
-					<SearchBox style={styles.search} {...search} />
-				) : (
-					<Chip icon="search" name={t("Search")} isOn={isSearching} onPress={toggleSearch} />
-				)}
-			</Row>
-			{!isWide && (isSearching || filters.query !== "") && <SearchBox autoFocus {...search} />}
-		</Stack>
+		<>
+			{unfolded.search && (
+				<Stack style={layout.inset}>
+					<SearchBox autoFocus={!filters.query} {...search} />
+				</Stack>
+			)}
+			{unfolded.chips && (
+				<ScrollView
+					horizontal
+					showsHorizontalScrollIndicator={false}
+					keyboardShouldPersistTaps="handled"
+					style={styles.strip}
+					contentContainerStyle={[layout.inset, styles.chips]}
+				>
+					<Chips filters={filters} counts={counts} />
+				</ScrollView>
+			)}
+		</>
 	);
 }
 
-const styles = StyleSheet.create({ search: { flex: 1, minWidth: 200, maxWidth: 360 } });
+function Chips({ filters: { chosen, toggle }, counts }) {
+	const { t } = useTranslation();
+	const words = { ...useConcernWords(), mine: { label: t("Mine"), icon: "person-outline" } };
+	const offered = new Set([
+		"mine",
+		...ALWAYS_OFFERED,
+		...OFFERED_IF_ANY.filter((name) => counts[name] > 0 || chosen.includes(name)),
+		...chosen,
+	]);
+
+	return [...offered].map((name) => (
+		<Chip
+			key={name}
+			name={words[name].label}
+			label={words[name].label}
+			icon={words[name].icon}
+			iconTone={words[name].tone}
+			isOn={chosen.includes(name)}
+			onPress={() => toggle(name)}
+		>
+			{counts[name] > 0 && (
+				<Text bold aria-hidden tone="muted" style={styles.count}>
+					{counts[name]}
+				</Text>
+			)}
+		</Chip>
+	));
+}
+
+const styles = StyleSheet.create({
+	search: { flexGrow: 1, flexBasis: 180, maxWidth: 280 },
+	strip: { flexGrow: 0, flexShrink: 0 },
+	chips: { gap: SPACE.sm },
+	count: { flexShrink: 0 },
+});

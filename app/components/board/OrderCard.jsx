@@ -1,89 +1,76 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-
 import { activeDeadline } from "../../../rules/deadlines.js";
 import { stageName } from "../../../rules/stages.js";
 import { RADIUS, SPACE } from "../../constants/Theme";
+import { useShowOrder } from "../../hooks/board/useShowOrder";
 import { useDeadlineState } from "../../hooks/common/useClock";
 import { themedStyles } from "../../hooks/theme/useTheme";
-import { useWorkshop } from "../../hooks/workshop/useWorkshop";
-import { formatDate, formatInstant } from "../../locales/format";
-import { cards } from "../../stores/cards";
-import DeadlinePill from "../deadlines/DeadlinePill";
 import LaterStageLine from "../deadlines/LaterStageLine";
-import Avatar from "../ui/Avatar";
-import Icon from "../ui/Icon";
+import PromiseWords from "../deadlines/PromiseWords";
 import { Row } from "../ui/Layout";
 import Pill from "../ui/Pill";
+import { View } from "../ui/primitives";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
+import {
+	BAND_TONES,
+	Contents,
+	Deadline,
+	describeParticulars,
+	hasNotes,
+	Holder,
+	Notes,
+	Title,
+} from "./CardParts";
 
-export const USUAL_CARD_HEIGHT = 180;
+export const USUAL_CARD_HEIGHT = 88;
 
-/** An order in a column, or with `showsPlace` in a list that spans stages. */
-export default memo(function OrderCard({ card, board, showsPlace }) {
-	const { t } = useTranslation();
+/** An order in a column. In a list that spans stages it also has a `place`, and maybe a `remark`. */
+export default memo(function OrderCard({ card, board, place, remark, isOpen }) {
 	const styles = useStyles();
-	const navigation = useNavigation();
-	const { zone, nameOf } = useWorkshop();
-	const dueAt = activeDeadline(card, board);
-	const state = useDeadlineState(dueAt);
-	const holder = nameOf(card.holder_id);
-
-	function open() {
-		// The reply travels while the screen is being built.
-		if (!cards.get(card.id)) cards.load(card.id);
-		navigation.navigate("Card", { id: card.id });
-	}
+	const showOrder = useShowOrder();
+	const state = useDeadlineState(activeDeadline(card, board));
+	const particulars = [place, describeParticulars(card, board)].filter(Boolean).join(" · ");
+	const tone = BAND_TONES[state];
 
 	return (
 		<Touchable
-			testID={`${showsPlace ? "order" : "card"}-${card.number}`}
-			style={[styles.card, styles[state]]}
-			onPress={open}
+			testID={`${place ? "order" : "card"}-${card.number}`}
+			aria-current={isOpen || undefined}
+			style={[styles.card, styles[state], isOpen && styles.open]}
+			onPress={() => showOrder(card)}
 		>
-			<Text bold size="lead" lines={2}>
-				<Text bold size="lead" tone="muted">
-					#{card.number}{" "}
-				</Text>
-				{card.title}
-			</Text>
-			{card.customer ? <Detail icon="business-outline" text={card.customer} /> : null}
-			{showsPlace && (
-				<Detail icon="albums-outline" text={`${board.name} · ${stageName(board, card.stage_id)}`} />
-			)}
-			<Row wrap gap="xs">
-				{dueAt ? <DeadlinePill dueAt={dueAt} /> : <StatusPill card={card} board={board} />}
-				{dueAt || card.closed_at ? (
-					<Text size="small" tone="muted">
-						{dueAt ? formatInstant(dueAt, zone) : formatDate(card.closed_at, zone)}
-					</Text>
-				) : null}
-			</Row>
-			{card.later && !board.archived ? (
-				<LaterStageLine stage={stageName(board, card.later.stage_id)} dueAt={card.later.due_at} />
-			) : null}
-			{card.status === "open" && (
-				<Row>
-					{holder ? <Avatar name={holder} /> : null}
-					<Text size="small" lines={1} tone={holder ? "text" : "muted"}>
-						{holder ?? t("Nobody holds it")}
-					</Text>
+			<View style={styles.body}>
+				<Row gap="xs">
+					<Title grow card={card} lines={2} />
+					<Contents card={card} />
 				</Row>
-			)}
+				{[particulars, remark].filter(Boolean).map((line) => (
+					<Text key={line} size="small" tone="muted" lines={1}>
+						{line}
+					</Text>
+				))}
+				{hasNotes(card) && (
+					<Row wrap style={styles.notes}>
+						<Notes card={card} />
+					</Row>
+				)}
+				{card.later && !board.archived ? (
+					<LaterStageLine stage={stageName(board, card.later.stage_id)} dueAt={card.later.due_at} />
+				) : null}
+			</View>
+
+			<Row style={[styles.band, styles[`${state}Band`]]}>
+				<Row wrap grow style={styles.times}>
+					<Deadline card={card} board={board} state={state} />
+					{!board.archived && <PromiseWords card={card} tone={tone} />}
+				</Row>
+				{card.status === "open" && <Holder card={card} tone={tone} />}
+			</Row>
 		</Touchable>
 	);
 });
-
-const Detail = ({ icon, text }) => (
-	<Row>
-		<Icon name={icon} size={15} />
-		<Text tone="muted" lines={1}>
-			{text}
-		</Text>
-	</Row>
-);
 
 /** For a card with no deadline in force. */
 export function StatusPill({ card, board }) {
@@ -94,16 +81,25 @@ export function StatusPill({ card, board }) {
 	return <Pill label={board.archived ? t("Archived") : t("No deadline")} />;
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-	card: {
-		gap: SPACE.xs + 2,
-		padding: SPACE.md,
-		borderRadius: RADIUS.lg,
-		borderWidth: 1,
-		borderTopWidth: 5,
-		borderColor: colors.line,
-		backgroundColor: colors.card,
-	},
-	soon: { borderColor: colors.soonStrip, backgroundColor: colors.soonTint },
-	late: { borderColor: colors.lateStrip, backgroundColor: colors.lateTint },
-}));
+const useStyles = themedStyles(({ colors, isDesk }) => {
+	const inset = isDesk ? SPACE.sm : SPACE.md;
+
+	return {
+		card: {
+			overflow: "hidden",
+			borderRadius: RADIUS.md,
+			borderWidth: 1,
+			borderColor: colors.line,
+			backgroundColor: colors.card,
+		},
+		soon: { borderColor: colors.soonStrip, backgroundColor: colors.soonTint },
+		late: { borderColor: colors.lateStrip, backgroundColor: colors.lateTint },
+		open: { boxShadow: `0 0 0 3px ${colors.brand}` },
+		body: { gap: 1, paddingHorizontal: inset, paddingTop: inset - 2, paddingBottom: inset - 5 },
+		notes: { rowGap: 1 },
+		band: { paddingLeft: inset, paddingRight: inset - 3, paddingVertical: isDesk ? 2 : SPACE.xs },
+		soonBand: { backgroundColor: colors.soonStrip },
+		lateBand: { backgroundColor: colors.lateStrip },
+		times: { justifyContent: "space-between", rowGap: 0 },
+	};
+});

@@ -1,34 +1,63 @@
+import { useCallback, useMemo } from "react";
 import { useEntry } from "../../hooks/common/useEntry";
+import { useOpenCardId } from "../../hooks/shell/useOpenCardId";
+import { useIsDesk } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { boardLists } from "../../stores/boards";
 import List from "../ui/List";
 import Loaded from "../ui/Loaded";
-import OrderCard, { USUAL_CARD_HEIGHT } from "./OrderCard";
 import { Heading } from "../ui/Text";
+import { describePlace } from "./CardParts";
+import OrderCard, { USUAL_CARD_HEIGHT } from "./OrderCard";
+import OrderRow, { USUAL_ROW_HEIGHT } from "./OrderRow";
 
 /** Orders from any of the workshop's boards. An item with a `heading` starts a section. */
-export default function OrderList({ items, ...props }) {
+export default function OrderList(props) {
 	const entry = useEntry(boardLists, useWorkshop().id);
+
+	return <Loaded entry={entry}>{({ items }) => <Orders boards={items} {...props} />}</Loaded>;
+}
+
+function Orders({ boards, items, remarkOf, ...props }) {
+	const known = useMemo(
+		() => items.filter((item) => item.heading || boards.some(({ id }) => id === item.board_id)),
+		[boards, items],
+	);
+	const renderItem = useCallback(
+		(item) =>
+			item.heading ? (
+				<Heading>{item.heading}</Heading>
+			) : (
+				<ListedOrder card={item} boards={boards} remark={remarkOf?.(item)} />
+			),
+		[boards, remarkOf],
+	);
+
 	return (
-		<Loaded entry={entry}>
-			{({ items: boards }) => {
-				const boardOf = (card) => boards.find(({ id }) => id === card.board_id);
-				return (
-					<List
-						items={items.filter((item) => item.heading || boardOf(item))}
-						rowHeight={USUAL_CARD_HEIGHT}
-						kindOf={(item) => (item.heading ? "heading" : "card")}
-						renderItem={(item) =>
-							item.heading ? (
-								<Heading>{item.heading}</Heading>
-							) : (
-								<OrderCard showsPlace card={item} board={boardOf(item)} />
-							)
-						}
-						{...props}
-					/>
-				);
-			}}
-		</Loaded>
+		<List
+			items={known}
+			rowHeight={useIsDesk() ? USUAL_ROW_HEIGHT : USUAL_CARD_HEIGHT}
+			kindOf={(item) => (item.heading ? "heading" : "card")}
+			renderItem={renderItem}
+			{...props}
+		/>
+	);
+}
+
+/** A row at a desk, and elsewhere a card. */
+export function ListedOrder({ card, boards, remark }) {
+	const openId = useOpenCardId();
+	const Order = useIsDesk() ? OrderRow : OrderCard;
+	const board = boards.find(({ id }) => id === card.board_id);
+
+	return (
+		<Order
+			card={card}
+			board={board}
+			place={describePlace(card, board, boards.length > 1)}
+			remark={remark}
+			isOpen={card.id === openId}
+			isBrief={Boolean(openId)}
+		/>
 	);
 }

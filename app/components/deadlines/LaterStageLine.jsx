@@ -10,7 +10,7 @@ export default function LaterStageLine(props) {
 function Line({ stage, dueAt }) {
 	const { state, span } = useCountdown(dueAt);
 	return (
-		<Text size="small" tone="muted">
+		<Text size="small" tone="muted" lines={1}>
 			{state === "late"
 				? t("{{stage}} was due {{span}} ago", { stage, span })
 				: t("{{stage}} is due in {{span}}", { stage, span })}

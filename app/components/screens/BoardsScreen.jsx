@@ -1,95 +1,113 @@
 import { useTranslation } from "react-i18next";
+import { isBehind } from "../../../rules/standing.js";
+import { useOpenCards } from "../../hooks/board/useOpenCards";
+import { useStanding } from "../../hooks/board/useStanding";
 import { useEntry } from "../../hooks/common/useEntry";
 import { useIsWide } from "../../hooks/theme/useTheme";
-import { useAccount, useWorkshop } from "../../hooks/workshop/useWorkshop";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { boardLists } from "../../stores/boards";
 import BoardTile from "../board/BoardTile";
+import MissingBoards from "../board/MissingBoards";
+import Today from "../home/Today";
 import PlanBanner from "../plan/PlanBanner";
 import Screen, { Page } from "../shell/Screen";
-import Banner from "../ui/Banner";
 import Button, { IconButton } from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
-import { Stack } from "../ui/Layout";
+import { Grid, Row, Stack } from "../ui/Layout";
 import Loaded from "../ui/Loaded";
 import { Heading } from "../ui/Text";
 
 export default function BoardsScreen({ navigation }) {
 	const { t } = useTranslation();
 	const workshop = useWorkshop();
-	const entry = useEntry(boardLists, workshop.id);
-	const timer = useAccount((me) => me.running_timer);
+	const isWide = useIsWide();
+	const entry = useOpenCards();
+
 	const newBoard = {
 		icon: "add",
 		label: t("New board"),
 		onPress: () => workshop.ifPlanAllows("board", () => navigation.navigate("NewBoard")),
 	};
+	const search = (
+		<IconButton
+			icon="search"
+			label={t("Find an order")}
+			onPress={() => navigation.navigate("Search")}
+		/>
+	);
 
 	return (
 		<Screen
 			isHome
+			isBroad
 			entry={entry}
 			title={t("Boards")}
-			subtitle={useIsWide() ? null : workshop.name}
-			actions={
-				<IconButton
-					icon="search"
-					label={t("Find an order")}
-					onPress={() => navigation.navigate("Search")}
-				/>
-			}
+			subtitle={!isWide && workshop.name}
+			actions={!isWide && search}
 		>
-			<Loaded entry={entry}>
-				{({ items }) => {
-					const live = items.filter(({ archived }) => !archived);
-					const archived = items.filter((board) => board.archived);
-					return (
-						<Page>
-							<PlanBanner />
-							{timer ? (
-								<Banner
-									icon="stopwatch-outline"
-									text={t("Your timer is running on #{{number}}", { number: timer.card_number })}
-									action={{
-										label: t("Open"),
-										onPress: () => navigation.navigate("Card", { id: timer.card_id, tab: "time" }),
-									}}
-								/>
-							) : null}
-							{live.length === 0 ? (
-								<NoBoards newBoard={newBoard} />
-							) : (
-								<>
-									<Button
-										kind="main"
-										icon="person-outline"
-										label={t("My jobs")}
-										onPress={() => navigation.navigate("Jobs", { holder: workshop.me.user_id })}
-									/>
-									<Tiles boards={live} />
-									{workshop.isAdmin && <Button {...newBoard} />}
-								</>
-							)}
-							{archived.length > 0 && <Heading>{t("Archived boards")}</Heading>}
-							<Tiles boards={archived} />
-						</Page>
-					);
-				}}
-			</Loaded>
+			<Loaded entry={entry}>{(data) => <Home {...data} newBoard={newBoard} />}</Loaded>
 		</Screen>
 	);
 }
 
-const Tiles = ({ boards }) => (
+function Home({ boards, cards, missing, newBoard }) {
+	const { t } = useTranslation();
+	const { isAdmin } = useWorkshop();
+	const at = useStanding(cards);
+	const behind = cards.filter((card) => isBehind(card, at.now));
+
+	return (
+		<Page>
+			<PlanBanner />
+			<MissingBoards names={missing} />
+			{boards.length === 0 ? (
+				<NoBoards newBoard={newBoard} />
+			) : (
+				<>
+					{(cards.length > 0 || !isAdmin) && <Today boards={boards} cards={cards} at={at} />}
+					<Tiles
+						title={isAdmin ? t("All boards") : t("My boards")}
+						boards={boards}
+						behind={behind}
+						action={isAdmin && <Button {...newBoard} />}
+					/>
+				</>
+			)}
+			<Archived />
+		</Page>
+	);
+}
+
+const Tiles = ({ title, action, boards, behind = [] }) => (
 	<Stack gap="sm">
-		{boards.map((board) => (
-			<BoardTile key={board.id} board={board} />
-		))}
+		<Row>
+			<Heading grow>{title}</Heading>
+			{action}
+		</Row>
+		<Grid minWidth={320}>
+			{boards.map((board) => (
+				<BoardTile
+					key={board.id}
+					board={board}
+					behind={behind.filter((card) => card.board_id === board.id).length}
+				/>
+			))}
+		</Grid>
 	</Stack>
 );
+
+function Archived() {
+	const { t } = useTranslation();
+	const list = useEntry(boardLists, useWorkshop().id).data;
+	const boards = list?.items.filter(({ archived }) => archived) ?? [];
+
+	return boards.length > 0 && <Tiles title={t("Archived boards")} boards={boards} />;
+}
 
 function NoBoards({ newBoard }) {
 	const { t } = useTranslation();
 	const { isAdmin, adminNames } = useWorkshop();
+
 	return isAdmin ? (
 		<EmptyState
 			icon="albums-outline"

@@ -1,5 +1,6 @@
 import { useMemo } from "react";
-import { activeDeadline, byDeadline } from "../../../rules/deadlines.js";
+import { activeDeadline } from "../../../rules/deadlines.js";
+import { byUrgency } from "../../../rules/standing.js";
 import { boards } from "../../stores/boards";
 import { useEntry } from "../common/useEntry";
 import { useInOwnWorkshop, useWorkshop } from "../workshop/useWorkshop";
@@ -7,10 +8,10 @@ import { useInOwnWorkshop, useWorkshop } from "../workshop/useWorkshop";
 export const useBoard = (id) => useInOwnWorkshop(useEntry(boards, id));
 
 /** A board without its cards, which keeps its identity while only they change. */
-export function useLayout({ id, name, archived, stages, deleted_stages: deletedStages }) {
+export function useLayout({ id, name, archived, stages, fields, deleted_stages: deletedStages }) {
 	return useMemo(
-		() => ({ id, name, archived, stages, deleted_stages: deletedStages }),
-		[id, name, archived, stages, deletedStages],
+		() => ({ id, name, archived, stages, fields, deleted_stages: deletedStages }),
+		[id, name, archived, stages, fields, deletedStages],
 	);
 }
 
@@ -40,7 +41,7 @@ export function useColumns(board, cards, shown) {
 					columnOf(
 						board,
 						stage,
-						shown.filter((card) => card.stage_id === stage.id).sort(byDeadline),
+						shown.filter((card) => card.stage_id === stage.id).sort(byUrgency),
 					),
 				),
 		[board, cards, shown, worksIn],

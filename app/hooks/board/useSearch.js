@@ -1,9 +1,15 @@
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
+import { onShortcut } from "../../services/device/shortcuts";
 import { searches, searchKey } from "../../stores/orders";
 import { useEntry } from "../common/useEntry";
 import { useWorkshop } from "../workshop/useWorkshop";
 
 const PAUSE_IN_TYPING = 60;
+
+export function useSearchKey(onPress) {
+	const press = useEffectEvent(onPress);
+	useEffect(() => onShortcut("/", press), []);
+}
 
 /** The results for `query`. Those of the last one stay on show until they are in. */
 export function useSearch(query) {

@@ -7,6 +7,7 @@ import {
 	nextCrossing,
 } from "../../../rules/deadlines.js";
 import { toMillis } from "../../../rules/time.js";
+import { dayOf } from "../../../rules/zones.js";
 import { formatDistance } from "../../locales/format";
 import { serverNow, watchClock } from "../../services/clock";
 
@@ -20,6 +21,8 @@ export function useClock(read, nextChange = never) {
 	const subscribe = useCallback((notify) => watchClock(nextChange, notify), [nextChange]);
 	return useSyncExternalStore(subscribe, () => read(serverNow()));
 }
+
+export const useToday = (zone) => useClock((now) => dayOf(now, zone));
 
 /** What `read(now)` gives, checked at the instants when `dueAt` changes colour. */
 function useAtCrossings(dueAt, read) {

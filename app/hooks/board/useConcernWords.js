@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+
+/** The `label` and `icon` of each concern in rules/standing.js. Only deadlines have a `tone`. */
+export function useConcernWords() {
+	const { t } = useTranslation();
+
+	return {
+		late: { label: t("Late"), icon: "warning", tone: "late" },
+		soon: { label: t("Due soon"), icon: "alarm", tone: "soon" },
+		behind: { label: t("Behind"), icon: "flag" },
+		today: { label: t("Due today"), icon: "today-outline" },
+		unheld: { label: t("Held by nobody"), icon: "person-outline" },
+		hold: { label: t("On hold"), icon: "hand-left" },
+		rush: { label: t("Rush"), icon: "flash" },
+		rework: { label: t("Rework"), icon: "arrow-undo" },
+	};
+}
