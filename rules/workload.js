@@ -1,30 +1,59 @@
-import { byDeadline, countStates, deadlineState } from "./deadlines.js";
+import { addWorkingDays } from "./calendar.js";
+import { countStates, deadlineState } from "./deadlines.js";
+import { byUrgency, isBehind } from "./standing.js";
 import { toMillis } from "./time.js";
-import { addDays, instantAt } from "./zones.js";
+import { addDays, dayOf, instantAt } from "./zones.js";
 
-/** Open cards that are late, due today and due tomorrow by the workshop's calendar, most urgent first. */
+const DAYS_AHEAD = 10;
+
+/** Open cards that are late, behind, and due today and tomorrow, each most urgent first. */
 export function agenda(cards, now, today, zone) {
 	const [tomorrowStarts, tomorrowEnds] = [1, 2].map((days) =>
 		instantAt(addDays(today, days), 0, zone),
 	);
-	const groups = { late: [], today: [], tomorrow: [] };
-	for (const card of cards
-		.filter(({ due_at: dueAt }) => dueAt && toMillis(dueAt) < tomorrowEnds)
-		.sort(byDeadline)) {
-		const day = toMillis(card.due_at) < tomorrowStarts ? "today" : "tomorrow";
-		groups[deadlineState(card.due_at, now) === "late" ? "late" : day].push(card);
+	const groups = { late: [], behind: [], today: [], tomorrow: [] };
+
+	for (const card of [...cards].sort(byUrgency)) {
+		const due = toMillis(card.due_at) ?? Infinity;
+
+		if (isBehind(card, now)) groups.behind.push(card);
+		if (deadlineState(card.due_at, now) === "late") groups.late.push(card);
+		else if (due < tomorrowStarts) groups.today.push(card);
+		else if (due < tomorrowEnds) groups.tomorrow.push(card);
 	}
+
 	return groups;
 }
 
-/** For each value of a card's `key`, how many cards are normal, due soon and late. */
+/** For each value of a card's `key`, how many cards are normal, due soon, late and behind. */
 export function countBy(cards, key, now) {
 	const groups = new Map(cards.map((card) => [card[key], []]));
-	for (const card of cards) groups.get(card[key]).push(card.due_at);
-	return new Map(
-		[...groups].map(([value, deadlines]) => [
-			value,
-			{ ...countStates(deadlines, now), all: deadlines.length },
-		]),
+	for (const card of cards) groups.get(card[key]).push(card);
+
+	const count = (group) => ({
+		...countStates(
+			group.map((card) => card.due_at),
+			now,
+		),
+		behind: group.filter((card) => isBehind(card, now)).length,
+		all: group.length,
+	});
+	return new Map([...groups].map(([value, group]) => [value, count(group)]));
+}
+
+/** The next ten working days, today included. */
+export const daysAhead = (today, calendar) =>
+	Array.from({ length: DAYS_AHEAD }, (_, index) =>
+		addWorkingDays(addDays(today, -1), index + 1, calendar),
 	);
+
+/**
+ * Which of `days` a deadline weighs on: "passed" if it has, and null if it is beyond them. One on
+ * a closed day needs its work done on the working day before.
+ */
+export function dayOfWork(dueAt, days, now, zone) {
+	if (deadlineState(dueAt, now) === "late") return "passed";
+
+	const day = dayOf(dueAt, zone);
+	return day > days.at(-1) ? null : (days.findLast((each) => each <= day) ?? days[0]);
 }

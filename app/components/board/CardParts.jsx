@@ -93,13 +93,15 @@ export function Notes({ card }) {
 	if (!hasNotes(card)) return null;
 
 	const names = card.timing_ids?.map(nameOf).join(", ");
+	const rework = [t("Rework"), card.rework?.reason].filter(Boolean).join(": ");
+
 	return (
 		<>
 			{card.rush ? <Sign bold icon="flash" tone="brand" label={t("Rush")} /> : null}
 			{card.hold ? (
-				<Sign bold icon="hand-left" tone="text" label={t("On hold: {{reason}}", card.hold)} />
+				<Sign bold icon="hand-left" tone="text" label={t("On hold: {{reason}}", { reason: card.hold.reason })} />
 			) : null}
-			{card.rework ? <Sign bold icon="arrow-undo" tone="text" label={t("Rework")} /> : null}
+			{card.rework ? <Sign bold icon="arrow-undo" tone="text" label={rework} /> : null}
 			{names ? <Sign icon="stopwatch" tone="good" label={t("{{names}} working", { names })} /> : null}
 		</>
 	);

@@ -11,7 +11,9 @@ import { describePlace } from "./CardParts";
 import OrderCard, { USUAL_CARD_HEIGHT } from "./OrderCard";
 import OrderRow, { USUAL_ROW_HEIGHT } from "./OrderRow";
 
-/** Orders from any of the workshop's boards. An item with a `heading` starts a section. */
+const cardOf = (item) => item.card ?? item;
+
+/** Orders from any of the workshop's boards. An item is a card, has one as `card`, or is a `heading`. */
 export default function OrderList(props) {
 	const entry = useEntry(boardLists, useWorkshop().id);
 
@@ -20,7 +22,7 @@ export default function OrderList(props) {
 
 function Orders({ boards, items, remarkOf, ...props }) {
 	const known = useMemo(
-		() => items.filter((item) => item.heading || boards.some(({ id }) => id === item.board_id)),
+		() => items.filter((item) => item.heading || boards.some(({ id }) => id === cardOf(item).board_id)),
 		[boards, items],
 	);
 	const renderItem = useCallback(
@@ -28,7 +30,7 @@ function Orders({ boards, items, remarkOf, ...props }) {
 			item.heading ? (
 				<Heading>{item.heading}</Heading>
 			) : (
-				<ListedOrder card={item} boards={boards} remark={remarkOf?.(item)} />
+				<ListedOrder card={cardOf(item)} boards={boards} remark={remarkOf?.(item)} />
 			),
 		[boards, remarkOf],
 	);

@@ -1,5 +1,4 @@
-import { DAY, toMillis } from "../../../rules/time.js";
-import { dayOf, inZone } from "../../../rules/zones.js";
+import { dayOf, daysBetween, inZone } from "../../../rules/zones.js";
 import { useDeadlineState, useToday } from "../../hooks/common/useClock";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { t } from "../../locales/i18n";
@@ -36,7 +35,7 @@ function Words({ promisedAt, tone }) {
 }
 
 function describePromise(promisedAt, today, zone) {
-	const daysAhead = (toMillis(dayOf(promisedAt, zone)) - toMillis(today)) / DAY;
+	const daysAhead = daysBetween(today, dayOf(promisedAt, zone));
 	if (daysAhead === 0) return t("Promised today");
 
 	const day = inZone(promisedAt, zone).format(daysAhead < 7 ? "ddd" : t("D MMM"));

@@ -4,36 +4,29 @@ import { useEntry } from "../../hooks/common/useEntry";
 import { finishedCards } from "../../stores/orders";
 import OrderList from "../board/OrderList";
 import Screen from "../shell/Screen";
-import { IconButton } from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import Loaded from "../ui/Loaded";
 
-export default function FinishedScreen({ navigation, route }) {
+export default function FinishedScreen({ route }) {
 	const { t } = useTranslation();
 	const board = useBoard(route.params.id).data;
 	const entry = useEntry(finishedCards, route.params.id);
 	const empty = (
 		<EmptyState
-			icon="checkmark-done"
+			icon="archive-outline"
 			title={t("No finished orders yet")}
 			text={t("Done and cancelled orders are kept here with their history.")}
 		/>
 	);
 	return (
 		<Screen
+			isBroad
 			entry={entry}
 			title={t("Finished orders")}
 			subtitle={board?.name}
-			actions={
-				<IconButton
-					icon="search"
-					label={t("Find an order")}
-					onPress={() => navigation.navigate("Search")}
-				/>
-			}
 		>
 			<Loaded entry={entry}>
-				{({ items }) => <OrderList items={items} empty={empty} onMore={entry.loadMore} />}
+				{({ items }) => <OrderList placeKey={`finished-${route.params.id}`} items={items} empty={empty} onMore={entry.loadMore} />}
 			</Loaded>
 		</Screen>
 	);

@@ -1,31 +1,34 @@
-import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useOpenCards } from "../../hooks/board/useOpenCards";
+import { useStanding } from "../../hooks/board/useStanding";
+import { useAddressParam } from "../../hooks/common/useAddressParam";
 import { useWorkload } from "../../hooks/workload/useWorkload";
-import { useWorkshop } from "../../hooks/workshop/useWorkshop";
-import OrderList from "../board/OrderList";
-import Screen, { Page } from "../shell/Screen";
+import MissingBoards from "../board/MissingBoards";
+import Screen from "../shell/Screen";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
-import { Panel } from "../ui/Layout";
+import { layout, Reading } from "../ui/Layout";
 import Loaded from "../ui/Loaded";
 import TabStrip from "../ui/TabStrip";
-import LoadBar from "../workload/LoadBar";
+import Agenda from "../workload/Agenda";
+import ByPerson from "../workload/ByPerson";
+import ByStage from "../workload/ByStage";
 
 export default function WorkloadScreen({ navigation }) {
 	const { t } = useTranslation();
-	const { me } = useWorkshop();
 	const entry = useOpenCards();
+	const missing = entry.data?.missing ?? [];
 	const myJobs = (
-		<Button
-			kind="quiet"
-			label={t("My jobs")}
-			onPress={() => navigation.navigate("Jobs", { holder: me.user_id })}
-		/>
+		<Button kind="quiet" label={t("My jobs")} onPress={() => navigation.navigate("Jobs")} />
 	);
+
 	return (
-		<Screen isHome entry={entry} title={t("Workload")} actions={myJobs}>
+		<Screen isHome isBroad entry={entry} title={t("Workload")} actions={myJobs}>
+			{missing.length > 0 && (
+				<Reading style={layout.inset}>
+					<MissingBoards names={missing} />
+				</Reading>
+			)}
 			<Loaded entry={entry}>{(data) => <Workload {...data} />}</Loaded>
 		</Screen>
 	);
@@ -33,8 +36,10 @@ export default function WorkloadScreen({ navigation }) {
 
 function Workload({ boards, cards }) {
 	const { t } = useTranslation();
-	const [view, setView] = useState("stages");
-	const { byStage, byHolder, agenda } = useWorkload(cards);
+	const [chosen, choose] = useAddressParam("tab");
+	const at = useStanding(cards);
+	const { byStage, byHolder, agenda } = useWorkload(cards, at);
+
 	if (cards.length === 0) {
 		return (
 			<EmptyState
@@ -44,84 +49,22 @@ function Workload({ boards, cards }) {
 			/>
 		);
 	}
+
 	const tabs = [
-		{ value: "stages", label: t("Stages") },
-		{ value: "people", label: t("People") },
-		{ value: "due", label: t("Deadlines") },
+		{
+			value: "stages",
+			label: t("Stages"),
+			view: <ByStage boards={boards} cards={cards} at={at} counts={byStage} />,
+		},
+		{ value: "people", label: t("People"), view: <ByPerson cards={cards} counts={byHolder} /> },
+		{ value: "due", label: t("Deadlines"), view: <Agenda agenda={agenda} /> },
 	];
+	const tab = tabs.find(({ value }) => value === chosen) ?? tabs[0];
+
 	return (
 		<>
-			<TabStrip tabs={tabs} value={view} onChange={setView} />
-			{view === "stages" && <ByStage boards={boards} counts={byStage} />}
-			{view === "people" && <ByPerson counts={byHolder} />}
-			{view === "due" && <Agenda agenda={agenda} />}
+			<TabStrip tabs={tabs} value={tab.value} onChange={choose} />
+			{tab.view}
 		</>
-	);
-}
-
-const largest = (counts) => Math.max(...[...counts.values()].map(({ all }) => all));
-
-function ByStage({ boards, counts }) {
-	const navigation = useNavigation();
-	const { worksIn } = useWorkshop();
-	return (
-		<Page>
-			{boards.map((board) => (
-				<Panel key={board.id} title={board.name} gap="xs">
-					{board.stages
-						.filter(({ id }) => worksIn(id) || counts.has(id))
-						.map(({ id, name }) => (
-							<LoadBar
-								key={id}
-								label={name}
-								counts={counts.get(id)}
-								most={largest(counts)}
-								onPress={() => navigation.navigate("Jobs", { stage: id })}
-							/>
-						))}
-				</Panel>
-			))}
-		</Page>
-	);
-}
-
-function ByPerson({ counts }) {
-	const { t } = useTranslation();
-	const navigation = useNavigation();
-	const { members, isAdmin, nameOf } = useWorkshop();
-	// A member sees only some cards, so an empty bar would tell them something untrue.
-	const holders = [...members.map((member) => member.user_id), null]
-		.filter((id) => counts.has(id) || (isAdmin && id))
-		.sort((a, b) => (counts.get(b)?.all ?? 0) - (counts.get(a)?.all ?? 0));
-	return (
-		<Page>
-			<Panel gap="xs">
-				{holders.map((id) => (
-					<LoadBar
-						key={id}
-						label={nameOf(id) ?? t("Nobody")}
-						counts={counts.get(id)}
-						most={largest(counts)}
-						onPress={() => navigation.navigate("Jobs", { holder: id ?? "nobody" })}
-					/>
-				))}
-			</Panel>
-		</Page>
-	);
-}
-
-function Agenda({ agenda }) {
-	const { t } = useTranslation();
-	const titles = { late: t("Late"), today: t("Due today"), tomorrow: t("Due tomorrow") };
-	const items = Object.entries(agenda).flatMap(([id, cards]) =>
-		cards.length ? [{ id, heading: `${titles[id]} (${cards.length})` }, ...cards] : [],
-	);
-	return (
-		<OrderList
-			items={items}
-			empty={
-				<EmptyState icon="checkmark-done" title={t("Nothing is late, or due today or tomorrow")} />
-			}
-		/>
 	);
 }

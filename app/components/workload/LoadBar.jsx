@@ -1,4 +1,4 @@
-import { RADIUS, SPACE, TOUCH } from "../../constants/Theme";
+import { RADIUS, SPACE } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/theme/useTheme";
 import StateCounts from "../deadlines/StateCounts";
 import { Row } from "../ui/Layout";
@@ -7,6 +7,8 @@ import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
 const NONE = { normal: 0, soon: 0, late: 0, all: 0 };
+
+export const largestLoad = (counts) => Math.max(...[...counts.values()].map(({ all }) => all));
 
 /** Red, amber and normal orders on a scale that ends at `most`. */
 export default function LoadBar({ label, counts = NONE, most, onPress }) {
@@ -36,8 +38,8 @@ export default function LoadBar({ label, counts = NONE, most, onPress }) {
 	);
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-	line: { justifyContent: "center", gap: SPACE.xs, minHeight: TOUCH.other },
+const useStyles = themedStyles(({ colors, touch }) => ({
+	line: { justifyContent: "center", gap: SPACE.xs, minHeight: touch.other },
 	total: { minWidth: 28, flexShrink: 0, textAlign: "right" },
 	track: {
 		flexDirection: "row",
