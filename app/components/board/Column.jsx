@@ -83,7 +83,7 @@ function Cards({ column, board, openId, filterKey }) {
 	return (
 		<LongList
 			ref={list}
-			placeKey={`column-${column.stage.id}`}
+			placeKey={column.stage.id}
 			items={column.cards}
 			renderItem={renderCard}
 			rowHeight={USUAL_CARD_HEIGHT}

@@ -5,7 +5,6 @@ import { useConcernCounts } from "../../hooks/board/useStanding";
 import { useIsDesk } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { ListedOrder } from "../board/OrderList";
-import StartButton from "../time/StartButton";
 import Button from "../ui/Button";
 import { Row, Stack } from "../ui/Layout";
 import Text, { Heading } from "../ui/Text";
@@ -45,7 +44,6 @@ export default function Today({ boards, cards, at }) {
 		<>
 			<Section {...myJobs} emptyText={t("You hold no orders now.")} />
 			<Section
-				canStart
 				boards={boards}
 				title={t("Nobody has these yet")}
 				cards={cards.filter((card) => card.holder_id === null && !card.hold)}
@@ -56,7 +54,7 @@ export default function Today({ boards, cards, at }) {
 }
 
 /** The most urgent of `cards`. `all` says how the Jobs screen lists every one. */
-function Section({ title, cards, boards, all, emptyText, canStart }) {
+function Section({ title, cards, boards, all, emptyText }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const most = useIsDesk() ? MOST_ROWS : MOST_CARDS;
@@ -80,12 +78,7 @@ function Section({ title, cards, boards, all, emptyText, canStart }) {
 					.sort(byUrgency)
 					.slice(0, most)
 					.map((card) => (
-						<Row key={card.id}>
-							<Stack grow>
-								<ListedOrder card={card} boards={boards} />
-							</Stack>
-							{canStart && <StartButton card={card} />}
-						</Row>
+						<ListedOrder key={card.id} card={card} boards={boards} />
 					))}
 			</Stack>
 		</Stack>

@@ -26,7 +26,7 @@ export default function FinishedScreen({ route }) {
 			subtitle={board?.name}
 		>
 			<Loaded entry={entry}>
-				{({ items }) => <OrderList placeKey={`finished-${route.params.id}`} items={items} empty={empty} onMore={entry.loadMore} />}
+				{({ items }) => <OrderList items={items} empty={empty} onMore={entry.loadMore} />}
 			</Loaded>
 		</Screen>
 	);

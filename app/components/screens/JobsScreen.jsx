@@ -56,7 +56,6 @@ function Jobs({ cards, missing, stage, holder, show }) {
 
 	return (
 		<OrderList
-			placeKey={["jobs", stage, holder, show].join()}
 			items={items}
 			header={missing.length > 0 && <MissingBoards names={missing} />}
 			empty={<EmptyState icon="file-tray-outline" title={t("No open orders here")} />}

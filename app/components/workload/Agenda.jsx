@@ -21,7 +21,6 @@ export default function Agenda({ agenda }) {
 
 	return (
 		<OrderList
-			placeKey="agenda"
 			items={items}
 			empty={
 				<EmptyState

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useAddressParam } from "../common/useAddressParam";
 import { useOpenCardId } from "../shell/useOpenCardId";
+import { usePlace } from "../shell/usePlace";
 
 /**
  * Scrolls a row of `columns`, each `step` from the last. The leftmost stage is kept in the address.
@@ -10,6 +11,7 @@ export function useStagePager({ columns, step, filterKey }) {
 	const pager = useRef(null);
 	const [stageId, setStageId] = useAddressParam("stage");
 	const [viewWidth, setViewWidth] = useState(0);
+	const [offsetBefore, noteOffset] = usePlace("columns");
 	const openId = useOpenCardId();
 
 	const current = Math.max(
@@ -28,7 +30,10 @@ export function useStagePager({ columns, step, filterKey }) {
 	}
 
 	// Turning the phone changes the columns' width, and the same stage has to stay in view.
-	const showCurrent = useEffectEvent(() => current > 0 && showColumn(current));
+	const showCurrent = useEffectEvent(() => {
+		const place = Math.round(offsetBefore / step) === current ? offsetBefore / step : current;
+		if (place > 0) showColumn(place);
+	});
 	useEffect(() => void showCurrent(), [step]);
 
 	const showMatches = useEffectEvent(() => filterKey && reveal(({ cards }) => cards.length > 0));
@@ -40,6 +45,8 @@ export function useStagePager({ columns, step, filterKey }) {
 	useEffect(() => void showOpenCard(), [openId, viewWidth]);
 
 	function onScroll({ nativeEvent }) {
+		noteOffset(nativeEvent.contentOffset.x);
+
 		const index = Math.round(nativeEvent.contentOffset.x / step);
 		if (index !== current) setStageId(index > 0 ? (columns[index]?.stage.id ?? stageId) : "");
 	}
