@@ -2,6 +2,7 @@
 import { useTranslation } from "react-i18next";
 import { stageName } from "../../../rules/stages.js";
 import { RADIUS, SPACE } from "../../constants/Theme";
+import { holdWords } from "../../hooks/card/holdReasons";
 import { useCountdown } from "../../hooks/common/useClock";
 import { themedStyles } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
@@ -99,7 +100,7 @@ export function Notes({ card }) {
 		<>
 			{card.rush ? <Sign bold icon="flash" tone="brand" label={t("Rush")} /> : null}
 			{card.hold ? (
-				<Sign bold icon="hand-left" tone="text" label={t("On hold: {{reason}}", { reason: card.hold.reason })} />
+				<Sign bold icon="hand-left" tone="text" label={t("On hold: {{reason}}", { reason: holdWords(t, card.hold.reason) })} />
 			) : null}
 			{card.rework ? <Sign bold icon="arrow-undo" tone="text" label={rework} /> : null}
 			{names ? <Sign icon="stopwatch" tone="good" label={t("{{names}} working", { names })} /> : null}
