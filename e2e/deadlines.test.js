@@ -20,7 +20,7 @@ story(
 			prepare,
 			timezoneId: "Australia/Sydney",
 		});
-		await user.reads("card-1", /Wed 12 Mar, 14:45 UTC\+05:45/);
+		await user.reads("card-1", /Wed 14:45 UTC\+05:45/);
 		await user.context.setOffline(true);
 
 		for (const [passes, colour] of [
@@ -107,10 +107,12 @@ atBothSizes(
 		await user.lists("column-Cut", [4, 3, 2, 1]);
 		await user.reads("card-2", /Paint was due 2 h ago/);
 		await isColoured(user.card(2), "normal");
+		if (size === "phone") await user.press("Filter");
 		for (const [filter, numbers] of [
 			["Mine", [4, 2]],
 			["Due soon", [3]],
 			["Late", [4]],
+			["Behind", [2]],
 		]) {
 			await user.press(filter);
 			await user.lists("column-Cut", numbers);
@@ -122,27 +124,28 @@ atBothSizes(
 		await (
 			await openAt(owner, "boards")
 		).page
-			.getByRole("button", { name: /5 open orders\s*1 late\s*1 due soon/ })
+			.getByRole("button", { name: /5 open orders\s*1 late\s*1 due soon\s*1 behind/ })
 			.waitFor();
 	},
 );
 
 atBothSizes(
-	"the workload shows bars and what is due, and a worker's jobs are one press away",
+	"the workload shows bars and what is due, and a worker's home has their jobs, then those of nobody",
 	async (openAt) => {
 		const { owner, an } = await shopWithEveryColour();
 		const user = await openAt(owner, "workload");
-		await user.page.getByRole("button", { name: /^Cut\s*1 late\s*1 due soon\s*4/ }).waitFor();
+		await user.page
+			.getByRole("button", { name: /^Cut\s*1 late\s*1 due soon\s*1 behind\s*4/ })
+			.waitFor();
 		await user.tab("Deadlines");
-		for (const heading of ["Late (1)", "Due today (1)", "Due tomorrow (1)"])
+		for (const heading of ["Late (1)", "Behind (1)", "Due today (1)", "Due tomorrow (1)"])
 			await user.sees(heading);
 		await user.tab("People");
 		await user.byId("load-Nobody").click();
 		await user.lists(null, [3, 5, 1]);
 
 		const worker = await openAt(an, "boards");
-		await worker.press("My jobs");
-		await worker.lists(null, [4, 2]);
+		await worker.lists(null, [4, 2, 3, 1]);
 	},
 );
 

@@ -25,8 +25,8 @@ test("each holder's cards are counted by colour, and those that nobody holds too
 	assert.deepEqual(
 		[...countBy(CARDS, "holder_id", NOW)],
 		[
-			["an", { normal: 2, soon: 1, late: 0, all: 3 }],
-			["bao", { normal: 0, soon: 1, late: 1, all: 2 }],
-			[null, { normal: 1, soon: 0, late: 1, all: 2 }],
+			["an", { normal: 2, soon: 1, late: 0, behind: 0, all: 3 }],
+			["bao", { normal: 0, soon: 1, late: 1, behind: 0, all: 2 }],
+			[null, { normal: 1, soon: 0, late: 1, behind: 0, all: 2 }],
 		],
 	));

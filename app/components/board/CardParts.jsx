@@ -1,9 +1,10 @@
 // What a card on a board and a row in a list both say of an order.
 import { useTranslation } from "react-i18next";
 import { stageName } from "../../../rules/stages.js";
+import { DAY, toMillis } from "../../../rules/time.js";
 import { RADIUS, SPACE } from "../../constants/Theme";
 import { holdWords } from "../../hooks/card/holdReasons";
-import { useCountdown } from "../../hooks/common/useClock";
+import { useClock, useCountdown } from "../../hooks/common/useClock";
 import { themedStyles } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatDate, formatFieldValue, formatInstant } from "../../locales/format";
@@ -24,7 +25,7 @@ export const Title = ({ card, ...props }) => (
 	</Text>
 );
 
-/** The job number, the customer and the fields that the board shows on its cards. */
+/** The customer, the fields that the board shows on its cards, and the job number. */
 export function describeParticulars(card, board) {
 	const values = board.fields
 		.filter(({ id }) => card.shown_values?.[id] != null)
@@ -34,7 +35,7 @@ export function describeParticulars(card, board) {
 			return ["number", "date"].includes(field.type) ? `${field.label} ${value}` : value;
 		});
 
-	return [card.reference, card.customer, ...values].filter(Boolean).join(" · ");
+	return [card.customer, ...values, card.reference].filter(Boolean).join(" · ");
 }
 
 export function Sign({ icon, label, tone = "muted", bold }) {
@@ -66,8 +67,18 @@ export function Deadline({ card, board, state }) {
 	if (board.archived) return <Sign icon="archive-outline" label={t("Archived")} />;
 	if (state !== "normal") return <Countdown dueAt={card.due_at} />;
 
-	const label = card.due_at ? formatInstant(card.due_at, zone) : t("No deadline");
-	return <Sign icon={STATE_ICONS.normal} label={label} />;
+	if (!card.due_at) return <Sign icon={STATE_ICONS.normal} label={t("No deadline")} />;
+	return <DueTime dueAt={card.due_at} />;
+}
+
+// Within the week, a day's name is enough.
+function DueTime({ dueAt }) {
+	const { t } = useTranslation();
+	const { zone } = useWorkshop();
+	const isThisWeek = useClock((now) => toMillis(dueAt) - now < 6 * DAY);
+	const form = isThisWeek ? t("ddd HH:mm") : t("D MMM HH:mm");
+
+	return <Sign icon={STATE_ICONS.normal} label={formatInstant(dueAt, zone, form)} />;
 }
 
 function Countdown({ dueAt }) {
@@ -85,7 +96,8 @@ function Countdown({ dueAt }) {
 }
 
 export const hasNotes = (card) =>
-	card.status === "open" && Boolean(card.rush || card.hold || card.rework || card.timing_ids?.length);
+	card.status === "open" &&
+	Boolean(card.rush || card.hold || card.rework || card.timing_ids?.length);
 
 /** What is out of the ordinary about an open order. */
 export function Notes({ card }) {
@@ -100,10 +112,17 @@ export function Notes({ card }) {
 		<>
 			{card.rush ? <Sign bold icon="flash" tone="brand" label={t("Rush")} /> : null}
 			{card.hold ? (
-				<Sign bold icon="hand-left" tone="text" label={t("On hold: {{reason}}", { reason: holdWords(t, card.hold.reason) })} />
+				<Sign
+					bold
+					icon="hand-left"
+					tone="text"
+					label={t("On hold: {{reason}}", { reason: holdWords(t, card.hold.reason) })}
+				/>
 			) : null}
 			{card.rework ? <Sign bold icon="arrow-undo" tone="text" label={rework} /> : null}
-			{names ? <Sign icon="stopwatch" tone="good" label={t("{{names}} working", { names })} /> : null}
+			{names ? (
+				<Sign icon="stopwatch" tone="good" label={t("{{names}} working", { names })} />
+			) : null}
 		</>
 	);
 }
@@ -129,7 +148,11 @@ export function Holder({ card, tone = "muted" }) {
 
 	return (
 		<View role="img" aria-label={name ?? t("Nobody holds it")} style={!name && styles.vacant}>
-			{name ? <Avatar name={name} size="tiny" /> : <Icon name="person-outline" size={12} tone={tone} />}
+			{name ? (
+				<Avatar name={name} size="tiny" />
+			) : (
+				<Icon name="person-outline" size={12} tone={tone} />
+			)}
 		</View>
 	);
 }

@@ -13,7 +13,15 @@ import OrderCard, { USUAL_CARD_HEIGHT } from "./OrderCard";
 // In a narrower column the name has a line to itself.
 const ONE_LINE_HEAD_FROM = 240;
 
-export default memo(function Column({ column, width, hasHead, isNear, emptyText, onDrop, ...props }) {
+export default memo(function Column({
+	column,
+	width,
+	hasHead,
+	isNear,
+	emptyText,
+	onDrop,
+	...props
+}) {
 	const styles = useStyles();
 	const { scale } = useTheme();
 	const { stage, cards } = column;

@@ -20,11 +20,23 @@ export default function Filters({ filters, counts, unfolded }) {
 		onChange: filters.setQuery,
 	};
 
+	// The chips never wrap, or the board would jump as an order opens beside it.
+	const chips = (
+		<ScrollView
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={styles.chips}
+		>
+			<Chips filters={filters} counts={counts} />
+		</ScrollView>
+	);
+
 	if (useIsWide()) {
 		return (
-			<Row wrap style={layout.inset}>
+			<Row style={layout.inset}>
 				<SearchBox style={styles.search} {...search} />
-				<Chips filters={filters} counts={counts} />
+				{chips}
 			</Row>
 		);
 	}
@@ -36,17 +48,7 @@ export default function Filters({ filters, counts, unfolded }) {
 					<SearchBox autoFocus={!filters.query} {...search} />
 				</Stack>
 			)}
-			{unfolded.chips && (
-				<ScrollView
-					horizontal
-					showsHorizontalScrollIndicator={false}
-					keyboardShouldPersistTaps="handled"
-					style={styles.strip}
-					contentContainerStyle={[layout.inset, styles.chips]}
-				>
-					<Chips filters={filters} counts={counts} />
-				</ScrollView>
-			)}
+			{unfolded.chips && <Row style={layout.inset}>{chips}</Row>}
 		</>
 	);
 }
@@ -81,8 +83,7 @@ function Chips({ filters: { chosen, toggle }, counts }) {
 }
 
 const styles = StyleSheet.create({
-	search: { flexGrow: 1, flexBasis: 180, maxWidth: 280 },
-	strip: { flexGrow: 0, flexShrink: 0 },
+	search: { width: "25%", minWidth: 190, maxWidth: 280 },
 	chips: { gap: SPACE.sm },
 	count: { flexShrink: 0 },
 });

@@ -22,7 +22,8 @@ export default function OrderList(props) {
 
 function Orders({ boards, items, remarkOf, ...props }) {
 	const known = useMemo(
-		() => items.filter((item) => item.heading || boards.some(({ id }) => id === cardOf(item).board_id)),
+		() =>
+			items.filter((item) => item.heading || boards.some(({ id }) => id === cardOf(item).board_id)),
 		[boards, items],
 	);
 	const renderItem = useCallback(

@@ -49,7 +49,10 @@ export default memo(function OrderRow({ card, board, place, remark, isOpen, isBr
 				<>
 					<Notes card={card} />
 					{isLive && card.later ? (
-						<LaterStageLine stage={stageName(board, card.later.stage_id)} dueAt={card.later.due_at} />
+						<LaterStageLine
+							stage={stageName(board, card.later.stage_id)}
+							dueAt={card.later.due_at}
+						/>
 					) : null}
 					<View style={styles.promise}>{isLive && <PromiseWords card={card} />}</View>
 					<Text size="small" lines={1} style={styles.place}>
@@ -90,7 +93,7 @@ const useStyles = themedStyles(({ colors, scale, touch }) => ({
 	soonBand: { backgroundColor: colors.soonStrip },
 	lateBand: { backgroundColor: colors.lateStrip },
 	yielding: { flexShrink: 100 },
-	promise: { width: 116 * scale },
+	promise: { width: 128 * scale },
 	place: { width: 150 * scale, flexShrink: 0 },
 	holder: { width: 120 * scale },
 }));

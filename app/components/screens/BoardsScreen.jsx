@@ -84,7 +84,7 @@ const Tiles = ({ title, action, boards, behind = [] }) => (
 			<Heading grow>{title}</Heading>
 			{action}
 		</Row>
-		<Grid minWidth={320}>
+		<Grid minWidth={420}>
 			{boards.map((board) => (
 				<BoardTile
 					key={board.id}

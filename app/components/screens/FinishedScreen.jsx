@@ -19,12 +19,7 @@ export default function FinishedScreen({ route }) {
 		/>
 	);
 	return (
-		<Screen
-			isBroad
-			entry={entry}
-			title={t("Finished orders")}
-			subtitle={board?.name}
-		>
+		<Screen isBroad entry={entry} title={t("Finished orders")} subtitle={board?.name}>
 			<Loaded entry={entry}>
 				{({ items }) => <OrderList items={items} empty={empty} onMore={entry.loadMore} />}
 			</Loaded>

@@ -28,12 +28,22 @@ export default function SearchScreen() {
 		<Screen isBroad title={t("Search")}>
 			{!isDesk && (
 				<Reading style={layout.inset}>
-					<SearchBox autoFocus={!query} label={t("Find an order")} value={query} onChange={setQuery} />
+					<SearchBox
+						autoFocus={!query}
+						label={t("Find an order")}
+						value={query}
+						onChange={setQuery}
+					/>
 				</Reading>
 			)}
 			<Loaded entry={entry}>
 				{({ items }) => (
-					<OrderList placeKey={`search-${query}`} items={items} empty={empty} onMore={entry.loadMore} />
+					<OrderList
+						placeKey={`search-${query}`}
+						items={items}
+						empty={empty}
+						onMore={entry.loadMore}
+					/>
 				)}
 			</Loaded>
 		</Screen>

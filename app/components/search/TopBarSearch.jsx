@@ -20,7 +20,9 @@ export default function TopBarSearch({ navigation, state }) {
 	useSearchKey(() => (isDesk ? input.current.focus() : showResults(query)));
 
 	if (!isDesk) {
-		return <IconButton icon="search" label={t("Find an order")} onPress={() => showResults(query)} />;
+		return (
+			<IconButton icon="search" label={t("Find an order")} onPress={() => showResults(query)} />
+		);
 	}
 
 	return (
