@@ -1,7 +1,7 @@
 // This build of moment-timezone has no zone data. The server loads all of it, and the app only
 // its workshops' zones, so both read a wall clock by the same table.
 import moment from "moment-timezone/moment-timezone.js";
-import { HOUR, MINUTE, toMillis } from "./time.js";
+import { HOUR, MINUTE, toIso, toMillis } from "./time.js";
 
 const DAY_FORMAT = "YYYY-MM-DD";
 
@@ -29,6 +29,12 @@ export const startOfHour = (millis, zone) =>
 	millis - ((millis - minutesBehindUtc(millis, zone) * MINUTE) % HOUR);
 
 export const addDays = (day, days) => moment.utc(day).add(days, "days").format(DAY_FORMAT);
+
+/** As instants for PostgreSQL. Both days are included, and one that is left out sets no limit. */
+export const rangeOfDays = ({ from, to }, zone) => ({
+	start: from ? toIso(instantAt(from, 0, zone)) : "-infinity",
+	end: to ? toIso(instantAt(addDays(to, 1), 0, zone)) : "infinity",
+});
 
 export const daysBetween = (from, to) => moment.utc(to).diff(moment.utc(from), "days");
 

@@ -1,6 +1,5 @@
 import { exportRangeInput, orderExportInput } from "../../rules/inputs/exports.js";
-import { toIso } from "../../rules/time.js";
-import { addDays, instantAt } from "../../rules/zones.js";
+import { rangeOfDays } from "../../rules/zones.js";
 import { sql } from "../database/sql.js";
 import * as shapes from "../http/shapes.js";
 import { hoursSheet } from "./hours.js";
@@ -89,12 +88,4 @@ const readWorkshop = (db, id) =>
 			array(select app.board_json(b) from boards b where workshop_id = w order by position))
 		from app.require_role(${id}, 'admin') w`);
 
-/** Both days are included, in the workshop's time. */
-function rangeOf({ from, to }, workshop) {
-	const midnight = (day) => toIso(instantAt(day, 0, workshop.time_zone));
-
-	return {
-		start: from ? midnight(from) : "-infinity",
-		end: to ? midnight(addDays(to, 1)) : "infinity",
-	};
-}
+const rangeOf = (days, workshop) => rangeOfDays(days, workshop.time_zone);
