@@ -55,6 +55,7 @@ function ReorderableRow({ name, head, body, tools, onHeight, onDrop, onUp, onDow
 	const [offset, setOffset] = useState(0);
 
 	const drag = Gesture.Pan()
+		.withTestId(`drag-${name}`)
 		.runOnJS(true)
 		.minDistance(2)
 		.onUpdate(({ translationY }) => setOffset(translationY))
