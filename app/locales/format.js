@@ -25,10 +25,10 @@ export function formatFieldValue(field, value) {
 export const formatDate = (instant, zone) => inZone(instant, zone).format(t("D MMM YYYY"));
 
 /** An instant on the workshop's clock, which is named where the device's shows another time. */
-export function formatInstant(instant, zone) {
+export function formatInstant(instant, zone, form = t("ddd D MMM, HH:mm")) {
 	const local = inZone(instant, zone);
 	const isDistant = Math.abs(local - serverNow()) > 300 * DAY;
-	const text = local.format(isDistant ? t("D MMM YYYY, HH:mm") : t("ddd D MMM, HH:mm"));
+	const text = local.format(isDistant ? t("D MMM YYYY, HH:mm") : form);
 	if (local.utcOffset() === -new Date(toMillis(instant)).getTimezoneOffset()) return text;
 	return `${text} ${local.format(/^[+-]/.test(local.zoneAbbr()) ? "[UTC]Z" : "z")}`;
 }

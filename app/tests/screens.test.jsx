@@ -31,7 +31,7 @@ const SIGNED_IN = [
 	["Label", "Bike rack for 12", () => demo.card.id],
 	["Code", "#5 Bike rack for 12", () => demo.card.qr_token],
 	["Finished", /Cattle grid panel/, () => demo.board.id],
-	["Search", /Find an order/],
+	["Search", "Search"],
 	["Jobs", /Bike rack for 12/, null, () => `?holder=${demo.card.holder_id}`],
 	["Conversation", /last tin of black primer/, () => demo.thread.id],
 	["Menu", "My hours"],

@@ -38,6 +38,16 @@ export async function openMenu(user, entry) {
 	await user.press(entry);
 }
 
+/** A board has buttons for these where there is room, and otherwise a menu. */
+export async function fromBoard(user, entry) {
+	const button = (name) => user.page.getByRole("button", { name, exact: true });
+	await button(entry).or(button("More")).first().waitFor();
+	if (await button(entry).isVisible()) return user.press(entry);
+
+	await user.press("More");
+	await user.page.getByRole("menuitem", { name: entry }).click();
+}
+
 export async function comment(user, text) {
 	await user.type("Write a comment", text);
 	await user.press("Send");

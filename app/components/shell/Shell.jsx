@@ -19,6 +19,7 @@ export default function Shell({ state, navigation, children }) {
 			{workshop && isWide ? (
 				<TopBar
 					navigation={navigation}
+					state={state}
 					current={tabs?.routes[tabs.index ?? 0].name ?? "BoardsTab"}
 				/>
 			) : null}

@@ -6,6 +6,7 @@ import { useTabs } from "../../hooks/shell/useTabs";
 import { themedStyles, useIsWide, useTheme } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { toTab } from "../../navigation/targets";
+import TopBarSearch from "../search/TopBarSearch";
 import { IconButton } from "../ui/Button";
 import Chip, { CountBadge } from "../ui/Chip";
 import Icon from "../ui/Icon";
@@ -49,7 +50,7 @@ export function BottomTabs({ state, navigation }) {
 	);
 }
 
-export function TopBar({ navigation, current }) {
+export function TopBar({ navigation, state, current }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { scale } = useTheme();
@@ -76,6 +77,7 @@ export function TopBar({ navigation, current }) {
 				))}
 			</Row>
 			<Row grow style={styles.end}>
+				<TopBarSearch navigation={navigation} state={state} />
 				<IconButton
 					icon="menu"
 					label={t("Menu")}
