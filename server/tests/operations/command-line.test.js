@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { existsSync } from "node:fs";
-import { readFile, rename, writeFile } from "node:fs/promises";
+import { readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { test } from "node:test";
-import { client } from "../support/client.js";
+import { client, PASSWORD } from "../support/client.js";
 import { freePort } from "../support/cluster.js";
 import { emptyInstallation } from "../support/databases.js";
 import { runCommand, spawnServer } from "../support/process.js";
@@ -34,7 +34,11 @@ test("a bad setting, a taken port, a folder in use or an unreachable database st
 	const other = await embeddedInstallation(t);
 	const { port } = new URL((await start()).url);
 	for (const [settings, line] of [
-		[{ BACKUP_DIR: path.join(environment.DATA_DIR, "lock", "backups") }, /^Bad setting BACKUP_DIR/],
+		[
+			{ ...other.environment, BACKUP_DIR: path.join(environment.DATA_DIR, "unmounted", "backups") },
+			/^Bad setting BACKUP_DIR.*Is its disk mounted/,
+		],
+		[{ WORKSHOP_FILES_GB: "5 GB" }, /^Bad setting WORKSHOP_FILES_GB: must be a number/],
 		[{ PORT: "http" }, /^Bad setting PORT: must be a whole number/],
 		[{ PUBLIC_URL: "shop.example" }, /^Bad setting PUBLIC_URL/],
 		[{ DATABASE_URL: "mysql://x" }, /^Bad setting DATABASE_URL/],
@@ -125,4 +129,18 @@ test("a damaged database stops the start with its cause, and is left as it is", 
 	await writeFile(inDatabase("global/pg_control"), control);
 
 	assert.match((await runCommand(environment, "workshops")).stdout, /Test Works/);
+});
+
+test("without its database a data folder does not start, and its newest backup restores into it", async (t) => {
+	const { environment, start } = await embeddedInstallation(t);
+	const server = await start();
+	const shop = await openShop(server);
+	const archive = (await runCommand(environment, "backup")).stdout.split(": ")[1];
+	await server.close();
+
+	await rm(path.join(environment.DATA_DIR, "database"), { recursive: true });
+	await assertStopsWith(/is missing from a data folder that has been used/, environment);
+
+	assert.match((await runCommand(environment, "restore", archive)).stdout, /^Restored Test Works/);
+	await client(await start()).call("POST /auth/login", { email: shop.owner.email, password: PASSWORD });
 });

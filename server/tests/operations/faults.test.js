@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
-import { randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
@@ -8,7 +8,7 @@ import { client, fileForm } from "../support/client.js";
 import { startCluster } from "../support/cluster.js";
 import { CLUSTER_URL, emptyInstallation } from "../support/databases.js";
 import { eventually } from "../support/eventually.js";
-import { spawnServer } from "../support/process.js";
+import { runCommand, spawnServer } from "../support/process.js";
 import { openShop } from "../support/shop.js";
 
 const needsPostgres = { skip: !CLUSTER_URL && "needs PostgreSQL's programs" };
@@ -80,6 +80,7 @@ test(
 			id: randomUUID(),
 			body: "No room",
 		});
+		await owner.refused("503 unavailable disk_full", "GET /health");
 		await owner.call("GET /me");
 		await owner.call(`GET /cards/${card.id}`);
 
@@ -92,5 +93,44 @@ test(
 			kept.map(({ body }) => body),
 			["There is room again", "Before"],
 		);
+	},
+);
+
+test(
+	"by default no workshop takes the disk from the others, the database or the backups",
+	needsRoot,
+	async (t) => {
+		const { environment, remove } = await emptyInstallation(null);
+		execFileSync("mount", ["-t", "tmpfs", "-o", "size=400m", "tmpfs", environment.DATA_DIR]);
+		const server = await spawnServer(environment);
+		t.after(async () => {
+			await server.close("SIGKILL");
+			execFileSync("umount", [environment.DATA_DIR]);
+			await remove();
+		});
+
+		async function uploadUntilRefused() {
+			const { owner, addCard } = await openShop(server);
+			const card = await addCard();
+			for (let stored = 0; ; stored++) {
+				const form = fileForm("a", randomBytes(4_000_000));
+				const { status, body } = await owner.attempt(`POST /cards/${card.id}/attachments`, form);
+				if (status === 200) continue;
+
+				await owner.comment(card, "Work goes on");
+				return { stored, reason: body.reason };
+			}
+		}
+
+		const [first, second] = [await uploadUntilRefused(), await uploadUntilRefused()];
+		assert.deepEqual([first.reason, second.reason], ["workshop_full", "workshop_full"]);
+		assert.ok(second.stored > 2 && first.stored > second.stored);
+
+		while ((await uploadUntilRefused()).stored > 0);
+		for (let night = 0; night < 3; night++) {
+			const { code, stderr } = await runCommand(environment, "backup");
+			assert.equal(code, 0, stderr);
+		}
+		await client(server).call("GET /health");
 	},
 );

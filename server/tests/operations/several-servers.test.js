@@ -1,8 +1,14 @@
 import assert from "node:assert/strict";
 import { randomBytes } from "node:crypto";
+import { once } from "node:events";
+import http from "node:http";
 import path from "node:path";
+import { buffer } from "node:stream/consumers";
 import { after, before, describe, test } from "node:test";
 import { TOTP } from "otpauth";
+import { readSettings } from "../../settings.js";
+import { createStore } from "../../storage/open.js";
+import { s3Driver } from "../../storage/s3.js";
 import { client, fileForm, PASSWORD, signUp } from "../support/client.js";
 import { CLUSTER_URL, emptyInstallation, onCluster } from "../support/databases.js";
 import { eventually } from "../support/eventually.js";
@@ -55,12 +61,37 @@ describe(
 					Buffer.from(await (await fetch(url.replace(first.url, second.url))).arrayBuffer()),
 				),
 			);
-			assert.match(
-				(await runCommand(settings("cli"), "backup", shop.id)).stdout,
-				/s3:\/\/workshop\/.*\.tar\.gz$/,
-			);
+
+			const { stdout } = await runCommand(settings("cli"), "backup", shop.id);
+			const [archive] = /s3:\/\/workshop\/.*\.tar\.gz$/.exec(stdout);
 			await shop.owner.call(`DELETE ${shop.path}`, { name: "Test Works" });
-			assert.doesNotMatch(first.output, /Could not delete/);
+			assert.doesNotMatch(first.output, /Could not/);
+
+			assert.match((await runCommand(settings("cli"), "restore", archive)).stdout, /^Restored/);
+			assert.ok(bytes.equals(Buffer.from(await (await fetch(url)).arrayBuffer())));
+		});
+
+		test("send a large object to S3 in parts, and a part again after a 503", async (t) => {
+			const puts = [];
+			const flaky = http.createServer((request, response) => {
+				if (request.method === "PUT" && puts.push(request.url) === 1) {
+					return request.resume().on("end", () => response.writeHead(503).end());
+				}
+				const { method, headers, url } = request;
+				const onward = http.request(s3.environment.S3_ENDPOINT + url, { method, headers });
+				onward.on("response", (reply) => reply.pipe(response.writeHead(reply.statusCode, reply.headers)));
+				request.pipe(onward);
+			});
+			await once(flaky.listen(0, "127.0.0.1"), "listening");
+			t.after(() => flaky.close().closeAllConnections());
+
+			const S3_ENDPOINT = `http://127.0.0.1:${flaky.address().port}`;
+			const store = createStore(s3Driver(readSettings({ ...s3.environment, S3_ENDPOINT })));
+			const bytes = randomBytes(20_000_000);
+			await store.put("large", bytes);
+
+			assert.equal(puts.filter((url) => url.includes("partNumber")).length, 4);
+			assert.ok(bytes.equals(await buffer(await store.get("large"))));
 		});
 
 		test("share the two-factor lock, and end a connection on the other", async () => {
