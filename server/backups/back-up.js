@@ -14,6 +14,7 @@ import { bytesEntry, FORMATS, jsonEntry, packArchive, POOLED } from "./archive.j
 import { openPool } from "./pool.js";
 import { ChangedMeanwhile, readWorkshop } from "./read-workshop.js";
 import { createRowSpool } from "./row-spool.js";
+import { storedFilesOf } from "./stored-files.js";
 import { TABLES } from "./tables.js";
 
 const TRIES = 5;
@@ -23,18 +24,18 @@ const TRIES = 5;
  * many are `onlyInBackups`, having gone from storage since an earlier backup copied them.
  */
 export const backUpToStorage = (services, workshopId) =>
-	withRows(services, workshopId, async ({ spool, manifest, attachments }) => {
+	withRows(services, workshopId, async ({ spool, manifest, files }) => {
 		const pool = await openPool(services.archives, workshopId);
 		const stored = await services.files.list(filesPrefix(workshopId));
 		const pooled = {};
 		let onlyInBackups = 0;
 
-		for (const file of attachments) {
-			pooled[file.id] = pool.find(file);
-			if (!pooled[file.id]) {
+		for (const file of files) {
+			pooled[file.name] = pool.find(file);
+			if (!pooled[file.name]) {
 				const bytes = await readFile(services, file, manifest);
-				if (bytes) pooled[file.id] = await pool.add(file, bytes);
-			} else if (stored.get(path.posix.basename(file.object_key)) !== file.size_bytes) {
+				if (bytes) pooled[file.name] = await pool.add(file, bytes);
+			} else if (stored.get(file.name) !== file.size) {
 				await requireStillAttached(services, file);
 				onlyInBackups++;
 			}
@@ -50,11 +51,11 @@ export const backUpToStorage = (services, workshopId) =>
 
 /** Writes one self-contained archive into `folder`. Gives its `file`, and how many files it `lacks`. */
 export const backUpToFolder = (services, workshopId, folder) =>
-	withRows(services, workshopId, async ({ spool, manifest, attachments }) => {
-		async function* files() {
-			for (const file of attachments) {
+	withRows(services, workshopId, async ({ spool, manifest, files }) => {
+		async function* entries() {
+			for (const file of files) {
 				const bytes = await readFile(services, file, manifest);
-				if (bytes) yield bytesEntry(`files/${file.id}`, bytes);
+				if (bytes) yield bytesEntry(`files/${file.ids[0]}`, bytes);
 			}
 		}
 
@@ -64,7 +65,7 @@ export const backUpToFolder = (services, workshopId, folder) =>
 		manifest.format = FORMATS.selfContained;
 
 		try {
-			const archive = packArchive(withTables(files(), spool), manifest);
+			const archive = packArchive(withTables(entries(), spool), manifest);
 			const output = createWriteStream(draft, { mode: 0o600, flush: true });
 			await pipeline(leavingRoom(archive, folder), output);
 			await rename(draft, file);
@@ -84,7 +85,7 @@ async function withRows(services, workshopId, write, triesLeft = TRIES) {
 			const spool = createRowSpool(folder);
 			const description = await readWorkshop(services.database.operator, workshopId, spool);
 			const manifest = { ...description, taken_at: toIso(services.now()), lost_files: [] };
-			return write({ spool, manifest, attachments: await spool.all("attachments") });
+			return write({ spool, manifest, files: await storedFilesOf(spool) });
 		});
 	} catch (error) {
 		if (!(error instanceof ChangedMeanwhile) || triesLeft === 1) throw error;
@@ -94,18 +95,18 @@ async function withRows(services, workshopId, write, triesLeft = TRIES) {
 
 /** One that has gone from storage, or is cut short, is noted in the manifest as lost. */
 async function readFile(services, file, manifest) {
-	const stream = await services.files.get(file.object_key, file.size_bytes);
+	const stream = await services.files.get(file.key, file.size);
 	const bytes = stream && (await buffer(stream));
-	if (bytes?.length === file.size_bytes) return bytes;
+	if (bytes?.length === file.size) return bytes;
 
 	await requireStillAttached(services, file);
-	manifest.lost_files.push(file.id);
+	manifest.lost_files.push(...file.ids);
 }
 
 // A file that somebody removed a moment ago is not a lost one.
-async function requireStillAttached({ database }, { id }) {
+async function requireStillAttached({ database }, { key }) {
 	const isAttached = await database.operator.value(
-		sql`select to_json(true) from attachments where id = ${id}`,
+		sql`select to_json(true) from attachments where object_key = ${key} limit 1`,
 	);
 	if (!isAttached) throw new ChangedMeanwhile();
 }

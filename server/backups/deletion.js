@@ -53,8 +53,5 @@ export async function forgetLongDeletedWorkshops(services) {
 async function forgetWorkshop({ database, files, archives }, workshopId) {
 	for (const store of new Set([files, archives])) await store.deleteAll(workshopPrefix(workshopId));
 
-	await database.operator.json(sql`
-		with backups as (delete from backups where workshop_id = ${workshopId}),
-			copies as (delete from restored_copies where id = ${workshopId})
-		delete from deleted_workshops where workshop_id = ${workshopId}`);
+	await database.operator.json(sql`select app.forget_workshop(${workshopId})`);
 }

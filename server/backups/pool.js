@@ -1,4 +1,4 @@
-// A workshop's stored backups share one copy of each file, named ATTACHMENT_ID.SHA256.
+// A workshop's stored backups share one copy of each file, named NAME.SHA256.
 import { json } from "node:stream/consumers";
 import { archivesPrefix, poolPrefix } from "../storage/keys.js";
 import { checksumOf, POOLED, readEntries, storedArchive } from "./archive.js";
@@ -13,11 +13,11 @@ export async function openPool(archives, workshopId) {
 	}
 
 	return {
-		/** The name of an attachment's copy, if there is one of the right size. */
-		find: (file) => copies.get(`${file.id} ${file.size_bytes}`),
+		/** The name of a file's copy, if there is one of the right size. */
+		find: (file) => copies.get(`${file.name} ${file.size}`),
 
 		async add(file, bytes) {
-			const name = `${file.id}.${checksumOf(bytes)}`;
+			const name = `${file.name}.${checksumOf(bytes)}`;
 			await archives.put(`${prefix}/${name}`, bytes);
 			return name;
 		},

@@ -6,6 +6,7 @@ import { filesPrefix, POOL_FOLDER, poolPrefix } from "../storage/keys.js";
 import { createStore } from "../storage/open.js";
 import { checksumOf, readEntries } from "./archive.js";
 import { checksumIn } from "./pool.js";
+import { storedFilesOf } from "./stored-files.js";
 
 /** Puts the backup's files into storage, and gives how many of them are nowhere to be found. */
 export async function restoreFiles(services, backup, { skipMissingFiles }) {
@@ -14,33 +15,29 @@ export async function restoreFiles(services, backup, { skipMissingFiles }) {
 	const stored = await services.files.list(prefix);
 
 	// Files never change, so one that is there at its full size is the same one.
-	const wanted = new Map();
-	for (const file of await spool.all("attachments")) {
-		const name = path.posix.basename(file.object_key);
-		if (stored.get(name) !== file.size_bytes) wanted.set(file.id, `${prefix}/${name}`);
-	}
+	const files = await storedFilesOf(spool);
+	const wanted = new Set(files.filter(({ name, size }) => stored.get(name) !== size));
 
-	async function put(id, content, checksum) {
+	async function put(file, content, checksum) {
 		const bytes = content && (await buffer(content));
 		if (!bytes || checksumOf(bytes) !== checksum) return;
-		await services.files.put(wanted.get(id), bytes);
-		wanted.delete(id);
+		await services.files.put(`${prefix}/${file.name}`, bytes);
+		wanted.delete(file);
 	}
 
 	for (const [store, pool] of poolsFor(services, backup)) {
-		for (const [id, name] of Object.entries(pooled).filter(([each]) => wanted.has(each))) {
-			await put(id, await store.get(`${pool}/${path.basename(name)}`), checksumIn(name));
+		for (const file of [...wanted].filter(({ name }) => pooled[name])) {
+			const copy = path.basename(pooled[file.name]);
+			await put(file, await store.get(`${pool}/${copy}`), checksumIn(copy));
 		}
 	}
 
-	if (wanted.size) {
-		for await (const { name, content } of readEntries(source)) {
-			const [, id] = /^files\/(.+)/.exec(name) ?? [];
-			if (wanted.has(id)) await put(id, content, manifest.sha256[name]);
-		}
+	const byEntry = new Map([...wanted].map((file) => [`files/${file.ids[0]}`, file]));
+	for await (const { name, content } of wanted.size ? readEntries(source) : []) {
+		if (byEntry.has(name)) await put(byEntry.get(name), content, manifest.sha256[name]);
 	}
 
-	const notFound = [...wanted.keys()].filter((id) => !manifest.lost_files.includes(id));
+	const notFound = [...wanted].filter(({ ids }) => !manifest.lost_files.includes(ids[0]));
 	if (notFound.length && !skipMissingFiles) {
 		throw new OperatorError(
 			`${notFound.length} of this backup's files are missing or damaged in ${POOL_FOLDER}, the folder beside the one with the archive. Put it there, or add --skip-missing-files.`,
@@ -52,11 +49,11 @@ export async function restoreFiles(services, backup, { skipMissingFiles }) {
 /** Deletes the files that were uploaded after the backup. The backup before the restore has them. */
 export async function dropLaterFiles({ files }, { manifest, spool }) {
 	const prefix = filesPrefix(manifest.workshop.id);
-	const keys = new Set((await spool.all("attachments")).map((file) => file.object_key));
+	const kept = new Set((await storedFilesOf(spool)).map(({ name }) => name));
 
 	for (const name of (await files.list(prefix)).keys()) {
 		// A thumbnail has its file's name and an ending.
-		if (!keys.has(`${prefix}/${name.split(".")[0]}`)) await files.delete(`${prefix}/${name}`);
+		if (!kept.has(name.split(".")[0])) await files.delete(`${prefix}/${name}`);
 	}
 }
 

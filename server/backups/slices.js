@@ -36,7 +36,7 @@ export const readTogether = (db, work) =>
 export async function readTables(tx, tables, values) {
 	const texts = {};
 	for (const { name, where, derived } of tables) {
-		const row = derived ? `to_jsonb(t) - '{${derived}}'::text[]` : "to_jsonb(t)";
+		const row = derived ? `to_jsonb(t) - '{${derived}}'::text[]` : "to_json(t)";
 		const text = `select string_agg((${row})::text || chr(10), '') from ${name} t where ${where}`;
 		texts[name] = await tx.json({ text, values });
 	}

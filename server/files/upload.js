@@ -47,12 +47,15 @@ async function storeAndAttach(request, { files, spoolDir }, key) {
 async function spoolFile(request, destination) {
 	const output = createWriteStream(destination);
 	// A sender that has gone quiet would hold its room for ever.
-	request.raw.setTimeout(LONGEST_SILENCE, () => request.raw.destroy());
+	const silence = setTimeout(() => request.raw.destroy(), LONGEST_SILENCE);
 
 	try {
 		const part = request.isMultipart() && (await request.file());
 		if (part?.fieldname !== "file") throw new Refusal("no_file");
-		await pipeline(part.file, output);
+		await pipeline(
+			part.file.on("data", () => silence.refresh()),
+			output,
+		);
 		// The parser cuts an oversize file short and reports success.
 		if (part.file.truncated) throw new Refusal("file_too_large");
 		if (output.bytesWritten === 0) throw new Refusal("empty_file");
@@ -65,7 +68,7 @@ async function spoolFile(request, destination) {
 		if (error instanceof Refusal || error.syscall === "write") throw error;
 		throw new Refusal(error.statusCode === 413 ? "file_too_large" : "upload_interrupted");
 	} finally {
-		request.raw.setTimeout(0);
+		clearTimeout(silence);
 		output.destroy();
 	}
 }

@@ -76,7 +76,10 @@ describe("room on the server", { concurrency: true }, () => {
 	});
 
 	test("with NEW_WORKSHOPS=off, people still sign up and nobody makes a workshop", async (t) => {
-		const stranger = await signUp(await ownServer(t, { environment: { NEW_WORKSHOPS: "off" } }), "S");
+		const stranger = await signUp(
+			await ownServer(t, { environment: { NEW_WORKSHOPS: "off" } }),
+			"S",
+		);
 		await stranger.refused("403 no_access no_new_workshops", "POST /workshops", {
 			name: "Mine",
 			time_zone: "UTC",

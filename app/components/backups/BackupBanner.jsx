@@ -16,7 +16,8 @@ export default function BackupBanner() {
 	if (lastGoodAt) {
 		text = t("The last good backup is from {{date}}.", { date: formatDate(lastGoodAt, zone) });
 	}
-	if (missingFiles) text = t("Files missing from the latest backup: {{missingFiles}}.", { missingFiles });
+	if (missingFiles)
+		text = t("Files missing from the latest backup: {{missingFiles}}.", { missingFiles });
 
 	return <Banner look="error" text={`${text} ${t("Tell whoever runs the server.")}`} />;
 }

@@ -42,7 +42,8 @@ create table storage_use (
 );
 
 insert into storage_use (workshop_id, file_bytes)
-select workshop_id, sum(size_bytes) from attachments group by workshop_id;
+select workshop_id, sum(size_bytes)
+from (select distinct workshop_id, object_key, size_bytes from attachments) files group by workshop_id;
 
 -- With no policy, no request reads them.
 alter table closed_workshops enable row level security;

@@ -142,5 +142,8 @@ test("without its database a data folder does not start, and its newest backup r
 	await assertStopsWith(/is missing from a data folder that has been used/, environment);
 
 	assert.match((await runCommand(environment, "restore", archive)).stdout, /^Restored Test Works/);
-	await client(await start()).call("POST /auth/login", { email: shop.owner.email, password: PASSWORD });
+	await client(await start()).call("POST /auth/login", {
+		email: shop.owner.email,
+		password: PASSWORD,
+	});
 });

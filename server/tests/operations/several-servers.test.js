@@ -79,7 +79,9 @@ describe(
 				}
 				const { method, headers, url } = request;
 				const onward = http.request(s3.environment.S3_ENDPOINT + url, { method, headers });
-				onward.on("response", (reply) => reply.pipe(response.writeHead(reply.statusCode, reply.headers)));
+				onward.on("response", (reply) =>
+					reply.pipe(response.writeHead(reply.statusCode, reply.headers)),
+				);
 				request.pipe(onward);
 			});
 			await once(flaky.listen(0, "127.0.0.1"), "listening");
