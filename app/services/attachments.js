@@ -1,5 +1,5 @@
 import { sendFile } from "./device/uploads";
-import { authorization, http, apiSettings, settle, unreachable, withQuery } from "./http";
+import { apiSettings, authorization, http, settle, unreachable, withQuery } from "./http";
 
 const STALL_TIME = 45_000;
 
@@ -8,28 +8,34 @@ const pathOf = (attachment) => attachment.url.slice(attachment.url.indexOf("/fil
 
 export const attachmentService = {
 	list: (cardId) => http.get(`/cards/${cardId}/attachments`),
+	copy: (cardId, ids) => http.post(`/cards/${cardId}/attachments/copies`, { attachment_ids: ids }),
+	remove: (id) => http.delete(`/attachments/${id}`),
 	addressOf: (attachment) => apiSettings.serverUrl + pathOf(attachment),
+	thumbnailOf: (attachment) => `${attachmentService.addressOf(attachment)}&thumbnail=true`,
 	download: (attachment) => http.download(pathOf(attachment)),
 
 	/** Sends the file that is kept under `query.id`. A slow upload goes on, and a stalled one fails. */
-	async upload(cardId, { mime, ...query }, onProgress) {
+	async upload(cardId, { mime, ...query }, { token }, onProgress) {
 		const abort = new AbortController();
 		let timer;
-		const progressed = (share) => {
+		function progressed(share) {
 			clearTimeout(timer);
 			timer = setTimeout(() => abort.abort(), STALL_TIME);
-			onProgress(share);
-		};
+			onProgress?.(share);
+		}
+
 		progressed(0);
 		const url = apiSettings.serverUrl + withQuery(`/cards/${cardId}/attachments`, query);
-		const { status, body } = await sendFile(query.id, url, {
+		const reply = await sendFile(query.id, url, {
 			mime,
-			headers: authorization(),
+			headers: authorization(token),
 			signal: abort.signal,
 			onProgress: progressed,
 		})
 			.catch(() => Promise.reject(unreachable()))
 			.finally(() => clearTimeout(timer));
-		return settle(status, body);
+
+		if (!reply) throw Object.assign(new Error("The file is gone"), { reason: "file_lost" });
+		return settle(reply.status, reply.body, token);
 	},
 };

@@ -5,6 +5,6 @@ export const messageService = {
 	openThread: (workshopId, userId) =>
 		http.post(`/workshops/${workshopId}/threads`, { user_id: userId }),
 	list: (threadId, cursor) => http.get(`/threads/${threadId}/messages`, { cursor }),
-	send: (threadId, input) => http.post(`/threads/${threadId}/messages`, input),
+	send: (threadId, input, sender) => sender.post(`/threads/${threadId}/messages`, input),
 	markRead: (threadId) => http.post(`/threads/${threadId}/read`),
 };

@@ -18,9 +18,6 @@ export function applyMessage(message) {
 
 export const openThread = messageService.openThread;
 
-export const sendMessage = (threadId, input) =>
-	messageService.send(threadId, input).then(applyMessage);
-
 /** Where this fails the messages stay unread, and it is tried again when they are next shown. */
 export const markThreadRead = (threadId) => messageService.markRead(threadId).catch(() => {});
 

@@ -16,14 +16,6 @@ export default function Viewfinder({ cameraRef, ...props }) {
 		<EmptyState icon="camera-outline" title={title} text={text} action={action} />
 	);
 
-	if (state === "unavailable") {
-		return explain(
-			t("The camera needs HTTPS"),
-			t(
-				"A browser keeps its camera from a plain HTTP address. Your phone's own camera app opens a label too.",
-			),
-		);
-	}
 	if (state === "unasked")
 		return explain(t("Use the camera"), t("It scans labels and takes photos for orders."), {
 			label: t("Allow the camera"),

@@ -1,99 +1,103 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Image, StyleSheet } from "react-native";
-import { isPreviewable } from "../../../rules/files.js";
-import { RADIUS, TOUCH } from "../../constants/Theme";
-import { useDownload } from "../../hooks/files/useFileActions";
+import { RADIUS, SPACE } from "../../constants/Theme";
+import { useOpenFile, useSaveFile } from "../../hooks/files/useOpenFile";
+import { themedStyles } from "../../hooks/theme/useTheme";
+import { useRemoval } from "../../hooks/thread/useRemoval";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant, formatNumber } from "../../locales/format";
-import { addressOf, attachments } from "../../stores/attachments";
+import { removeFile } from "../../stores/attachments";
 import QueuedState from "../thread/QueuedState";
-import Button from "../ui/Button";
-import Icon from "../ui/Icon";
-import { Stack } from "../ui/Layout";
+import Banner from "../ui/Banner";
+import { IconButton } from "../ui/Button";
+import { Row, Stack } from "../ui/Layout";
 import ListRow from "../ui/ListRow";
-import Meter from "../ui/Meter";
-import Sheet from "../ui/Sheet";
+import Menu from "../ui/Menu";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+import FileViewer from "./FileViewer";
+import Thumbnail from "./Thumbnail";
+
+/** A file in the list of an order's files, with what else can be done with it. */
+export function FileCard({ file, isReadOnly }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const [save] = useSaveFile(file);
+	const removal = useRemoval({
+		authorId: file.uploaded_by,
+		question: t("Remove {{name}}?", { name: file.filename }),
+		remove: () => removeFile(file),
+	});
+
+	const download = { label: t("Download"), icon: "download-outline", onPress: save };
+	return (
+		<Row gap="none" style={styles.card}>
+			<Stack grow>
+				<FileRow file={file} />
+			</Stack>
+			<Menu
+				label={t("More for {{name}}", { name: file.filename })}
+				items={[download, !isReadOnly && removal]}
+			/>
+		</Row>
+	);
+}
+
+export function FileRow({ file }) {
+	const styles = useStyles();
+	const { zone, nameOf } = useWorkshop();
+	const { open, close, isViewing, isBusy } = useOpenFile(file);
+	const facts = [
+		formatSize(file.size_bytes),
+		nameOf(file.uploaded_by),
+		formatInstant(file.created_at, zone),
+	];
+
+	return (
+		<>
+			<Touchable style={styles.row} onPress={open}>
+				<Thumbnail file={file} isBusy={isBusy} style={styles.thumbnail} />
+				<Stack gap="none" style={styles.words}>
+					<Text bold>{file.filename}</Text>
+					<Text size="small" tone="muted">
+						{facts.join(" · ")}
+					</Text>
+				</Stack>
+			</Touchable>
+			{isViewing && <FileViewer file={file} onClose={close} />}
+		</>
+	);
+}
 
 const formatSize = (bytes) =>
 	bytes < 2 ** 20
 		? `${Math.ceil(bytes / 2 ** 10)} kB`
 		: `${formatNumber(Number((bytes / 2 ** 20).toFixed(1)))} MB`;
 
-/** A picture opens in a preview, and any other file downloads. */
-export function FileRow({ file, isCard }) {
+export const UploadRow = ({ item, isCard }) => (
+	<ListRow isCard={isCard} icon="cloud-upload-outline" title={item.input.filename}>
+		<QueuedState item={item} />
+	</ListRow>
+);
+
+/** A file that goes with the comment or order that is being written. */
+export function WaitingFile({ name, onRemove }) {
 	const { t } = useTranslation();
-	const { zone, nameOf } = useWorkshop();
-	const [isOpen, setIsOpen] = useState(false);
-	const [download, isBusy] = useDownload(file);
-	const isPicture = isPreviewable(file.mime);
-	// A picture that fails to load has most likely outlived its link.
-	const [refreshed, setRefreshed] = useState(null);
-	const picture = {
-		source: { uri: addressOf(file) },
-		onError() {
-			if (refreshed !== file.url) attachments.invalidate(file.card_id);
-			setRefreshed(file.url);
-		},
-	};
-	return (
-		<>
-			<ListRow
-				isCard={isCard}
-				icon={isPicture ? "image-outline" : "document-outline"}
-				title={file.filename}
-				detail={[
-					formatSize(file.size_bytes),
-					nameOf(file.uploaded_by),
-					formatInstant(file.created_at, zone),
-				].join(" · ")}
-				trailing={
-					isPicture ? (
-						<Image aria-hidden style={styles.thumbnail} {...picture} />
-					) : (
-						<Icon name={isBusy ? "hourglass-outline" : "download-outline"} tone="brand" />
-					)
-				}
-				onPress={isPicture ? () => setIsOpen(true) : download}
-			/>
-			{isOpen && (
-				<Sheet
-					title={file.filename}
-					onClose={() => setIsOpen(false)}
-					footer={
-						<Button
-							grow
-							icon="download-outline"
-							label={t("Download")}
-							isBusy={isBusy}
-							onPress={download}
-						/>
-					}
-				>
-					<Image
-						accessibilityLabel={file.filename}
-						resizeMode="contain"
-						style={styles.preview}
-						{...picture}
-					/>
-				</Sheet>
-			)}
-		</>
+	const button = (
+		<IconButton icon="close" label={t("Take out {{name}}", { name })} onPress={onRemove} />
 	);
+
+	return <Banner icon="attach" text={name} trailing={button} />;
 }
 
-export function UploadRow({ item, isCard }) {
-	return (
-		<ListRow isCard={isCard} icon="cloud-upload-outline" title={item.input.filename}>
-			<Stack gap="xs">
-				{item.progress != null && <Meter label={item.input.filename} share={item.progress} />}
-				<QueuedState item={item} />
-			</Stack>
-		</ListRow>
-	);
-}
-
-const styles = StyleSheet.create({
-	thumbnail: { width: TOUCH.main, height: TOUCH.main, borderRadius: RADIUS.sm },
-	preview: { width: "100%", height: 420 },
-});
+const useStyles = themedStyles(({ colors, touch }) => ({
+	card: {
+		padding: SPACE.sm,
+		borderRadius: RADIUS.lg,
+		borderWidth: 1,
+		borderColor: colors.line,
+		backgroundColor: colors.card,
+	},
+	row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
+	thumbnail: { width: touch.main, height: touch.main, backgroundColor: colors.raised },
+	words: { flexShrink: 1 },
+}));

@@ -1,21 +1,26 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { canUseCamera, useAttach, useUploads } from "../../hooks/files/useFileActions";
+import { useEntry } from "../../hooks/common/useEntry";
+import { useAttach, useUploads } from "../../hooks/files/useFileActions";
+import { hasLiveCamera, snap } from "../../hooks/labels/useCamera";
+import { attachments } from "../../stores/attachments";
 import PhotoSheet from "../camera/PhotoSheet";
 import { Page } from "../shell/Screen";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import { Row, Stack } from "../ui/Layout";
 import Loaded from "../ui/Loaded";
-import { FileRow, UploadRow } from "./FileRows";
+import { FileCard, UploadRow } from "./FileRows";
 
-export default function FilesTab({ card, entry }) {
+export default function FilesTab({ card }) {
 	const { t } = useTranslation();
+	const entry = useEntry(attachments, card.id);
 	const uploads = useUploads(card);
 	const { attach, pickAndAttach, isBusy } = useAttach(card);
 	const [isCameraOpen, setIsCameraOpen] = useState(false);
-	// Over plain HTTP a phone's browser offers its camera in the file picker.
-	const takePhoto = () => (canUseCamera ? setIsCameraOpen(true) : pickAndAttach());
+
+	const attachPhoto = (photo) => attach([photo]);
+	const takePhoto = () => (hasLiveCamera ? setIsCameraOpen(true) : snap(attachPhoto));
 
 	const buttons = (
 		<Row wrap>
@@ -45,14 +50,14 @@ export default function FilesTab({ card, entry }) {
 								text={t("Add photos, drawings or any file of up to 25 MB.")}
 							/>
 						) : (
-							items.map((file) => <FileRow isCard key={file.id} file={file} />)
+							items.map((file) => (
+								<FileCard key={file.id} file={file} isReadOnly={card.board.archived} />
+							))
 						)
 					}
 				</Loaded>
 			</Stack>
-			{isCameraOpen && (
-				<PhotoSheet onPhoto={(photo) => attach([photo])} onClose={() => setIsCameraOpen(false)} />
-			)}
+			{isCameraOpen && <PhotoSheet onPhoto={attachPhoto} onClose={() => setIsCameraOpen(false)} />}
 		</Page>
 	);
 }

@@ -1,17 +1,16 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { findByCode } from "../../stores/orders";
+import { findByCode } from "../../stores/labels";
 import Screen from "../shell/Screen";
 import Loaded from "../ui/Loaded";
 
-/** Where a label's link leads when a phone's own camera opens it. */
+/** Where a label's link leads when a phone's own camera or a hand scanner reads it. */
 export default function CodeScreen({ navigation, route }) {
 	const { t } = useTranslation();
 	const { token } = route.params;
 	const [error, setError] = useState(null);
 	useEffect(() => {
-		if (!error)
-			findByCode(token).then(({ card_id: id }) => navigation.replace("Card", { id }), setError);
+		if (!error) findByCode(token).then((id) => navigation.replace("Card", { id }), setError);
 	}, [navigation, token, error]);
 	return (
 		<Screen title={t("Order")}>

@@ -31,7 +31,7 @@ export default function UnsentScreen() {
 								? formatMinutes(item.input.minutes)
 								: (item.input.body ?? item.input.filename)}
 						</Text>
-						<QueuedState item={item} />
+						<QueuedState isManaged item={item} />
 					</Panel>
 				))}
 			</Page>

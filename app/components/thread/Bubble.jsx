@@ -13,7 +13,7 @@ export default function Bubble({ authorId, at, note, queued, action, children })
 	const isOwn = authorId === me.user_id;
 	return (
 		<Row gap="none" testID="bubble" style={isOwn && styles.ownLine}>
-			{action}
+			{isOwn && action}
 			<Stack gap="xs" style={[styles.bubble, isOwn && styles.own]}>
 				{!isOwn && (
 					<Text bold size="small" tone="muted">
@@ -21,14 +21,14 @@ export default function Bubble({ authorId, at, note, queued, action, children })
 					</Text>
 				)}
 				{children}
-				{queued ? (
-					<QueuedState item={queued} />
-				) : (
+				{queued ? <QueuedState item={queued} /> : null}
+				{at && !queued ? (
 					<Text size="tiny" tone="muted">
 						{[formatInstant(at, zone), note].filter(Boolean).join(" · ")}
 					</Text>
-				)}
+				) : null}
 			</Stack>
+			{!isOwn && action}
 		</Row>
 	);
 }

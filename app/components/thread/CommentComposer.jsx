@@ -1,10 +1,10 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { mentionAt, mentionedHandles, suggestPeople } from "../../../rules/mentions.js";
+import { useAttach, useDraftFiles } from "../../hooks/files/useFileActions";
 import { useComposer } from "../../hooks/thread/useComposer";
-import { attachFile, pickOneFile } from "../../hooks/files/useFileActions";
-import { useWorkshop } from "../../hooks/workshop/useWorkshop";
-import { showProblem } from "../../stores/useOverlays";
+import { useMentions } from "../../hooks/thread/useMentions";
+import { discard } from "../../stores/useOutbox";
+import { WaitingFile } from "../files/FileRows";
 import { Footer } from "../shell/Screen";
 import Banner from "../ui/Banner";
 import { IconButton } from "../ui/Button";
@@ -12,42 +12,23 @@ import Chip from "../ui/Chip";
 import { Row } from "../ui/Layout";
 import Composer from "./Composer";
 
-const MOST_SUGGESTED = 4;
-
 export default function CommentComposer({ card }) {
 	const { t } = useTranslation();
-	const { members, me } = useWorkshop();
 	const input = useRef(null);
-	const [file, setFile] = useState(null);
-	// Counted from the end, where it stays true while letters are typed before it.
-	const [afterCaret, setAfterCaret] = useState(0);
+	const draftFiles = useDraftFiles(card);
+	const { pickForComment } = useAttach(card);
 	const composer = useComposer({
 		kind: "comment",
 		target: card.id,
 		label: `#${card.number}`,
-		async afterQueueing(id) {
-			if (file) await attachFile(card, file, { comment_id: id });
-			setFile(null);
-		},
+		draftFiles,
 	});
+	const { suggested, outsiders, isUnfinished, ...mentions } = useMentions(card, composer);
 
-	const { text } = composer;
-	const caret = Math.max(0, text.length - afterCaret);
-	const mention = mentionAt(text, caret);
-	const colleagues = members.filter(({ id }) => id !== me.id);
-	const suggested = mention
-		? suggestPeople(colleagues, mention.query).slice(0, MOST_SUGGESTED)
-		: [];
-	const handles = mentionedHandles(text);
-	const outsiders = colleagues.filter(
-		({ handle, user_id: id }) => handles.includes(handle) && !card.reader_ids.includes(id),
-	);
-
-	function complete({ handle }) {
-		composer.change(`${text.slice(0, mention.start)}@${handle} ${text.slice(caret)}`);
+	function complete(person) {
+		mentions.complete(person);
 		input.current.focus();
 	}
-	const pickFile = () => pickOneFile().then((picked) => picked && setFile(picked), showProblem);
 
 	return (
 		<Footer>
@@ -70,27 +51,23 @@ export default function CommentComposer({ card }) {
 					})}
 				/>
 			)}
-			<Banner
-				icon="attach"
-				text={file?.name}
-				trailing={
-					<IconButton icon="close" label={t("Remove the file")} onPress={() => setFile(null)} />
-				}
-			/>
+			{draftFiles.map((item) => (
+				<WaitingFile key={item.id} name={item.input.filename} onRemove={() => discard(item)} />
+			))}
+
 			<Composer
 				composer={composer}
 				label={t("Write a comment")}
 				inputRef={input}
-				onEnter={
-					suggested.length > 0 && suggested[0].handle !== mention.query
-						? () => complete(suggested[0])
-						: undefined
-				}
-				onSelectionChange={({ nativeEvent }) =>
-					setAfterCaret(Math.max(0, (nativeEvent.text ?? text).length - nativeEvent.selection.end))
-				}
+				onEnter={isUnfinished ? () => complete(suggested[0]) : undefined}
+				onSelectionChange={mentions.onSelectionChange}
 				extra={
-					<IconButton icon="attach" tone="muted" label={t("Attach a file")} onPress={pickFile} />
+					<IconButton
+						icon="attach"
+						tone="muted"
+						label={t("Attach a file")}
+						onPress={pickForComment}
+					/>
 				}
 			/>
 		</Footer>

@@ -5,6 +5,8 @@ import { IconButton } from "../ui/Button";
 import Field from "../ui/Field";
 
 const MOST_LINES = 4;
+// Safari says that a composed letter is finished before it reports the Enter that finished it.
+const ENDS_COMPOSITION = 229;
 
 export default function Composer({
 	composer,
@@ -17,10 +19,11 @@ export default function Composer({
 	const { t } = useTranslation();
 	const hasKeyboard = useIsWide() && Platform.OS === "web";
 
-	// At a desk Enter sends, and Shift+Enter breaks the line. Enter also ends a composed letter.
+	// At a desk Enter sends, and Shift+Enter breaks the line.
 	function sendOnEnter(event) {
-		const { key, shiftKey, isComposing } = event.nativeEvent;
-		if (key !== "Enter" || shiftKey || isComposing) return;
+		const { key, keyCode, shiftKey, isComposing } = event.nativeEvent;
+		if (key !== "Enter" || shiftKey || isComposing || keyCode === ENDS_COMPOSITION) return;
+
 		event.preventDefault();
 		onEnter();
 	}

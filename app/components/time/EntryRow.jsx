@@ -1,49 +1,66 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useRemoval } from "../../hooks/thread/useRemoval";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant, formatMinutes } from "../../locales/format";
-import { correctTime } from "../../stores/time";
-import { IconButton } from "../ui/Button";
+import { removeEntry } from "../../stores/time";
+import QueuedState from "../thread/QueuedState";
 import { Row } from "../ui/Layout";
 import ListRow from "../ui/ListRow";
+import Menu from "../ui/Menu";
 import Pill from "../ui/Pill";
 import HoursSheet from "./HoursSheet";
 
-export default function EntryRow({ entry, about, isReadOnly }) {
+/** A time entry, which can be moved to one of `stages`. `about` says what it was spent on. */
+export default function EntryRow({ entry, about, stages, isReadOnly }) {
 	const { t } = useTranslation();
-	const { me, isAdmin, zone, nameOf } = useWorkshop();
+	const { zone, nameOf } = useWorkshop();
 	const [isCorrecting, setIsCorrecting] = useState(false);
-	const canCorrect = entry.ended_at && !isReadOnly && (isAdmin || entry.user_id === me.user_id);
+
+	const removal = useRemoval({
+		authorId: entry.user_id,
+		question: t("Remove this time entry?"),
+		remove: () => removeEntry(entry),
+	});
+	const correction = {
+		label: t("Correct the time"),
+		icon: "create-outline",
+		onPress: () => setIsCorrecting(true),
+	};
+	const canChange = removal && entry.ended_at && !isReadOnly;
+
 	return (
-		<ListRow
-			isCard
-			testID="time-entry"
-			title={`${entry.ended_at ? formatMinutes(entry.minutes) : t("Running")} · ${about}`}
-			detail={`${nameOf(entry.user_id)} · ${formatInstant(entry.ended_at ?? entry.started_at, zone)}`}
-			trailing={
-				canCorrect ? (
-					<IconButton
-						icon="create-outline"
-						tone="muted"
-						label={t("Correct the time")}
-						onPress={() => setIsCorrecting(true)}
-					/>
-				) : null
-			}
-		>
-			{entry.flagged && (
-				<Row>
-					<Pill look="brand" icon="flag" label={t("Over 12 h. Is that right?")} />
-				</Row>
-			)}
+		<>
+			<ListRow
+				isCard
+				testID="time-entry"
+				title={`${entry.ended_at ? formatMinutes(entry.minutes) : t("Running")} · ${about}`}
+				detail={`${nameOf(entry.user_id)} · ${formatInstant(entry.ended_at ?? entry.started_at, zone)}`}
+				trailing={
+					canChange ? <Menu label={t("Change this entry")} items={[correction, removal]} /> : null
+				}
+			>
+				{entry.flagged && (
+					<Row>
+						<Pill look="brand" icon="flag" label={t("Over 12 h. Is that right?")} />
+					</Row>
+				)}
+			</ListRow>
 			{isCorrecting && (
-				<HoursSheet
-					title={t("Correct the time")}
-					minutes={entry.minutes}
-					onSave={({ minutes }) => correctTime(entry.id, minutes)}
-					onClose={() => setIsCorrecting(false)}
-				/>
+				<HoursSheet entry={entry} stages={stages} onClose={() => setIsCorrecting(false)} />
 			)}
+		</>
+	);
+}
+
+/** Hours, or a timer's stop, that wait in the outbox. */
+export function QueuedEntryRow({ item, about }) {
+	const { t } = useTranslation();
+	const what = item.kind === "stop" ? t("Stop timer") : formatMinutes(item.input.minutes);
+
+	return (
+		<ListRow isCard title={[what, about].filter(Boolean).join(" · ")}>
+			<QueuedState item={item} />
 		</ListRow>
 	);
 }

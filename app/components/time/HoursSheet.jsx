@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { readHours } from "../../../rules/numbers.js";
-import { useForm } from "../../hooks/forms/useForm";
+import { useHoursForm } from "../../hooks/time/useHoursForm";
 import { formatMinutes } from "../../locales/format";
 import Chip from "../ui/Chip";
+import DayPicker from "../ui/DayPicker";
 import Field from "../ui/Field";
 import FormSheet from "../ui/FormSheet";
 import { Row } from "../ui/Layout";
@@ -10,19 +10,14 @@ import Select from "../ui/Select";
 
 const USUAL_MINUTES = [15, 30, 60, 120, 240];
 
-/** Asks for hours, and with several `stages` for one of them. `onSave` gets `{ id, minutes, stage_id }`. */
-export default function HoursSheet({ title, minutes, stages = [], stageId, onSave, onClose }) {
+/** Corrects `entry`, or adds hours to `card`, in one of `stages`. */
+export default function HoursSheet({ entry, card, stages, onClose }) {
 	const { t } = useTranslation();
-	const form = useForm({
-		initialValues: { hours: minutes ? formatMinutes(minutes) : "", stage_id: stageId },
-		read({ hours, stage_id }) {
-			const reading = readHours(hours);
-			return reading.reason
-				? { problems: [{ ...reading, field: "hours" }] }
-				: { value: { minutes: reading.value, stage_id } };
-		},
-		onSubmit: (input, { id }) => onSave({ ...input, id }).then(onClose),
-	});
+	const form = useHoursForm({ entry, card, onSaved: onClose });
+	const title = entry
+		? t("Correct the time")
+		: t("Add hours to #{{number}}", { number: card.number });
+
 	return (
 		<FormSheet form={form} title={title} onClose={onClose}>
 			<Field
@@ -43,6 +38,8 @@ export default function HoursSheet({ title, minutes, stages = [], stageId, onSav
 					/>
 				))}
 			</Row>
+
+			<DayPicker label={t("Day")} {...form.field("day")} />
 			{stages.length > 1 && (
 				<Select
 					label={t("Stage")}

@@ -1,53 +1,68 @@
 import { LIMITS } from "../../../rules/limits.js";
-import { attachmentService } from "../../services/attachments";
-import { environment } from "../../services/device/environment";
+import { describeProblem } from "../../locales/format";
 import { newId } from "../../services/device/ids";
-import { compressPhoto, pickFiles } from "../../services/device/picking";
+import { compressPhoto } from "../../services/device/photos";
+import { pickFiles } from "../../services/device/picking";
 import { saveFile } from "../../services/device/sharing";
-import { discardFile, keepFile } from "../../services/device/uploads";
-import { attachments } from "../../stores/attachments";
+import { discardFile, keepFile, readKeptFile } from "../../services/device/uploads";
 import { enqueue } from "../../stores/useOutbox";
 import { showProblem } from "../../stores/useOverlays";
-import { describeProblem } from "../../locales/format";
 import { useAction } from "../common/useAction";
 import { useQueued } from "../thread/useQueued";
 
-export const canUseCamera = environment.canUseCamera;
+export const useUploads = (card) => useQueued(["upload"], card.id).filter((item) => !item.isDraft);
 
-export const pickOneFile = async () => (await pickFiles({ multiple: false }))[0];
-
-export const useUploads = (card) => useQueued("upload", card.id);
-
-/** Queues a picked file or photo. `ties` names the field or comment that it belongs to. */
-export async function attachFile(card, picked, ties) {
-	const id = newId();
-	const { uri, name, mime } = await compressPhoto(picked);
-	const size = await keepFile(id, uri);
-	if (size > 0 && size <= LIMITS.fileBytes)
-		return enqueue("upload", card.id, `#${card.number}`, { id, filename: name, mime, ...ties });
-	await discardFile(id);
-	return showProblem({
-		message: `${name}: ${describeProblem({ reason: size ? "file_too_large" : "empty_file" })}`,
-	});
-}
+/** The files picked for the comment that is being written. They wait in the outbox for its Send. */
+export const useDraftFiles = (card) =>
+	useQueued(["upload"], card.id).filter((item) => item.isDraft);
 
 export function useAttach(card) {
-	const [attach, isBusy] = useAction(async (files, ties) => {
-		for (const file of files) await attachFile(card, file, ties);
-	});
+	const [attach, isBusy] = useAction((files, options) => attachFiles(card, files, options));
+	const pick = (multiple, options) =>
+		pickFiles({ multiple }).then((files) => attach(files, options), showProblem);
+
 	return {
 		isBusy,
 		attach,
-		pickAndAttach: (ties) =>
-			pickFiles({ multiple: !ties }).then((files) => attach(files, ties), showProblem),
+		/** `field` is the `{ field_id }` that the one picked file is for. */
+		pickAndAttach: (field) => pick(!field, field),
+		pickForComment: () => pick(true, { isDraft: true }),
 	};
 }
 
-export function useDownload(file) {
-	return useAction(async () => {
-		// The link on screen may have expired.
-		const fresh =
-			(await attachments.reload(file.card_id))?.items.find(({ id }) => id === file.id) ?? file;
-		await saveFile(file.filename, await attachmentService.download(fresh), file.mime);
-	});
+/** Queues picked files and photos, and gives how many. Those that the server would refuse are named. */
+export async function attachFiles(card, files, { isDraft, ...field } = {}) {
+	const problems = [];
+
+	for (const file of files) {
+		const id = newId();
+		const { uri, name, mime } = await compressPhoto(file);
+		const problem = sizeProblem(name, await keepFile(id, uri));
+
+		if (problem) {
+			problems.push(problem);
+			await discardFile(id);
+		} else {
+			const input = { id, filename: name, mime, ...field };
+			await enqueue("upload", card.id, `#${card.number}`, input, { isDraft });
+		}
+	}
+
+	if (problems.length > 0) showProblem({ message: problems.join("\n") });
+	return files.length - problems.length;
 }
+
+export function sizeProblem(name, bytes) {
+	if (bytes > 0 && bytes <= LIMITS.fileBytes) return null;
+	return `${name}: ${describeProblem({ reason: bytes ? "file_too_large" : "empty_file" })}`;
+}
+
+/** Gives an upload's file back to the user, as the outbox may hold its only copy. */
+export const useSaveUnsent = ({ id, input }) =>
+	useAction(async () => {
+		const bytes = await readKeptFile(id);
+		if (bytes) await saveFile(input.filename, bytes, input.mime);
+		else showProblem({ reason: "file_lost" });
+	});
+
+export const attachFile = (card, file) => attachFiles(card, [file]);

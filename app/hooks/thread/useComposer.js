@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { check } from "../../../rules/inputs/basics.js";
-import { messageBody } from "../../../rules/inputs/cards.js";
+import { messageBody } from "../../../rules/inputs/contributions.js";
 import { toIso } from "../../../rules/time.js";
 import { describeProblem } from "../../locales/format";
 import { serverNow } from "../../services/clock";
@@ -9,23 +9,35 @@ import { enqueue } from "../../stores/useOutbox";
 import { useAction } from "../common/useAction";
 import { useDraft } from "./useDraft";
 
-/** Writes a comment or message into the outbox. The text is cleared only once it is safe there. */
-export function useComposer({ kind, target, label, afterQueueing }) {
+/**
+ * Writes a comment or message into the outbox, with the `draftFiles` that wait there for it.
+ * The text is cleared only once it is safe on the device.
+ */
+export function useComposer({ kind, target, label, draftFiles = [] }) {
 	const [text, setText] = useDraft(target);
 	const [problem, setProblem] = useState(null);
 
+	async function sendFiles(ties) {
+		for (const { input } of draftFiles)
+			await enqueue("upload", target, label, { ...input, ...ties });
+	}
+
 	const [send] = useAction(async () => {
+		if (!text.trim() && draftFiles.length > 0) return sendFiles({ as_comment: true });
+
 		const { value, problems } = check(messageBody, { body: text });
 		if (problems) return setProblem(problems[0]);
+
 		const id = newId();
 		await enqueue(kind, target, label, { id, ...value, created_at: toIso(serverNow()) });
 		setText("");
-		return afterQueueing?.(id);
+		return sendFiles({ comment_id: id });
 	}, setProblem);
 
 	function change(next) {
 		setProblem(null);
 		setText(next);
 	}
+
 	return { text, change, send, error: problem && describeProblem(problem) };
 }

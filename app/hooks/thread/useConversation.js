@@ -1,28 +1,26 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
-import { conversations, markThreadRead } from "../../stores/messages";
+import { useEffect } from "react";
+import { conversations, markThreadRead, threads } from "../../stores/messages";
 import { useEntry } from "../common/useEntry";
 import { useInOwnWorkshop, useWorkshop } from "../workshop/useWorkshop";
+import { useIsBeingRead } from "./useIsBeingRead";
 
-function watchAppState(notify) {
-	const subscription = AppState.addEventListener("change", notify);
-	return () => subscription.remove();
-}
+export const useThreads = () => useEntry(threads, useWorkshop().id);
 
 /** A conversation, whose messages are marked read while someone can be looking at them. */
 export function useConversation(id) {
-	const { me } = useWorkshop();
+	const { me, person } = useWorkshop();
 	const entry = useEntry(conversations, id);
-	const isAwake = useSyncExternalStore(watchAppState, () => AppState.currentState !== "background");
-	const isSeen = useIsFocused() && isAwake;
+	const isBeingRead = useIsBeingRead(id);
 	const lastUnread = entry.data?.items.find(
 		(message) => !message.read_at && message.sender_id !== me.user_id,
 	)?.id;
 
 	useEffect(() => {
-		if (isSeen && lastUnread) markThreadRead(id);
-	}, [id, isSeen, lastUnread]);
+		if (isBeingRead && lastUnread) markThreadRead(id);
+	}, [id, isBeingRead, lastUnread]);
 
-	return useInOwnWorkshop(entry, entry.data?.thread.workshop_id);
+	return {
+		entry: useInOwnWorkshop(entry, entry.data?.thread.workshop_id),
+		other: person(entry.data?.thread.user_id),
+	};
 }

@@ -1,8 +1,10 @@
 import { useShallow } from "zustand/react/shallow";
 import { useOutbox } from "../../stores/useOutbox";
 
-/** What waits in the outbox of one `kind` for one card or conversation. */
-export const useQueued = (kind, target) =>
+/** What waits in the outbox of some `kinds`, for one card or conversation, or with none for all. */
+export const useQueued = (kinds, target) =>
 	useOutbox(
-		useShallow(({ items }) => items.filter((item) => item.kind === kind && item.target === target)),
+		useShallow(({ items }) =>
+			items.filter((item) => kinds.includes(item.kind) && item.target === (target ?? item.target)),
+		),
 	);

@@ -1,33 +1,33 @@
-import { getDocumentAsync } from "expo-document-picker";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { isPhoto, photoResize } from "../../../rules/files.js";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { ActionSheetIOS, Platform } from "react-native";
+import { describePick } from "../../../rules/files.js";
+import { t } from "../../locales/i18n";
+import { pickDocuments } from "./documents";
 
-/** Gives `{ uri, name, mime }` for each file that the user picks. */
-export async function pickFiles({ multiple }) {
-	const { assets } = await getDocumentAsync({
-		multiple,
-		base64: false,
-		copyToCacheDirectory: true,
+/** Gives `{ uri, name, mime, size }` for each file that the user picks. */
+export async function pickFiles(options) {
+	// Android's document picker reaches the photos too, and iOS's does not.
+	if (Platform.OS !== "ios") return pickDocuments(options);
+
+	const choice = await new Promise((resolve) =>
+		ActionSheetIOS.showActionSheetWithOptions(
+			{ options: [t("Photos"), t("Files"), t("Cancel")], cancelButtonIndex: 2 },
+			resolve,
+		),
+	);
+	return [pickPhotos, pickDocuments][choice]?.(options) ?? [];
+}
+
+async function pickPhotos({ multiple }) {
+	const { assets } = await launchImageLibraryAsync({
+		allowsMultipleSelection: multiple,
+		quality: 1,
 	});
-	return (assets ?? []).map(({ uri, name, mimeType }) => ({
-		uri,
-		name,
-		mime: mimeType || "application/octet-stream",
-	}));
+
+	return (assets ?? []).map(({ uri, fileName, mimeType, fileSize }) =>
+		describePick(uri, fileName ?? uri.split("/").at(-1), mimeType, fileSize),
+	);
 }
 
-/** A photo made upright and no larger than the limit. Any other file is left as it is. */
-export async function compressPhoto(file) {
-	if (!isPhoto(file.mime)) return file;
-	// What cannot be decoded here, as HEIC in most browsers, goes up as the file that it is.
-	const original = await ImageManipulator.manipulate(file.uri)
-		.renderAsync()
-		.catch(() => null);
-	if (!original) return file;
-	const size = photoResize(original);
-	const image = size
-		? await ImageManipulator.manipulate(file.uri).resize(size).renderAsync()
-		: original;
-	const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
-	return { uri, name: file.name.replace(/\.hei[cf]$/i, ".jpg"), mime: "image/jpeg" };
-}
+/** A phone always has the live camera. */
+export const pickFromCamera = undefined;

@@ -10,7 +10,7 @@ export const shareText =
 export const sharePage = undefined;
 
 // expo-print would print the whole app.
-export function printPage(html) {
+export function printPage({ html }) {
 	document.getElementById("print-frame")?.remove();
 	const frame = Object.assign(document.createElement("iframe"), {
 		id: "print-frame",
@@ -27,3 +27,5 @@ export function saveFile(name, bytes) {
 	Object.assign(document.createElement("a"), { href, download: name }).click();
 	setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
+
+export const openFile = saveFile;

@@ -11,12 +11,17 @@ export async function keepFile(id, uri) {
 	return kept(id).size;
 }
 
+export const readKeptFile = async (id) => (kept(id).exists ? kept(id).bytes() : null);
+
 export async function discardFile(id) {
 	if (kept(id).exists) kept(id).delete();
 }
 
-export const sendFile = (id, url, { mime, headers, signal, onProgress }) =>
-	kept(id).upload(url, {
+/** Gives the reply's `{ status, body }`, or null where the file is no longer kept. */
+export async function sendFile(id, url, { mime, headers, signal, onProgress }) {
+	if (!kept(id).exists) return null;
+
+	return kept(id).upload(url, {
 		uploadType: UploadType.MULTIPART,
 		fieldName: "file",
 		mimeType: mime,
@@ -25,3 +30,4 @@ export const sendFile = (id, url, { mime, headers, signal, onProgress }) =>
 		signal,
 		onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
 	});
+}

@@ -8,12 +8,18 @@ export async function keepFile(id, uri) {
 	return bytes.byteLength;
 }
 
+export const readKeptFile = get;
+
 export const discardFile = del;
 
 // Only XMLHttpRequest reports an upload's progress.
 export async function sendFile(id, url, { mime, headers, signal, onProgress }) {
+	const bytes = await get(id);
+	if (!bytes) return null;
+
 	const form = new FormData();
-	form.append("file", new Blob([(await get(id)) ?? ""], { type: mime }));
+	form.append("file", new Blob([bytes], { type: mime }));
+
 	return new Promise((resolve, reject) => {
 		const request = new XMLHttpRequest();
 		request.open("POST", url);

@@ -16,6 +16,7 @@ export const ROUTES = {
 		comment_id: (shop) => shop.comment.id,
 		spoils: true,
 	},
+	"GET /workshops/:id/lookup": inWorkshop(READERS, undefined, () => ({ name: "#1" })),
 	"GET /workshops/:id/threads": inWorkshop(MEMBERS),
 	"POST /workshops/:id/threads": inWorkshop(MEMBERS, (shop, caller) => ({
 		user_id: (caller === shop.bao ? shop.an : shop.bao).id,

@@ -1,0 +1,2 @@
+// Nothing is dropped onto a phone's screen.
+export function watchDrops() {}

@@ -1,0 +1,1 @@
+grant execute on function app.cards_numbered to pg_database_owner;
