@@ -22,7 +22,7 @@ const screensOf = ({ board, card, thread, an, pending }) => [
 	["search", /Due in/],
 	["workload", "Paint"],
 	["jobs", /Due in/],
-	["scan", "Order number"],
+	["scan", "Order or job number"],
 	["messages", "Private word"],
 	[`messages/${thread.id}`, "Private word"],
 	["inbox", /mentioned/],

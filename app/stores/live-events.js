@@ -1,18 +1,18 @@
 import { apiSettings } from "../services/http";
 import { onLive } from "../services/socket";
 import { account, applyMember, applyPlan, ME } from "./account";
-import { refetchAttachments } from "./attachments";
+import { dropFile, refetchAttachments } from "./attachments";
 import { applyLayout, placeOnBoards } from "./boards";
 import { followCardAccess } from "./card-events";
 import { applyLayoutToCards, applySummary, cards } from "./cards";
-import { applyComment } from "./comments";
+import { applyComment, dropComment } from "./comments";
 import { applyMessage, applyThreadRead } from "./messages";
 import { applyNotice, applyNoticesRead, dropNotices, retitleNotices } from "./notices";
 import { placeInLists } from "./orders";
 import { refreshAlarmsSoon } from "./push";
 import { catchUp } from "./sync";
 import { invites, members, purchases } from "./team";
-import { applyEntry, hideTimeLogTitles } from "./time";
+import { applyEntry, dropEntry, hideTimeLogTitles } from "./time";
 
 const reloadAccount = () => account.reload(ME);
 const invalidateByWorkshop = (cache) => (event) => cache.invalidate(event.workshop_id);
@@ -41,8 +41,11 @@ const LIVE_EVENTS = {
 
 	"comment.new": [applyComment],
 	"comment.changed": [applyComment],
+	"comment.removed": [dropComment],
 	"attachment.new": [refetchAttachments],
+	"attachment.removed": [dropFile],
 	"time.changed": [applyEntry],
+	"time.removed": [dropEntry],
 
 	"dm.new": [applyMessage],
 	"dm.read": [applyThreadRead],

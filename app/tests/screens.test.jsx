@@ -19,7 +19,7 @@ const SIGNED_IN = [
 	["Boards", "Machining"],
 	["Board", /Garden gate/, () => demo.board.id],
 	["Workload", "Inspect"],
-	["Scan", "Order number"],
+	["Scan", "Order or job number"],
 	["Messages", "Priya Shah"],
 	["Inbox", /New message from Priya Shah/],
 	["Card", "Riverside School", () => demo.card.id],

@@ -13,6 +13,7 @@ import { commentRoutes } from "../comments/routes.js";
 import { Refusal } from "../errors.js";
 import { exportRoutes } from "../exports/routes.js";
 import { fileRoutes } from "../files/routes.js";
+import { labelRoutes } from "../labels/routes.js";
 import { messageRoutes } from "../messages/routes.js";
 import { noticeRoutes } from "../notices/routes.js";
 import { serverRoutes } from "../operator/routes.js";
@@ -40,6 +41,7 @@ const SUBJECTS = {
 	Notices: noticeRoutes,
 	Time: timeRoutes,
 	Files: fileRoutes,
+	Labels: labelRoutes,
 	Exports: exportRoutes,
 	Backups: backupRoutes,
 };

@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage/jest/async-s
 import { File, Paths } from "expo-file-system";
 import { randomUUID } from "node:crypto";
 import { useImperativeHandle, useState } from "react";
-import { AppState, Dimensions, View } from "react-native";
+import { ActionSheetIOS, AppState, Dimensions, View } from "react-native";
 import { createNotifications } from "./notifications";
 
 const notifications = createNotifications();
@@ -16,6 +16,8 @@ export const phone = {
 	camera: { permission: "granted", answer: "granted" },
 	/** What the user will choose in the file picker. */
 	picks: [],
+	/** What they will choose in Photos. While it holds any, that is where they look. */
+	photos: [],
 	/** "on", "off", or "losing replies", where a request arrives and its answer does not. */
 	wifi: "on",
 	setAppState(state) {
@@ -56,7 +58,11 @@ function CameraView({ ref, ...props }) {
 function useCameraPermissions() {
 	const [status, setStatus] = useState(phone.camera.permission);
 	const recheck = () => setStatus(phone.camera.permission);
-	return [{ status }, () => setStatus((phone.camera.permission = phone.camera.answer)), recheck];
+	return [
+		{ status, canAskAgain: phone.camera.canAskAgain },
+		() => setStatus((phone.camera.permission = phone.camera.answer)),
+		recheck,
+	];
 }
 
 const MODULES = {
@@ -67,6 +73,10 @@ const MODULES = {
 	"expo-document-picker": {
 		getDocumentAsync: async () => ({ assets: phone.picks.length ? phone.picks.splice(0) : null }),
 	},
+	"expo-image-picker": {
+		launchImageLibraryAsync: async () => ({ assets: phone.photos.splice(0) }),
+	},
+	"expo-intent-launcher": { startActivityAsync: jest.fn(async () => {}) },
 	"expo-image-manipulator": { ImageManipulator: { manipulate }, SaveFormat: { JPEG: "jpeg" } },
 	"expo-notifications": notifications.module,
 	"expo-print": {
@@ -84,6 +94,9 @@ for (const [name, module] of Object.entries(MODULES)) jest.doMock(name, () => mo
 
 const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: SCREEN, screen: SCREEN });
+
+ActionSheetIOS.showActionSheetWithOptions = ({ options }, choose) =>
+	choose(options.indexOf(phone.photos.length ? "Photos" : "Files"));
 
 AppState.currentState = "active";
 AppState.addEventListener = (name, listener) => {
