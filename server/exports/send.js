@@ -1,21 +1,19 @@
 import { PassThrough } from "node:stream";
-import { Mutex } from "async-mutex";
 import contentDisposition from "content-disposition";
 import { XLSX_TYPE } from "../../rules/files.js";
 import { MINUTE } from "../../rules/time.js";
+import { createTurns } from "../turns.js";
 import { writeWorkbook } from "./workbook.js";
 
 const STALLED_AFTER = MINUTE;
 const READER_LEFT = "ERR_STREAM_PREMATURE_CLOSE";
 
 // A workshop's exports take turns, so that their number adds nothing to the server's memory.
-const turns = new Map();
+const inTurn = createTurns();
 
 /** Answers with the sheets that `readSheets` gives, in a file whose name is made of `words`. */
 export async function sendWorkbook({ reply, log }, workshop, words, readSheets) {
-	if (!turns.has(workshop.id)) turns.set(workshop.id, new Mutex());
-
-	await turns.get(workshop.id).runExclusive(async () => {
+	await inTurn(workshop.id, async () => {
 		if (reply.raw.destroyed) return;
 		const sheets = await readSheets();
 

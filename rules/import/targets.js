@@ -1,0 +1,26 @@
+// Where a column can go. Besides these there are a field's id, a stage's deadline, and null for nowhere.
+export const ORDER_PARTS = [
+	"title",
+	"customer",
+	"customer_phone",
+	"reference",
+	"description",
+	"promised_at",
+	"stage",
+	"holder",
+	"customer_note",
+	"hold",
+	"status",
+];
+
+export const NEW_FIELD = "new_field";
+
+export const deadlineTarget = (stageId) => `due:${stageId}`;
+
+export const targetsOf = (board) => [
+	...ORDER_PARTS,
+	...board.fields.filter(({ type }) => type !== "file").map(({ id }) => id),
+	...board.stages.map(({ id }) => deadlineTarget(id)),
+	NEW_FIELD,
+	null,
+];
