@@ -4,6 +4,7 @@ import { backUpDueWorkshops } from "./backups/schedule.js";
 import { finishSweeps } from "./boards/sweeps.js";
 import { clearExpired } from "./clearing/clear-expired.js";
 import { deleteRemovedFiles } from "./files/removal.js";
+import { undoAbandonedImports } from "./imports/store.js";
 import { sendDueReminders } from "./notices/reminders.js";
 
 // Each is safe to run on several servers at once, and none waits for another.
@@ -13,6 +14,7 @@ const JOBS = {
 	backups: backUpDueWorkshops,
 	recovery: finishInterruptedWork,
 	sweeps: finishSweeps,
+	imports: undoAbandonedImports,
 	clearing: clearExpired,
 };
 

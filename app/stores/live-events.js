@@ -37,6 +37,7 @@ const LIVE_EVENTS = {
 	"card.created": ON_CARD,
 	"card.changed": ON_CARD,
 	"card.moved": ON_CARD,
+	"import.changed": [catchUp],
 	"board.changed": [applyLayout, applyLayoutToCards],
 
 	"comment.new": [applyComment],

@@ -57,6 +57,7 @@ export const TABLES = [
 	ofCards("comments"),
 	ofCards("attachments"),
 	ofCards("removals"),
+	{ name: "imports", where: OF_BOARDS },
 	{ name: "direct_threads", where: OF_WORKSHOP },
 	inPages("direct_messages", `thread_id = any (array(${THREADS}))`),
 	inPages("notices", `${OF_WORKSHOP} and user_id = any (array${PEOPLE})`),

@@ -14,6 +14,7 @@ import { Refusal } from "../errors.js";
 import { exportRoutes } from "../exports/routes.js";
 import { fileRoutes } from "../files/routes.js";
 import { labelRoutes } from "../labels/routes.js";
+import { importRoutes } from "../imports/routes.js";
 import { messageRoutes } from "../messages/routes.js";
 import { noticeRoutes } from "../notices/routes.js";
 import { serverRoutes } from "../operator/routes.js";
@@ -42,6 +43,7 @@ const SUBJECTS = {
 	Time: timeRoutes,
 	Files: fileRoutes,
 	Labels: labelRoutes,
+	Imports: importRoutes,
 	Exports: exportRoutes,
 	Backups: backupRoutes,
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { fileForm } from "./client.js";
+import { importing } from "./imports.js";
 import { openShop } from "./shop.js";
 
 export const FILE_BYTES = "drawing \0 bytes";
@@ -45,6 +46,9 @@ export async function openBusyShop(server, options) {
 		thread,
 		pin,
 		station: await owner.call(`POST ${path}/stations`, { name: "Saw" }),
+		imported: await owner.call(
+			...importing(board, "Title,Stage\nShelf,Nowhere", { skip_problems: true }),
+		),
 		pending: await shop.invite(`${randomUUID()}@example.com`),
 		comment: await an.comment(card, "Classified remark for @ada"),
 		entry: await an.call(`POST /cards/${card.id}/time-logs`, {
