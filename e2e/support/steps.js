@@ -44,7 +44,11 @@ export async function fromBoard(user, entry) {
 	await button(entry).or(button("More")).first().waitFor();
 	if (await button(entry).isVisible()) return user.press(entry);
 
-	await user.press("More");
+	await fromMenu(user, "More", entry);
+}
+
+export async function fromMenu(user, menu, entry) {
+	await user.press(menu);
 	await user.page.getByRole("menuitem", { name: entry }).click();
 }
 
