@@ -41,6 +41,18 @@ test("a deleted stage breaks neither an invite nor a change that names it", asyn
 	]);
 });
 
+test("whoever has all of a board's stages gets a new one, also by a pending invite", async () => {
+	const { owner, path, board, cut, weld, paint, hire, invite } = await openShop(server, { pro: true });
+	const [an, bao] = [await hire("An", { stages: board.stages }), await hire("Bảo", { stages: [cut, weld] })];
+	await invite("later@example.com", { stages: board.stages });
+
+	const { stages } = await owner.editBoard(board, { stages: [cut, weld, paint, { name: "Pack" }, { name: "Ship" }] });
+
+	assert.deepEqual((await change(owner, an, {})).stage_ids.sort(), idsOf(stages));
+	assert.deepEqual((await change(owner, bao, {})).stage_ids.sort(), idsOf([cut, weld]));
+	assert.deepEqual((await owner.list(`${path}/invites`))[0].stage_ids.sort(), idsOf(stages));
+});
+
 test("an admin's pending invites end when they are removed or demoted, and others' stay", async () => {
 	const { owner, path, hire, invite } = await openShop(server, { pro: true });
 	const [ada, eve] = [await hire("Ada", { role: "admin" }), await hire("Eve", { role: "admin" })];
