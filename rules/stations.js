@@ -7,3 +7,6 @@ export const PIN_LOCK_TIME = 15 * MINUTE;
 
 /** A station that nobody has touched for this long returns to the names. */
 export const STATION_IDLE_TIME = 2 * MINUTE;
+
+/** The token in a station's link, or null. */
+export const stationToken = (link) => /\/station\/([\w-]{43})(?![\w-])/.exec(link)?.[1] ?? null;

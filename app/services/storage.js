@@ -92,3 +92,8 @@ export const devicePreferences = {
 	read: async () => JSON.parse(await AsyncStorage.getItem("preferences")),
 	write: (preferences) => AsyncStorage.setItem("preferences", JSON.stringify(preferences)),
 };
+
+export const lastTouch = {
+	read: async () => Number(await AsyncStorage.getItem("last-touch")),
+	write: (millis) => AsyncStorage.setItem("last-touch", String(millis)),
+};

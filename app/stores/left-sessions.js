@@ -2,6 +2,8 @@
 import { accountService } from "../services/accounts";
 import { createVault } from "../services/device/session-vault";
 import { apiSettings } from "../services/http";
+import { sendOutboxOf } from "./useOutbox";
+import { ownId } from "./useSession";
 
 const RETRY_DELAY = 10_000;
 
@@ -28,6 +30,9 @@ export async function endLeftSessions() {
 }
 
 async function tryToEnd(session) {
+	// Someone who has signed in again sends their own outbox.
+	if (session.userId !== ownId() && (await sendOutboxOf(session)) > 0) return false;
+
 	try {
 		await accountService.signOut(session.token);
 	} catch (error) {

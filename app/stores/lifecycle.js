@@ -3,9 +3,11 @@ import { accountService } from "../services/accounts";
 import { checkClock, restoreClock, serverNow } from "../services/clock";
 import { alarms } from "../services/device/alarms";
 import { environment } from "../services/device/environment";
+import { onAnyInput } from "../services/device/input";
 import { createVault } from "../services/device/session-vault";
 import { apiSettings } from "../services/http";
 import { closeSocket, openSocket } from "../services/socket";
+import { stationService } from "../services/stations";
 import { offlineCopies, chooseAccount, draftShelf, flushCache } from "../services/storage";
 import { account, ME } from "./account";
 import { boards } from "./boards";
@@ -13,6 +15,7 @@ import { endLeftSessions, leaveSession } from "./left-sessions";
 import { followLiveEvents } from "./live-events";
 import { eachCache } from "./server-cache";
 import { wake } from "./sync";
+import { noteTouch, restoreStation, useThisStation, watchForIdleness } from "./this-station";
 import { discardOutbox, restoreOutbox, useOutbox } from "./useOutbox";
 import { hideToast } from "./useOverlays";
 import { restorePreferences } from "./usePreferences";
@@ -28,14 +31,15 @@ export async function startApp() {
 		sessionVault.read().catch(() => null),
 		restorePreferences(),
 		restoreClock(),
+		restoreStation(),
 	]);
 
-	if (session) begin(session);
+	if (session) await begin(session);
 	useSession.setState({ started: true });
 	endLeftSessions();
 }
 
-function begin({ token, userId }) {
+async function begin({ token, userId, isOnStation = false }) {
 	apiSettings.token = token;
 	chooseAccount(userId);
 	account.load(ME);
@@ -47,28 +51,41 @@ function begin({ token, userId }) {
 
 	// The first screen is drawn first. Whatever happens meanwhile is caught up with on connecting.
 	setTimeout(() => apiSettings.token === token && openSocket(), FIRST_DRAWING);
-	useSession.setState({ userId });
-}
-
-async function enter(reply) {
-	if (reply.totp_required) return reply;
-
-	const session = { token: reply.token, userId: reply.user.id };
-	await sessionVault.write(session);
-
-	begin(session);
-	return reply;
+	useSession.setState({ userId, isOnStation });
+	await watchForIdleness(leave);
 }
 
 export const signUp = (input) => accountService.signUp(input).then(enter);
 export const signIn = (input) => accountService.signIn(input).then(enter);
 export const answerChallenge = (input) => accountService.answerChallenge(input).then(enter);
 
-/** The device forgets the session at once, as the next person may be waiting. The server follows. */
-export async function signOut() {
-	const session = { token: apiSettings.token, userId: ownId() };
+async function enter(reply) {
+	if (!reply.totp_required) await open({ token: reply.token, userId: reply.user.id });
+	return reply;
+}
 
-	await Promise.all([discardOutbox(), draftShelf.clear(), leaveSession(session)]);
+export async function signInOnStation(input) {
+	const { token } = await stationService.signIn(useThisStation.getState().token, input);
+
+	noteTouch();
+	await open({ token, userId: input.user_id, isOnStation: true });
+}
+
+const open = (session) => sessionVault.write(session).then(() => begin(session));
+
+export const signOut = () => discardOutbox().then(leave);
+
+/**
+ * The device forgets the session at once, as the next person may be waiting. The server is told
+ * when it can be, after it has been sent what is still in the outbox.
+ */
+export async function leave() {
+	if (!apiSettings.token) return;
+
+	await Promise.all([
+		leaveSession({ token: apiSettings.token, userId: ownId() }),
+		draftShelf.clear(),
+	]);
 	await end();
 	endLeftSessions();
 }
@@ -80,7 +97,7 @@ function forgetUser() {
 	apiSettings.token = null;
 	closeSocket();
 
-	useSession.setState({ userId: null });
+	useSession.setState({ userId: null, isOnStation: false });
 	useOutbox.setState({ items: [] });
 	hideToast();
 	eachCache((cache) => cache.drop(() => true));
@@ -94,6 +111,7 @@ async function followOtherTab() {
 	if (session && !apiSettings.token) begin(session);
 }
 
+onAnyInput(noteTouch);
 sessionVault.onChangeElsewhere(followOtherTab);
 apiSettings.onSignedOut = end;
 apiSettings.onReachable = (isReachable) => {
@@ -103,6 +121,7 @@ apiSettings.onReachable = (isReachable) => {
 };
 environment.onSleep(flushCache);
 environment.onWake(() => {
+	watchForIdleness(leave);
 	checkClock();
 	endLeftSessions();
 	if (apiSettings.token) wake();

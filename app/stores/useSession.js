@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-export const useSession = create(() => ({ started: false, userId: null }));
+export const useSession = create(() => ({ started: false, userId: null, isOnStation: false }));
 
 export const ownId = () => useSession.getState().userId;
 

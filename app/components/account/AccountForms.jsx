@@ -45,6 +45,17 @@ export function SignUpForm({ email = "" }) {
 				onSubmit={form.submit}
 				{...form.field("display_name")}
 			/>
+			<NewAccountFields form={form} />
+			<FormFooter form={form} label={t("Sign up")} />
+		</>
+	);
+}
+
+export function NewAccountFields({ form }) {
+	const { t } = useTranslation();
+
+	return (
+		<>
 			<Field label={t("Email")} {...EMAIL} onSubmit={form.submit} {...form.field("email")} />
 			<PasswordField
 				isNew
@@ -53,7 +64,6 @@ export function SignUpForm({ email = "" }) {
 				onSubmit={form.submit}
 				{...form.field("password")}
 			/>
-			<FormFooter form={form} label={t("Sign up")} />
 		</>
 	);
 }

@@ -20,6 +20,17 @@ export default function SettingsScreen() {
 	const user = useAccount((me) => me.user);
 	const workshop = useWorkshop();
 	const [signOut, isSigningOut] = useSignOut();
+
+	if (workshop?.isOnStation) {
+		return (
+			<Screen title={t("Settings")}>
+				<Page>
+					<Appearance />
+				</Page>
+			</Screen>
+		);
+	}
+
 	return (
 		<Screen isBroad title={t("Settings")} subtitle={user.email}>
 			<Page>

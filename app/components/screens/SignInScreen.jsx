@@ -1,12 +1,19 @@
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { useThisStation } from "../../stores/this-station";
 import { showToast } from "../../stores/useOverlays";
 import { SignInForm } from "../account/AccountForms";
 import LanguageChoice from "../account/LanguageChoice";
 import Welcome from "../account/Welcome";
+import PastedStation from "../station/PastedStation";
+import StationNames from "../station/StationNames";
 import Button from "../ui/Button";
 
 export default function SignInScreen({ navigation }) {
 	const { t } = useTranslation();
+	const stationToken = useThisStation((station) => station.token);
+	if (stationToken) return <StationNames token={stationToken} />;
+
 	const explainReset = () =>
 		showToast({ text: t("Ask whoever runs your server for a reset link.") });
 	return (
@@ -17,6 +24,7 @@ export default function SignInScreen({ navigation }) {
 			<SignInForm />
 			<Button label={t("Create an account")} onPress={() => navigation.navigate("SignUp")} />
 			<Button kind="quiet" label={t("Locked out?")} onPress={explainReset} />
+			{Platform.OS !== "web" && <PastedStation />}
 			<LanguageChoice />
 		</Welcome>
 	);

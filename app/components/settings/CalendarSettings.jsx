@@ -1,6 +1,6 @@
 import moment from "moment";
 import { useTranslation } from "react-i18next";
-import { addDays, dayOf } from "../../../rules/zones.js";
+import { addDays, dayOf, daysBetween } from "../../../rules/zones.js";
 import { useClock } from "../../hooks/common/useClock";
 import { useClosingForm, useHoursForm, useReopening } from "../../hooks/settings/useCalendarForms";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
@@ -17,6 +17,7 @@ import Text from "../ui/Text";
 import SettingRow from "./SettingRow";
 
 const WEEK = [1, 2, 3, 4, 5, 6, 7];
+const PAST_DAYS_LISTED = 30;
 
 const nameOfWeekday = (day) => moment.weekdaysShort(day % 7);
 
@@ -24,7 +25,7 @@ export default function CalendarSettings() {
 	const { t } = useTranslation();
 	const { calendar, zone } = useWorkshop();
 	const today = useClock((now) => dayOf(now, zone));
-	const closings = runsOf(calendar.closed_days).filter(({ last }) => last >= today);
+	const closings = runsOf(calendar.closed_days).filter(({ last }) => daysBetween(last, today) <= PAST_DAYS_LISTED);
 
 	return (
 		<Panel title={t("Calendar")} gap="sm">
@@ -40,7 +41,7 @@ export default function CalendarSettings() {
 			</SettingRow>
 
 			<SettingRow title={t("Add closed days")} detail={t("Holidays and shutdowns")}>
-				{(close) => <ClosingSheet onClose={close} />}
+				{(close) => <ClosingSheet today={today} onClose={close} />}
 			</SettingRow>
 			{closings.map((closing) => (
 				<Closing key={closing.first} closing={closing} />
@@ -92,17 +93,15 @@ function HoursSheet({ onClose }) {
 	);
 }
 
-function ClosingSheet({ onClose }) {
+function ClosingSheet({ today, onClose }) {
 	const { t } = useTranslation();
-	const form = useClosingForm(onClose);
+	const form = useClosingForm(today, onClose);
 
 	return (
 		<FormSheet form={form} title={t("Add closed days")} onClose={onClose}>
-			<DayPicker label={t("First day")} {...form.field("first")} />
+			<DayPicker label={t("First day")} {...form.field("first")} onChange={form.setFirst} />
 			<DayPicker
-				canClear
 				label={t("Last day")}
-				hint={t("Leave it empty for a single day")}
 				{...form.field("last")}
 			/>
 		</FormSheet>

@@ -54,7 +54,7 @@ function DeletionSheet({ onClose }) {
 		>
 			<Text>
 				{t(
-					"All its boards, orders, messages, files and backups are deleted for everyone. This cannot be undone.",
+					"All its boards, orders, messages and files are deleted for everyone. Its last backup is kept for 30 days, and only whoever runs the server can restore that.",
 				)}
 			</Text>
 			<Field label={t("Type the workshop's name")} autoCorrect={false} {...form.field("name")} />

@@ -12,6 +12,7 @@ import { changeProfile } from "../../stores/account";
 import { changeEmail, changePassword } from "../../stores/security";
 import { changeHandle } from "../../stores/team";
 import { showToast } from "../../stores/useOverlays";
+import PinSetting from "../station/PinSetting";
 import Field, { EMAIL, PasswordField } from "../ui/Field";
 import FormSheet from "../ui/FormSheet";
 import { Panel } from "../ui/Layout";
@@ -53,6 +54,7 @@ export default function ProfileSettings({ user }) {
 				detail={user.totp_enabled ? t("On") : t("Off")}
 				onPress={() => navigation.navigate("TwoFactor")}
 			/>
+			{workshop ? <PinSetting member={workshop.me} /> : null}
 		</Panel>
 	);
 }

@@ -38,7 +38,7 @@ export default function MemberList() {
 					trailing={
 						<Pill
 							look={member.role === "member" ? "normal" : "brand"}
-							label={describeRole(member.role)}
+							label={member.station_only ? t("Stations only") : describeRole(member.role)}
 						/>
 					}
 					onPress={() => navigation.navigate("Member", { id: member.id })}

@@ -10,7 +10,7 @@ import { Panel, Row, Stack } from "../ui/Layout";
 import ListRow from "../ui/ListRow";
 import Loaded from "../ui/Loaded";
 import Sheet from "../ui/Sheet";
-import InviteLink from "./InviteLink";
+import { InviteLink } from "./SharedLink";
 
 export default function PendingInvites() {
 	const { t } = useTranslation();

@@ -33,14 +33,13 @@ export function useHoursForm(onSaved) {
 	});
 }
 
-export function useClosingForm(onSaved) {
+export function useClosingForm(today, onSaved) {
 	const { id, calendar } = useWorkshop();
 
 	function read({ first, last }) {
-		if (!first) return { problems: [{ field: "first", reason: "required" }] };
-		if (last && last < first) return { problems: [{ field: "last", reason: "range_reversed" }] };
+		if (last < first) return { problems: [{ field: "last", reason: "range_reversed" }] };
 
-		const length = daysBetween(first, last || first) + 1;
+		const length = daysBetween(first, last) + 1;
 		const days = Array.from({ length }, (_, offset) => addDays(first, offset));
 		const { value, problems } = check(calendarInput, {
 			...calendar,
@@ -49,11 +48,20 @@ export function useClosingForm(onSaved) {
 		return problems ? { problems: [{ ...problems[0], field: "last" }] } : { value };
 	}
 
-	return useForm({
-		initialValues: { first: "", last: "" },
+	const form = useForm({
+		initialValues: { first: today, last: today },
 		read,
 		onSubmit: (changed) => changeWorkshop(id, { calendar: changed }).then(onSaved),
 	});
+
+	// Most closings are one day long, so the last day follows the first until it is set apart.
+	function setFirst(day) {
+		const { first, last } = form.values;
+		form.set("first", day);
+		if (last === first || last < day) form.set("last", day);
+	}
+
+	return { ...form, setFirst };
 }
 
 export function useReopening() {

@@ -6,6 +6,7 @@ import { addZone } from "../../../rules/zones.js";
 import { account, ME, selectWorkshop } from "../../stores/account";
 import { showLimit } from "../../stores/useOverlays";
 import { usePreferences } from "../../stores/usePreferences";
+import { useSession } from "../../stores/useSession";
 
 export const WorkshopContext = createContext(null);
 
@@ -17,12 +18,15 @@ export const useAccount = (select) =>
 
 export function useSelectedWorkshop() {
 	const workshopId = usePreferences((preferences) => preferences.workshopId);
+	const isOnStation = useSession((session) => session.isOnStation);
+
 	// As text, so that a reload which brings nothing new redraws nothing.
 	const text = useAccount(({ user, workshops }) => {
 		const workshop = workshops.find(({ id }) => id === workshopId) ?? workshops[0];
 		return workshop && JSON.stringify([user.id, workshop, workshops.map((each) => each.zone_data)]);
 	});
-	return useMemo(() => (text ? describeWorkshop(...JSON.parse(text)) : null), [text]);
+
+	return useMemo(() => (text ? describeWorkshop(...JSON.parse(text), isOnStation) : null), [text, isOnStation]);
 }
 
 /** How often the workshop on screen has been left, lost or deleted. Its screens go with it. */
@@ -37,12 +41,15 @@ export function useDepartures(workshop) {
 	return seen.departures;
 }
 
-function describeWorkshop(userId, workshop, zones) {
+function describeWorkshop(userId, workshop, zones, isOnStation) {
 	zones.forEach(addZone);
 	const people = new Map(workshop.people.map((person) => [person.user_id, person]));
-	const me = people.get(userId);
-	const isAdmin = me.role !== "member";
 	const plan = workshop.plan_status;
+
+	// On a station an admin has a member's rights, in every stage.
+	const own = people.get(userId);
+	const me = isOnStation ? { ...own, role: "member" } : own;
+
 	return {
 		id: workshop.id,
 		name: workshop.name,
@@ -50,7 +57,8 @@ function describeWorkshop(userId, workshop, zones) {
 		calendar: calendarOf(workshop),
 		plan,
 		me,
-		isAdmin,
+		isAdmin: me.role !== "member",
+		isOnStation,
 		people: workshop.people,
 		members: workshop.people.filter(({ active }) => active),
 		adminNames: workshop.people
@@ -59,7 +67,7 @@ function describeWorkshop(userId, workshop, zones) {
 			.join(", "),
 		person: (id) => people.get(id),
 		nameOf: (id) => people.get(id)?.display_name,
-		worksIn: (stageId) => isAdmin || me.stage_ids.includes(stageId),
+		worksIn: (stageId) => own.role !== "member" || me.stage_ids.includes(stageId),
 		/** Runs `action` if the plan has room for one more `thing`, and else shows why not. */
 		ifPlanAllows: (thing, action) =>
 			plan.refusals[thing] ? showLimit(plan.refusals[thing], action) : action(),

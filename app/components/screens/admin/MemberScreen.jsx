@@ -7,6 +7,8 @@ import { describeProblem } from "../../../locales/format";
 import { members } from "../../../stores/team";
 import AdminsOnly from "../../shell/AdminsOnly";
 import Screen, { Page } from "../../shell/Screen";
+import PinSetting from "../../station/PinSetting";
+import WorkerSettings from "../../station/WorkerSettings";
 import { RoleChoice, StageChoice } from "../../team/AccessFields";
 import RemovalSheet from "../../team/RemovalSheet";
 import Button from "../../ui/Button";
@@ -51,12 +53,17 @@ function MemberForm({ member }) {
 	return (
 		<Page footer={<FormFooter form={form} label={t("Save")} />}>
 			<Panel>
-				<RoleChoice isAdminAlready={member.role === "admin"} {...role} />
+				{member.station_only ? (
+					<WorkerSettings member={member} />
+				) : (
+					<RoleChoice isAdminAlready={member.role === "admin"} {...role} />
+				)}
+				{(member.role === "member" || me.role === "owner") && <PinSetting member={member} />}
 			</Panel>
 			{role.value === "member" && <StageChoice {...stages} />}
 
 			<Row wrap>
-				{me.role === "owner" && <Button label={t("Hand over ownership")} onPress={makeOwner} />}
+				{me.role === "owner" && !member.station_only && <Button label={t("Hand over ownership")} onPress={makeOwner} />}
 				<Button
 					kind="danger"
 					label={t("Remove from the workshop")}

@@ -8,7 +8,7 @@ import { invite } from "../../../stores/team";
 import AdminsOnly from "../../shell/AdminsOnly";
 import Screen, { Page } from "../../shell/Screen";
 import { RoleChoice, StageChoice } from "../../team/AccessFields";
-import InviteLink from "../../team/InviteLink";
+import { InviteLink } from "../../team/SharedLink";
 import Button from "../../ui/Button";
 import Field, { EMAIL } from "../../ui/Field";
 import FormFooter from "../../ui/FormFooter";

@@ -3,6 +3,7 @@ import { useWorkshop } from "../../../hooks/workshop/useWorkshop";
 import PlanMeters from "../../plan/PlanMeters";
 import AdminsOnly from "../../shell/AdminsOnly";
 import Screen, { Page } from "../../shell/Screen";
+import StationsPanel from "../../station/StationsPanel";
 import MemberList from "../../team/MemberList";
 import PendingInvites from "../../team/PendingInvites";
 import Button from "../../ui/Button";
@@ -24,6 +25,7 @@ export default function TeamScreen({ navigation }) {
 							label={t("Invite someone")}
 							onPress={withSeat("NewInvite")}
 						/>
+						<Button icon="keypad-outline" label={t("Add a worker")} onPress={withSeat("NewWorker")} />
 					</Row>
 
 					<SideBySide shares={[4, 1]}>
@@ -33,6 +35,7 @@ export default function TeamScreen({ navigation }) {
 								<PlanMeters things={["seats", "admins"]} />
 							</Panel>
 							<PendingInvites />
+<StationsPanel />
 						</>
 					</SideBySide>
 				</Page>
