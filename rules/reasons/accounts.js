@@ -14,6 +14,7 @@ export default {
 		wrong_pin: "That PIN is wrong",
 		no_pin: "This person has no PIN here. Ask an admin for one",
 		station_revoked: "This station was revoked, or its link is incomplete",
+		display_revoked: "This display was revoked, or its link is incomplete",
 	},
 	no_access: {
 		not_on_station: "This cannot be done on a shared device. Sign in on your own",

@@ -25,12 +25,7 @@ export function workshopRoutes(route, services) {
 		{
 			summary: "Today's time zones, with their country and large cities",
 			open: true,
-			query: z.object({
-				language: z
-					.string()
-					.regex(/^[a-z]{2}$/)
-					.default("en"),
-			}),
+			query: z.object({ language: inputs.language }),
 			gives: shapes.list(placeShape),
 		},
 		({ query }) => ({ items: listPlaces(query.language, services.now()), next: null }),

@@ -8,6 +8,7 @@ import MemberList from "../../team/MemberList";
 import PendingInvites from "../../team/PendingInvites";
 import Button from "../../ui/Button";
 import { Panel, Row, SideBySide } from "../../ui/Layout";
+import DisplaysPanel from "../../wall/DisplaysPanel";
 
 export default function TeamScreen({ navigation }) {
 	const { t } = useTranslation();
@@ -36,6 +37,7 @@ export default function TeamScreen({ navigation }) {
 							</Panel>
 							<PendingInvites />
 <StationsPanel />
+<DisplaysPanel />
 						</>
 					</SideBySide>
 				</Page>

@@ -1,0 +1,163 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { turningPoints } from "../../../rules/standing.js";
+import { MINUTE } from "../../../rules/time.js";
+import { ordersAtWork, ordersByConcern, overviewPages } from "../../../rules/wall.js";
+import { addDays, dayOf, instantAt, inZone } from "../../../rules/zones.js";
+import { useClock, useLastCrossing } from "../../hooks/common/useClock";
+import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
+import { useTurningPage } from "../../hooks/wall/useWall";
+import Icon from "../ui/Icon";
+import { Row, Stack } from "../ui/Layout";
+import Text, { Heading } from "../ui/Text";
+import { PageNumber, WallDeadline } from "./WallParts";
+
+const LINE_HEIGHT = 72;
+// The head, the counts, the page number and the margins.
+const TAKEN_HEIGHT = 340;
+
+const SECTIONS = (t) => ({
+	late: { title: t("Late"), icon: "warning" },
+	behind: { title: t("Behind"), icon: "flag-outline" },
+	risk: { title: t("At risk"), icon: "trending-down-outline" },
+	hold: { title: t("On hold"), icon: "hand-left-outline" },
+	today: { title: t("Due today"), icon: "today-outline" },
+	working: { title: t("Working now"), icon: "stopwatch-outline" },
+});
+
+/** What is late, at risk and stuck: the counts stay, and the orders behind them turn. */
+export default function WallOverview({ wall }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const { room } = useTheme();
+	const sections = useSections(wall);
+
+	const pages = overviewPages(sections, Math.floor((room.height - TAKEN_HEIGHT) / LINE_HEIGHT));
+	const page = useTurningPage(pages.length);
+
+	return (
+		<>
+			<Row style={styles.counts}>
+				{sections.map((section) => (
+					<Count key={section.name} {...section} />
+				))}
+			</Row>
+
+			<Stack grow gap="none">
+				{pages[page]?.map((section) => (
+					<Section key={section.name} zone={wall.time_zone} {...section} />
+				))}
+				{pages.length === 0 && (
+					<Text centred size="title" tone="muted" style={styles.calm}>
+						{t("Nothing is late, on hold or due today")}
+					</Text>
+				)}
+			</Stack>
+			<PageNumber page={page} count={pages.length} />
+		</>
+	);
+}
+
+function useSections({ boards, time_zone: zone }) {
+	const orders = useMemo(
+		() =>
+			boards.flatMap(({ stages, orders: own }) =>
+				own.map((order) => ({ ...order, stage: stages.find(({ id }) => id === order.stage_id).name })),
+			),
+		[boards],
+	);
+
+	const deadlines = useMemo(() => orders.flatMap(turningPoints).filter(Boolean), [orders]);
+	const now = Math.max(
+		useLastCrossing(deadlines),
+		useClock((instant) => instant - (instant % MINUTE)),
+	);
+	const dayEnds = instantAt(addDays(dayOf(now, zone), 1), 0, zone);
+
+	return [...ordersByConcern(orders, { now, dayEnds }), { name: "working", orders: ordersAtWork(orders) }];
+}
+
+function Count({ name, orders }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const isRed = name === "late" && orders.length > 0;
+	const tone = isRed ? "onLate" : orders.length > 0 ? "text" : "muted";
+
+	return (
+		<Stack grow gap="none" testID={`count-${name}`} style={[styles.count, isRed && styles.red]}>
+			<Text bold size="display" tone={tone} style={styles.figure}>
+				{orders.length}
+			</Text>
+			<Text bold size="small" tone={tone} lines={1}>
+				{SECTIONS(t)[name].title}
+			</Text>
+		</Stack>
+	);
+}
+
+function Section({ name, orders, zone }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const { title, icon } = SECTIONS(t)[name];
+
+	function describeCause({ hold, promised_at: promisedAt }) {
+		if (name === "hold") return hold.reason;
+		if (name === "late" || name === "working" || !promisedAt) return null;
+		return t("Promised {{day}}", { day: inZone(promisedAt, zone).format(t("D MMM")) });
+	}
+
+	return (
+		<>
+			<Row style={styles.line}>
+				<Icon name={icon} size={46} tone={name === "late" ? "late" : "brand"} />
+				<Heading size="heading" tone={name === "late" ? "late" : "brand"}>
+					{title}
+				</Heading>
+			</Row>
+			{orders.map((order) => (
+				<Line key={`${order.number} ${order.holder}`} order={order} cause={describeCause(order)} />
+			))}
+		</>
+	);
+}
+
+function Line({ order, cause }) {
+	const styles = useStyles();
+
+	return (
+		<Row testID={`order-${order.number}`} style={[styles.line, styles.ruled]}>
+			<Text grow bold lines={1}>
+				{`#${order.number} ${order.title}`}
+				<Text tone="muted" style={styles.plain}>{`  ${cause ?? order.customer}`}</Text>
+			</Text>
+			<Text lines={1} style={styles.cell}>
+				{order.stage}
+			</Text>
+			<Text lines={1} style={styles.cell}>
+				{order.holder}
+			</Text>
+			<Stack style={styles.due}>
+				{order.due_at ? <WallDeadline dueAt={order.due_at} style={styles.rounded} /> : null}
+			</Stack>
+		</Row>
+	);
+}
+
+const useStyles = themedStyles(({ colors, scale }) => ({
+	counts: { gap: 16 * scale, height: 160 * scale },
+	count: {
+		alignItems: "center",
+		paddingVertical: 8 * scale,
+		borderRadius: 12 * scale,
+		backgroundColor: colors.raised,
+	},
+	red: { backgroundColor: colors.lateStrip },
+	figure: { lineHeight: 84 * scale },
+	line: { gap: 20 * scale, height: LINE_HEIGHT * scale },
+	ruled: { borderTopWidth: 1, borderColor: colors.line },
+	plain: { fontWeight: "400" },
+	cell: { width: 250 * scale },
+	due: { width: 430 * scale },
+	rounded: { borderRadius: 10 * scale },
+	calm: { marginTop: 240 * scale },
+}));
