@@ -98,7 +98,7 @@ function forgetUser() {
 	closeSocket();
 
 	useSession.setState({ userId: null, isOnStation: false });
-	useOutbox.setState({ items: [] });
+	useOutbox.setState({ items: [], tries: {} });
 	hideToast();
 	eachCache((cache) => cache.drop(() => true));
 	return Promise.all([offlineCopies.clear(), alarms.clear()]);

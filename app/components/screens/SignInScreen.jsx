@@ -5,9 +5,12 @@ import { showToast } from "../../stores/useOverlays";
 import { SignInForm } from "../account/AccountForms";
 import LanguageChoice from "../account/LanguageChoice";
 import Welcome from "../account/Welcome";
-import PastedStation from "../station/PastedStation";
-import StationNames from "../station/StationNames";
 import Button from "../ui/Button";
+import { lazyPart } from "../ui/lazyPart";
+
+// Both bring the camera, which signing in by email has no use for.
+const StationNames = lazyPart(() => import("../station/StationNames"));
+const PastedStation = lazyPart(() => import("../station/PastedStation"));
 
 export default function SignInScreen({ navigation }) {
 	const { t } = useTranslation();

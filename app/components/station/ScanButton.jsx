@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { hasLiveCamera } from "../../hooks/labels/useCamera";
 import Viewfinder from "../camera/Viewfinder";
 import Button from "../ui/Button";
 import Sheet from "../ui/Sheet";
@@ -9,6 +10,8 @@ const QR_ONLY = { barcodeTypes: ["qr"] };
 export default function ScanButton({ onScanned }) {
 	const { t } = useTranslation();
 	const [isOpen, setIsOpen] = useState(false);
+
+	if (!hasLiveCamera) return null;
 
 	function take({ data }) {
 		setIsOpen(false);

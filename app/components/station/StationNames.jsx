@@ -38,7 +38,7 @@ export default function StationNames({ token }) {
 			overTabs={false}
 			title={t("Who are you?")}
 			subtitle={entry.data && `${entry.data.workshop_name} · ${entry.data.name}`}
-			actions={<ScanButton onScanned={label.take} />}
+			actions={<ScanButton onScanned={label.onScanned} />}
 		>
 			<Page footer={<DeviceChoices />}>
 				<Banner

@@ -30,11 +30,8 @@ export function usePinEntry(person, onLeave) {
 		else if (key === "Backspace") erase();
 		else if (key === "Enter" && canSubmit) submit();
 		else if (key === "Escape") onLeave();
-		else {
-			// A hand scanner types an address, whose digits must not use up a try.
-			if (/^\S$/.test(key)) setPin("");
-			return false;
-		}
+		else return false;
+
 		return true;
 	});
 	useEffect(() => onKey((key) => takeKey(key)), []);

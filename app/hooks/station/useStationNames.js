@@ -4,6 +4,7 @@ import { awaitedLink, awaitLink } from "../../navigation/awaited";
 import { stationNames } from "../../stores/stations";
 import { showProblem } from "../../stores/useOverlays";
 import { useEntry } from "../common/useEntry";
+import { useHandScanner } from "../labels/useHandScanner";
 
 // With nobody signed in there are no live events, and a new worker expects to find their name.
 const REFRESH_INTERVAL = 10_000;
@@ -23,8 +24,7 @@ export function useStationNames(token) {
 export function useAwaitedLabel() {
 	const [isAwaited, setIsAwaited] = useState(() => awaitedLink()?.name === "Code");
 
-	function take(text) {
-		const token = labelToken(text);
+	function take(token) {
 		if (!token) return showProblem({ reason: "unknown_code" });
 
 		awaitLink({ name: "Code", params: { token } });
@@ -36,5 +36,6 @@ export function useAwaitedLabel() {
 		setIsAwaited(false);
 	}
 
-	return { isAwaited, take, drop };
+	useHandScanner(take);
+	return { isAwaited, onScanned: (text) => take(labelToken(text)), drop };
 }

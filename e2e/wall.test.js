@@ -1,0 +1,47 @@
+import { MINUTE } from "../rules/time.js";
+import { openShop } from "../server/tests/support/shop.js";
+import { useStage } from "./support/stage.js";
+import { dueIn } from "./support/steps.js";
+
+const { server, open, story } = useStage();
+
+story(
+	"a wall turns its pages, says when its data is old, comes back, and ends when revoked",
+	async () => {
+		const { owner, cut, addCard } = await openShop(server);
+		for (let count = 0; count < 10; count++) await addCard({ schedule: [dueIn(server, cut, -2)] });
+		await owner.call(`POST /cards/${(await addCard()).id}/hold`, { reason: "No steel" });
+
+		const admin = await open(owner, "team");
+		await admin.sees("Sees everything");
+		await admin.press("Add a display");
+		await admin.type("Name", "Hall");
+		await admin.press("Make the link");
+		const link = await admin.byId("shared-link").innerText();
+		await admin.press("Close");
+
+		const wall = await open(null, link.split("/app/")[1], {
+			viewport: { width: 1920, height: 1080 },
+			prepare: (page) => page.clock.install(),
+		});
+		await wall.reads("count-late", /^10/);
+		await wall.sees("Page 1 of 2");
+		await wall.page.clock.fastForward(12_000);
+		await wall.sees("No steel");
+
+		await server.stop();
+		await wall.page.clock.fastForward(2 * MINUTE);
+		await wall.sees("No connection. This is how it stood on");
+		await server.start();
+		await addCard({ schedule: [dueIn(server, cut, -2)] });
+		await wall.page.clock.fastForward(10_000);
+		await wall.reads("count-late", /^11/);
+		await wall.seesNo("No connection");
+
+		await admin.press("Revoke: Hall");
+		await admin.press("Revoke");
+		await admin.seesNo("Hall");
+		await wall.page.clock.fastForward(10_000);
+		await wall.sees("This display was revoked");
+	},
+);
