@@ -34,7 +34,7 @@ export function overviewPages(sections, lines) {
 	let room = 0;
 
 	for (const { name, orders } of sections) {
-		for (let placed = 0; placed < orders.length; ) {
+		for (let placed = 0; placed < orders.length;) {
 			if (room < 2) {
 				pages.push([]);
 				room = Math.max(2, lines);

@@ -12,7 +12,10 @@ const role = z.enum(["admin", "member"]);
 
 export const stageIds = z.array(id).max(5_000);
 
-export const language = z.string().regex(/^[a-z]{2}$/).default("en");
+export const language = z
+	.string()
+	.regex(/^[a-z]{2}$/)
+	.default("en");
 
 export const workshopInput = z.object({ id: id.optional(), name, time_zone: requiredText(64) });
 

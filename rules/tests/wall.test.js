@@ -12,7 +12,9 @@ test("short sections share a page, a long one goes on, and no heading stands alo
 	}));
 
 	assert.deepEqual(
-		overviewPages(sections, 6).map((page) => page.map(({ name, orders }) => `${name} ${orders.length}`)),
+		overviewPages(sections, 6).map((page) =>
+			page.map(({ name, orders }) => `${name} ${orders.length}`),
+		),
 		[
 			["late 2", "hold 2"],
 			["hold 3", "today 1"],
@@ -25,7 +27,9 @@ test("a board's pages show every order, and split its stages evenly", () => {
 	const board = { name: "Orders", stages, orders: [...numbered(5, "a"), ...numbered(1, "b")] };
 
 	assert.deepEqual(
-		boardPages(board, { across: 5, down: 3 }).map(({ columns }) => columns.map(({ orders }) => orders.length)),
+		boardPages(board, { across: 5, down: 3 }).map(({ columns }) =>
+			columns.map(({ orders }) => orders.length),
+		),
 		[
 			[3, 1, 0, 0],
 			[2, 1, 0, 0],

@@ -9,12 +9,17 @@ import { openShop } from "./support/shop.js";
 const server = useServer();
 
 async function addDisplay({ owner, path, board }) {
-	const display = await owner.call(`POST ${path}/displays`, { name: "Hall", board_ids: [board.id] });
+	const display = await owner.call(`POST ${path}/displays`, {
+		name: "Hall",
+		board_ids: [board.id],
+	});
 	return { ...client(server, display.token), id: display.id };
 }
 
 test("a display shows its boards' open orders, and no phone, field, comment or label", async () => {
-	const shop = await openShop(server, { fields: [{ label: "Secret field", type: "text", on_card: true }] });
+	const shop = await openShop(server, {
+		fields: [{ label: "Secret field", type: "text", on_card: true }],
+	});
 	const { owner, board, cut, paint } = shop;
 	const card = await shop.addCard({
 		customer: "Brook Farm",
@@ -24,8 +29,14 @@ test("a display shows its boards' open orders, and no phone, field, comment or l
 	});
 	await owner.comment(card, "Secret remark");
 	await owner.call(`POST /cards/${card.id}/timer`, {});
-	await owner.move(await shop.addCard({ title: "Secret, as finished", stage_id: paint.id }), paint, null);
-	await owner.call(`POST /boards/${(await shop.addBoard()).id}/cards`, { title: "Secret, as elsewhere" });
+	await owner.move(
+		await shop.addCard({ title: "Secret, as finished", stage_id: paint.id }),
+		paint,
+		null,
+	);
+	await owner.call(`POST /boards/${(await shop.addBoard()).id}/cards`, {
+		title: "Secret, as elsewhere",
+	});
 
 	const wall = await (await addDisplay(shop)).call("GET /display");
 
@@ -60,7 +71,11 @@ test("a display's token opens no other route, and no live connection", async () 
 		if (who.includes("signedOut") || bearer === "display") continue;
 
 		const call = goodCall(signature, shop, display);
-		assert.equal((await display.attempt(callText(signature, call), call.body)).status, 401, signature);
+		assert.equal(
+			(await display.attempt(callText(signature, call), call.body)).status,
+			401,
+			signature,
+		);
 	}
 	await assert.rejects(display.listen(), /unauthenticated/);
 });

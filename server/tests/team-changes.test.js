@@ -42,11 +42,18 @@ test("a deleted stage breaks neither an invite nor a change that names it", asyn
 });
 
 test("whoever has all of a board's stages gets a new one, also by a pending invite", async () => {
-	const { owner, path, board, cut, weld, paint, hire, invite } = await openShop(server, { pro: true });
-	const [an, bao] = [await hire("An", { stages: board.stages }), await hire("Bảo", { stages: [cut, weld] })];
+	const { owner, path, board, cut, weld, paint, hire, invite } = await openShop(server, {
+		pro: true,
+	});
+	const [an, bao] = [
+		await hire("An", { stages: board.stages }),
+		await hire("Bảo", { stages: [cut, weld] }),
+	];
 	await invite("later@example.com", { stages: board.stages });
 
-	const { stages } = await owner.editBoard(board, { stages: [cut, weld, paint, { name: "Pack" }, { name: "Ship" }] });
+	const { stages } = await owner.editBoard(board, {
+		stages: [cut, weld, paint, { name: "Pack" }, { name: "Ship" }],
+	});
 
 	assert.deepEqual((await change(owner, an, {})).stage_ids.sort(), idsOf(stages));
 	assert.deepEqual((await change(owner, bao, {})).stage_ids.sort(), idsOf([cut, weld]));

@@ -25,7 +25,12 @@ export default function EnrolScreen({ navigation, route }) {
 					<>
 						<Text>{t("Workers will sign in on this device by name and PIN.")}</Text>
 						{name ? <Text>{t("{{name}} is signed out of it.", { name })}</Text> : null}
-						<Button kind="main" label={t("Use this device as a station")} isBusy={isBusy} onPress={enrol} />
+						<Button
+							kind="main"
+							label={t("Use this device as a station")}
+							isBusy={isBusy}
+							onPress={enrol}
+						/>
 					</>
 				)}
 			</Loaded>

@@ -10,7 +10,7 @@ import { lazyPart } from "../ui/lazyPart";
 
 // Both bring the camera, which signing in by email has no use for.
 const StationNames = lazyPart(() => import("../station/StationNames"));
-const PastedStation = lazyPart(() => import("../station/PastedStation"));
+const PastedStation = lazyPart(() => import("../station/PastedStation"), { skeleton: null });
 
 export default function SignInScreen({ navigation }) {
 	const { t } = useTranslation();

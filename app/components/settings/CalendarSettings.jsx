@@ -25,7 +25,9 @@ export default function CalendarSettings() {
 	const { t } = useTranslation();
 	const { calendar, zone } = useWorkshop();
 	const today = useClock((now) => dayOf(now, zone));
-	const closings = runsOf(calendar.closed_days).filter(({ last }) => daysBetween(last, today) <= PAST_DAYS_LISTED);
+	const closings = runsOf(calendar.closed_days).filter(
+		({ last }) => daysBetween(last, today) <= PAST_DAYS_LISTED,
+	);
 
 	return (
 		<Panel title={t("Calendar")} gap="sm">
@@ -100,10 +102,7 @@ function ClosingSheet({ today, onClose }) {
 	return (
 		<FormSheet form={form} title={t("Add closed days")} onClose={onClose}>
 			<DayPicker label={t("First day")} {...form.field("first")} onChange={form.setFirst} />
-			<DayPicker
-				label={t("Last day")}
-				{...form.field("last")}
-			/>
+			<DayPicker label={t("Last day")} {...form.field("last")} />
 		</FormSheet>
 	);
 }

@@ -22,7 +22,12 @@ export default function PastedStation() {
 		<>
 			<Button kind="quiet" label={t("Set up a station")} onPress={() => setIsOpen(true)} />
 			{isOpen && (
-				<FormSheet form={form} title={t("Set up a station")} action={t("Open")} onClose={() => setIsOpen(false)}>
+				<FormSheet
+					form={form}
+					title={t("Set up a station")}
+					action={t("Open")}
+					onClose={() => setIsOpen(false)}
+				>
 					<Field
 						label={t("Station link")}
 						inputMode="url"

@@ -53,7 +53,12 @@ export default function PinPad({ person, onLeave }) {
 					</Row>
 				))}
 				<Row gap="md">
-					<Touchable isRepeatable label={t("Delete the last digit")} style={styles.key} onPress={erase}>
+					<Touchable
+						isRepeatable
+						label={t("Delete the last digit")}
+						style={styles.key}
+						onPress={erase}
+					>
 						<Icon name="backspace-outline" size={30} tone="text" />
 					</Touchable>
 					{renderDigit("0")}

@@ -48,6 +48,12 @@ export function PinField(props) {
 	const { t } = useTranslation();
 
 	return (
-		<Field label={t("PIN")} hint={t("4 to 8 digits")} inputMode="numeric" autoComplete="off" {...props} />
+		<Field
+			label={t("PIN")}
+			hint={t("4 to 8 digits")}
+			inputMode="numeric"
+			autoComplete="off"
+			{...props}
+		/>
 	);
 }

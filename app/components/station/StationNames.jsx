@@ -46,7 +46,9 @@ export default function StationNames({ token }) {
 					text={label.isAwaited && t("Tap your name to open the scanned order")}
 					action={{ label: t("Cancel"), onPress: label.drop }}
 				/>
-				<Loaded entry={entry}>{({ people }) => <Names people={people} onPick={setChosen} />}</Loaded>
+				<Loaded entry={entry}>
+					{({ people }) => <Names people={people} onPick={setChosen} />}
+				</Loaded>
 			</Page>
 		</Screen>
 	);
@@ -112,7 +114,11 @@ function Revoked({ problem }) {
 
 	return (
 		<Welcome title={t("No longer a station")} text={describeProblem(problem)}>
-			<Button kind="main" label={t("Sign in with an email")} onPress={() => setStationToken(null)} />
+			<Button
+				kind="main"
+				label={t("Sign in with an email")}
+				onPress={() => setStationToken(null)}
+			/>
 		</Welcome>
 	);
 }

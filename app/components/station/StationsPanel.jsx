@@ -21,7 +21,9 @@ export default function StationsPanel() {
 				title: t("Stations"),
 				about: t("A shared tablet, on which people sign in by name and PIN."),
 				add: t("Add a station"),
-				linkText: t("Open this on the shared device. It is shown only now, and works until you revoke it."),
+				linkText: t(
+					"Open this on the shared device. It is shown only now, and works until you revoke it.",
+				),
 				revokeText: t("Whoever is on it is signed out, and what it has not sent yet stays on it."),
 			}}
 			describe={(station) => formatDate(station.created_at, zone)}

@@ -61,7 +61,7 @@ function BoardStages({ board, chosen, onSet }) {
 	const all = board.stages.map((stage) => stage.id);
 
 	return (
-		<Panel gap="none" title={board.archived ? `${board.name} · ${t("Archived")}` : board.name}>
+		<Panel gap="xs" title={board.archived ? `${board.name} · ${t("Archived")}` : board.name}>
 			<Toggle
 				label={t("All stages")}
 				detail={t("Also those added later")}

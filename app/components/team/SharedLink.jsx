@@ -32,7 +32,9 @@ export default function SharedLink({ url, text, testID = "shared-link" }) {
 
 export function InviteLink({ invite: { url, email } }) {
 	const { t } = useTranslation();
-	const text = t("No email is sent. Give this link to {{email}}. It works once, for 7 days.", { email });
+	const text = t("No email is sent. Give this link to {{email}}. It works once, for 7 days.", {
+		email,
+	});
 
 	return <SharedLink url={url} text={text} testID="invite-link" />;
 }

@@ -75,7 +75,12 @@ function NewDisplay({ title, onMade, onClose }) {
 			/>
 			<Labelled label={t("Boards")} error={form.errors.board_ids}>
 				{boards.map(({ id, name }) => (
-					<Toggle key={id} label={name} value={chosen.includes(id)} onChange={(isOn) => setBoard(id, isOn)} />
+					<Toggle
+						key={id}
+						label={name}
+						value={chosen.includes(id)}
+						onChange={(isOn) => setBoard(id, isOn)}
+					/>
 				))}
 			</Labelled>
 		</FormSheet>

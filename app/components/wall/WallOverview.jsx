@@ -62,7 +62,10 @@ function useSections({ boards, time_zone: zone }) {
 	const orders = useMemo(
 		() =>
 			boards.flatMap(({ stages, orders: own }) =>
-				own.map((order) => ({ ...order, stage: stages.find(({ id }) => id === order.stage_id).name })),
+				own.map((order) => ({
+					...order,
+					stage: stages.find(({ id }) => id === order.stage_id).name,
+				})),
 			),
 		[boards],
 	);
@@ -74,7 +77,10 @@ function useSections({ boards, time_zone: zone }) {
 	);
 	const dayEnds = instantAt(addDays(dayOf(now, zone), 1), 0, zone);
 
-	return [...ordersByConcern(orders, { now, dayEnds }), { name: "working", orders: ordersAtWork(orders) }];
+	return [
+		...ordersByConcern(orders, { now, dayEnds }),
+		{ name: "working", orders: ordersAtWork(orders) },
+	];
 }
 
 function Count({ name, orders }) {
@@ -126,10 +132,12 @@ function Line({ order, cause }) {
 
 	return (
 		<Row testID={`order-${order.number}`} style={[styles.line, styles.ruled]}>
-			<Text grow bold lines={1}>
-				{`#${order.number} ${order.title}`}
-				<Text tone="muted" style={styles.plain}>{`  ${cause ?? order.customer}`}</Text>
-			</Text>
+			<Row grow style={styles.words}>
+				<Text bold lines={1}>{`#${order.number} ${order.title}`}</Text>
+				<Text grow lines={1} tone="muted" style={cause && styles.cause}>
+					{cause ?? order.customer}
+				</Text>
+			</Row>
 			<Text lines={1} style={styles.cell}>
 				{order.stage}
 			</Text>
@@ -155,7 +163,9 @@ const useStyles = themedStyles(({ colors, scale }) => ({
 	figure: { lineHeight: 84 * scale },
 	line: { gap: 20 * scale, height: LINE_HEIGHT * scale },
 	ruled: { borderTopWidth: 1, borderColor: colors.line },
-	plain: { fontWeight: "400" },
+	words: { minWidth: 0, gap: 20 * scale },
+	// A long title may push the customer out, but not the reason for being listed.
+	cause: { minWidth: 360 * scale },
 	cell: { width: 250 * scale },
 	due: { width: 430 * scale },
 	rounded: { borderRadius: 10 * scale },

@@ -26,7 +26,10 @@ export function useSelectedWorkshop() {
 		return workshop && JSON.stringify([user.id, workshop, workshops.map((each) => each.zone_data)]);
 	});
 
-	return useMemo(() => (text ? describeWorkshop(...JSON.parse(text), isOnStation) : null), [text, isOnStation]);
+	return useMemo(
+		() => (text ? describeWorkshop(...JSON.parse(text), isOnStation) : null),
+		[text, isOnStation],
+	);
 }
 
 /** How often the workshop on screen has been left, lost or deleted. Its screens go with it. */

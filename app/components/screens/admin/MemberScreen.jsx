@@ -63,7 +63,9 @@ function MemberForm({ member }) {
 			{role.value === "member" && <StageChoice {...stages} />}
 
 			<Row wrap>
-				{me.role === "owner" && !member.station_only && <Button label={t("Hand over ownership")} onPress={makeOwner} />}
+				{me.role === "owner" && !member.station_only && (
+					<Button label={t("Hand over ownership")} onPress={makeOwner} />
+				)}
 				<Button
 					kind="danger"
 					label={t("Remove from the workshop")}

@@ -33,7 +33,9 @@ export default function NewWorkerScreen({ navigation }) {
 				<Page footer={<FormFooter form={form} label={t("Add worker")} />}>
 					<Panel>
 						<Text tone="muted">
-							{t("For someone without an email. They take a seat, and sign in on a station by name and PIN.")}
+							{t(
+								"For someone without an email. They take a seat, and sign in on a station by name and PIN.",
+							)}
 						</Text>
 						<SideBySide minWidth={260}>
 							<Field

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useIsWide } from "../../../hooks/theme/useTheme";
 import { useWorkshop } from "../../../hooks/workshop/useWorkshop";
 import PlanMeters from "../../plan/PlanMeters";
 import AdminsOnly from "../../shell/AdminsOnly";
@@ -13,6 +14,7 @@ import DisplaysPanel from "../../wall/DisplaysPanel";
 export default function TeamScreen({ navigation }) {
 	const { t } = useTranslation();
 	const { name, ifPlanAllows } = useWorkshop();
+	const isWide = useIsWide();
 	const withSeat = (screen) => () => ifPlanAllows("seat", () => navigation.navigate(screen));
 
 	return (
@@ -21,12 +23,18 @@ export default function TeamScreen({ navigation }) {
 				<Page>
 					<Row wrap>
 						<Button
+							grow={!isWide}
 							kind="main"
 							icon="person-add-outline"
 							label={t("Invite someone")}
 							onPress={withSeat("NewInvite")}
 						/>
-						<Button icon="keypad-outline" label={t("Add a worker")} onPress={withSeat("NewWorker")} />
+						<Button
+							grow={!isWide}
+							icon="keypad-outline"
+							label={t("Add a worker")}
+							onPress={withSeat("NewWorker")}
+						/>
 					</Row>
 
 					<SideBySide shares={[4, 1]}>
@@ -36,8 +44,8 @@ export default function TeamScreen({ navigation }) {
 								<PlanMeters things={["seats", "admins"]} />
 							</Panel>
 							<PendingInvites />
-<StationsPanel />
-<DisplaysPanel />
+							<StationsPanel />
+							<DisplaysPanel />
 						</>
 					</SideBySide>
 				</Page>
