@@ -23,6 +23,7 @@ export const LIMITS = {
 	passwordMax: 200,
 	filename: 255,
 	fileBytes: 26_214_400,
+	customerFiles: 10,
 	photoEdge: 2048,
 	entryMinutes: 60_000,
 	flaggedEntryMinutes: 12 * 60,
@@ -32,5 +33,7 @@ export const UNDO_WINDOW = 5 * MINUTE;
 export const PROMISE_CORRECTION_WINDOW = 15 * MINUTE;
 /** How long comments and files still arrive after their order has left the sender's sight. */
 export const LATE_WINDOW = 7 * 24 * HOUR;
+/** How long a customer's link works after its order has closed. */
+export const CUSTOMER_LINK_AFTERLIFE = 90 * 24 * HOUR;
 export const INVITE_LIFETIME = 7 * 24 * HOUR;
 export const DELETED_FIELD_LIFETIME = 30 * 24 * HOUR;

@@ -36,6 +36,11 @@ export const NOTICE_TEXTS = {
 	mention_by: "{{name}} mentioned you on order #{{number}}",
 	dm: "New message from {{name}}",
 
+	customer_approved: "The customer approved order #{{number}}",
+	customer_changes: "The customer asked for changes to order #{{number}}",
+	tell_of_done: "Order #{{number}} is finished. A message for its customer is ready",
+	tell_of_promise: "Order #{{number}} has a new promise. A message for its customer is ready",
+
 	timer_stopped: "Your timer on order #{{number}} was stopped after {{minutes}} min",
 	removed: "You were removed from {{workshop}}",
 };

@@ -3,6 +3,7 @@ import path from "node:path";
 import { fileURLToPath } from "node:url";
 import pg from "pg";
 import {
+	CUSTOMER_LINK_AFTERLIFE,
 	DELETED_FIELD_LIFETIME,
 	INVITE_LIFETIME,
 	LATE_WINDOW,
@@ -34,6 +35,8 @@ const CONSTANTS = {
 	deleted_field_lifetime: interval(DELETED_FIELD_LIFETIME),
 	final_reminder_lead: interval(FINAL_REMINDER_LEAD),
 	clock_tolerance: interval(CLOCK_TOLERANCE),
+	customer_link_afterlife: interval(CUSTOMER_LINK_AFTERLIFE),
+	customer_files: ["int", String(LIMITS.customerFiles)],
 	flagged_entry_minutes: ["int", String(LIMITS.flaggedEntryMinutes)],
 };
 
