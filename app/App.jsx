@@ -3,13 +3,14 @@ import ErrorBoundary from "./components/shell/ErrorBoundary";
 import SystemBars from "./components/shell/SystemBars";
 import { ThemeContext, useAppTheme } from "./hooks/theme/useTheme";
 import RootNavigator from "./navigation/RootNavigator";
+import { noteTouch } from "./stores/this-station";
 import { useSession } from "./stores/useSession";
 
 export default function App() {
 	const theme = useAppTheme();
 	const started = useSession((session) => session.started);
 	return (
-		<SafeAreaProvider style={{ backgroundColor: theme.colors.page }}>
+		<SafeAreaProvider style={{ backgroundColor: theme.colors.page }} onTouchStart={noteTouch}>
 			<ThemeContext value={theme}>
 				<SystemBars />
 				<ErrorBoundary>{started && <RootNavigator />}</ErrorBoundary>

@@ -1,7 +1,8 @@
 import { startApp } from "./stores/lifecycle";
 
+if (location.pathname.startsWith("/app/wall/")) import("./mount-wall.web");
 // The first requests travel while the code that draws is still being fetched and compiled.
-startApp().then(() => import("./mount.web"));
+else startApp().then(() => import("./mount.web"));
 
 // The worker lets the page open with no network. Plain HTTP has none, and the board comes first.
 setTimeout(() => navigator.serviceWorker?.register("/app/sw.js").catch(() => {}), 1_500);

@@ -40,13 +40,8 @@ export const linkingFor = (phase) => ({
 	getStateFromPath(path, options) {
 		const linked = getStateFromPath(path, options);
 		const route = linked?.routes.at(-1);
-		if (
-			phase === "signedOut" &&
-			route &&
-			!(route.name in SIGNED_OUT) &&
-			route.name !== "ResetPassword"
-		)
-			awaitLink(route);
+		const needsUser = route && (route.name === "Invite" || !(route.name in PHASES.signedOut));
+		if (phase === "signedOut" && needsUser) awaitLink(route);
 
 		return (linked && screensBeforeReload(phase, linked)) ?? stateFor(phase, route);
 	},

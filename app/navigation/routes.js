@@ -20,6 +20,8 @@ export const SIGNED_IN = {
 };
 
 export const ALWAYS = {
+	Enrol: ["station/:token", lazyScreen(() => import("../components/screens/EnrolScreen"))],
+	Claim: ["account/:token", lazyScreen(() => import("../components/screens/ClaimScreen"))],
 	Invite: ["invite/:token", lazyScreen(() => import("../components/screens/InviteScreen"))],
 	ResetPassword: [
 		"reset/:token",
@@ -71,6 +73,10 @@ export const IN_WORKSHOP = {
 	],
 	Team: ["team", lazyScreen(() => import("../components/screens/admin/TeamScreen"))],
 	Member: ["team/:id", lazyScreen(() => import("../components/screens/admin/MemberScreen"))],
+	NewWorker: [
+		"new-worker",
+		lazyScreen(() => import("../components/screens/admin/NewWorkerScreen")),
+	],
 	NewInvite: [
 		"new-invite",
 		lazyScreen(() => import("../components/screens/admin/NewInviteScreen")),

@@ -13,7 +13,9 @@ const SIGNED_OUT = [
 	["SignIn", "Server address"],
 	["SignUp", "Your name"],
 	["Invite", "Join Test Works", () => demo.invite.token],
-	["ResetPassword", "New password", () => "a-token"],
+	["ResetPassword", /This link was used or has expired/, () => "a-token"],
+	["Claim", /This link was used or has expired/, () => "a-token"],
+	["Enrol", /This station was revoked/, () => "a-token"],
 ];
 const SIGNED_IN = [
 	["Boards", "Machining"],
@@ -42,6 +44,7 @@ const SIGNED_IN = [
 	["Team", /Tomasz Wójcik/],
 	["Member", "Remove from the workshop", () => demo.member.id],
 	["NewInvite", "Create invite link"],
+	["NewWorker", "4 to 8 digits"],
 	["Export", "Export to Excel"],
 	["Workshops", "Keller Metalworks"],
 	["Settings", "Text size"],

@@ -43,6 +43,7 @@ export const TABLES = [
 	{ name: "invites", where: OF_WORKSHOP, keepsPresent: true },
 	{ name: "pins", where: OF_WORKSHOP, keepsPresent: true },
 	{ name: "stations", where: OF_WORKSHOP, keepsPresent: true },
+	{ name: "displays", where: OF_WORKSHOP, keepsPresent: true },
 	{ name: "boards", where: OF_WORKSHOP },
 	{ name: "stages", where: OF_BOARDS },
 	{ name: "stage_access", where: OF_STAGES, keepsPresent: true },

@@ -10,6 +10,7 @@ import { backupRoutes } from "../backups/routes.js";
 import { boardRoutes } from "../boards/routes.js";
 import { cardRoutes } from "../cards/routes.js";
 import { commentRoutes } from "../comments/routes.js";
+import { displayRoutes } from "../displays/routes.js";
 import { Refusal } from "../errors.js";
 import { exportRoutes } from "../exports/routes.js";
 import { fileRoutes } from "../files/routes.js";
@@ -35,6 +36,7 @@ const SUBJECTS = {
 	Plans: planRoutes,
 	Team: teamRoutes,
 	Stations: stationRoutes,
+	Displays: displayRoutes,
 	Boards: boardRoutes,
 	Cards: cardRoutes,
 	Comments: commentRoutes,

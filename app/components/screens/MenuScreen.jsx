@@ -8,15 +8,15 @@ import ListRow from "../ui/ListRow";
 
 export default function MenuScreen({ navigation }) {
 	const { t } = useTranslation();
-	const { name, me, isAdmin } = useWorkshop();
+	const { name, me, isAdmin, isOnStation } = useWorkshop();
 	const hasUnsent = useOutbox(({ items }) => items.length > 0);
 	const entries = [
 		isAdmin && ["Team", "people-outline", t("Team")],
-		["Plan", "ribbon-outline", t("Plan")],
+		!isOnStation && ["Plan", "ribbon-outline", t("Plan")],
 		isAdmin && ["Export", "download-outline", t("Export")],
 		["MyHours", "stopwatch-outline", t("My hours")],
 		hasUnsent && ["Unsent", "cloud-upload-outline", t("Unsent")],
-		["Workshops", "swap-horizontal", t("Workshops")],
+		!isOnStation && ["Workshops", "swap-horizontal", t("Workshops")],
 		["Settings", "settings-outline", t("Settings")],
 	].filter(Boolean);
 	return (

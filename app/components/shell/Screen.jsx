@@ -8,6 +8,7 @@ import { useOpenCard } from "../../hooks/shell/useOpenCardId";
 import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { isOrder } from "../../navigation/orders";
+import SwitchWorker from "../station/SwitchWorker";
 import { IconButton } from "../ui/Button";
 import { ContentWidth, layout, Reading, Row, Stack } from "../ui/Layout";
 import { KeyboardAvoidingView, View } from "../ui/primitives";
@@ -77,6 +78,7 @@ export default function Screen({
 								) : null}
 							</Stack>
 							{actions}
+							{isHome && !hasTopBar ? <SwitchWorker /> : null}
 							{isInPane && <IconButton icon="close" label={t("Close")} onPress={openCard.close} />}
 							{isHome && workshop && !hasTopBar ? (
 								<IconButton

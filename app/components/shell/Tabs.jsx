@@ -7,6 +7,7 @@ import { themedStyles, useIsWide, useTheme } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { toTab } from "../../navigation/targets";
 import TopBarSearch from "../search/TopBarSearch";
+import SwitchWorker from "../station/SwitchWorker";
 import { IconButton } from "../ui/Button";
 import Chip, { CountBadge } from "../ui/Chip";
 import Icon from "../ui/Icon";
@@ -78,6 +79,7 @@ export function TopBar({ navigation, state, current }) {
 			</Row>
 			<Row grow style={styles.end}>
 				<TopBarSearch navigation={navigation} state={state} />
+				<SwitchWorker />
 				<IconButton
 					icon="menu"
 					label={t("Menu")}

@@ -2,13 +2,21 @@ import { isSecondHalf } from "./doublePress";
 import { styled } from "./primitives.web";
 
 /** The browser's own button, which shows a press and takes the keyboard without any script. */
-export default function Touchable({ role = "button", label, style, testID, onPress, ...props }) {
+export default function Touchable({
+	role = "button",
+	label,
+	isRepeatable,
+	style,
+	testID,
+	onPress,
+	...props
+}) {
 	function press(event) {
 		// React passes a dialog's presses up to the row that opened it.
 		event.stopPropagation();
 		// A mouse's clicks are counted by the browser, and a key has no place.
 		const isRepeat = event.detail > 1 || event.nativeEvent.pointerType === "touch";
-		if (!(isSecondHalf(event) && isRepeat)) onPress();
+		if (isRepeatable || !(isSecondHalf(event) && isRepeat)) onPress();
 	}
 	return (
 		<button

@@ -6,7 +6,8 @@ import { useAccount, useWorkshop } from "../workshop/useWorkshop";
 export function useTabs() {
 	const { t } = useTranslation();
 	const unreadNotices = useAccount((me) => me.unread_notices);
-	const { data } = useEntry(threads, useWorkshop().id);
+	const { id, isOnStation } = useWorkshop();
+	const { data } = useEntry(threads, id);
 	const unreadMessages = data?.items.reduce((sum, thread) => sum + thread.unread_count, 0);
 	return [
 		{ name: "BoardsTab", icon: "albums-outline", label: t("Boards") },
@@ -14,8 +15,10 @@ export function useTabs() {
 		{ name: "Scan", icon: "scan-outline", label: t("Scan") },
 		{ name: "Messages", icon: "chatbubbles-outline", label: t("Messages"), unread: unreadMessages },
 		{ name: "Inbox", icon: "notifications-outline", label: t("Inbox"), unread: unreadNotices },
-	].map((tab) => ({
-		...tab,
-		spoken: tab.unread ? t("{{label}}, {{unread}} unread", tab) : tab.label,
-	}));
+	]
+		.filter(({ name }) => !isOnStation || name !== "Messages")
+		.map((tab) => ({
+			...tab,
+			spoken: tab.unread ? t("{{label}}, {{unread}} unread", tab) : tab.label,
+		}));
 }

@@ -45,6 +45,7 @@ export async function openBusyShop(server, options) {
 		card,
 		thread,
 		pin,
+		display: await owner.call(`POST ${path}/displays`, { name: "Hall", board_ids: [board.id] }),
 		station: await owner.call(`POST ${path}/stations`, { name: "Saw" }),
 		imported: await owner.call(
 			...importing(board, "Title,Stage\nShelf,Nowhere", { skip_problems: true }),
