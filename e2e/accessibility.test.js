@@ -33,6 +33,7 @@ const screensOf = ({ board, card, thread, an, pending }) => [
 	["team", "Pending invites"],
 	[`team/${an.membership.id}`, "All stages"],
 	["new-invite", "All stages"],
+	[`boards/${board.id}/import`, "Choose a file"],
 	["export", /will be exported/, /^Board/],
 	["settings", "Last good backup"],
 	["settings/two-factor", "Set it up"],

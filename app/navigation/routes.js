@@ -81,5 +81,9 @@ export const IN_WORKSHOP = {
 		"new-invite",
 		lazyScreen(() => import("../components/screens/admin/NewInviteScreen")),
 	],
+	Import: [
+		"boards/:id/import",
+		lazyScreen(() => import("../components/screens/admin/ImportScreen")),
+	],
 	Export: ["export", lazyScreen(() => import("../components/screens/admin/ExportScreen"))],
 };

@@ -46,6 +46,7 @@ export function settle(status, text, token = apiSettings.token) {
 }
 
 async function send(token, method, path, body, { timeLimit = TIME_LIMIT, asBytes = false } = {}) {
+	const isJson = body && !(body instanceof FormData);
 	const abort = new AbortController();
 	const timer = setTimeout(() => abort.abort(), timeLimit);
 	const sentAt = Date.now();
@@ -54,8 +55,8 @@ async function send(token, method, path, body, { timeLimit = TIME_LIMIT, asBytes
 	try {
 		response = await fetch(apiSettings.serverUrl + path, {
 			method,
-			headers: { ...authorization(token), ...(body && { "content-type": "application/json" }) },
-			body: body && JSON.stringify(body),
+			headers: { ...authorization(token), ...(isJson && { "content-type": "application/json" }) },
+			body: isJson ? JSON.stringify(body) : body,
 			signal: abort.signal,
 		});
 		noteServerTime(Number(response.headers.get("x-server-time")), sentAt, Date.now());
@@ -77,7 +78,7 @@ const requestsWith = (tokenNow) => ({
 	post: (path, body = {}, options) => send(tokenNow(), "POST", path, body, options),
 	put: (path, body) => send(tokenNow(), "PUT", path, body),
 	patch: (path, body, options) => send(tokenNow(), "PATCH", path, body, options),
-	delete: (path, body) => send(tokenNow(), "DELETE", path, body),
+	delete: (path, body, options) => send(tokenNow(), "DELETE", path, body, options),
 	download: (path) =>
 		send(tokenNow(), "GET", path, undefined, { timeLimit: 20 * TIME_LIMIT, asBytes: true }),
 });

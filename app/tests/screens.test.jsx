@@ -45,6 +45,7 @@ const SIGNED_IN = [
 	["Member", "Remove from the workshop", () => demo.member.id],
 	["NewInvite", "Create invite link"],
 	["NewWorker", "4 to 8 digits"],
+	["Import", "Choose a file", () => demo.board.id],
 	["Export", "Export to Excel"],
 	["Workshops", "Keller Metalworks"],
 	["Settings", "Text size"],

@@ -21,6 +21,12 @@ export default function BoardActions({ board }) {
 			icon: "archive-outline",
 			onPress: leadTo("Finished", { id: board.id }),
 		},
+		isAdmin &&
+			!board.archived && {
+				label: t("Import orders"),
+				icon: "cloud-upload-outline",
+				onPress: leadTo("Import", { id: board.id }),
+			},
 		isAdmin && {
 			label: t("Edit board"),
 			icon: "create-outline",

@@ -22,7 +22,7 @@ const BESIDE_ACTIONS = { marginLeft: SPACE.sm, marginRight: SPACE.md };
 export default function BoardScreen({ navigation, route }) {
 	const { t } = useTranslation();
 	const { id } = route.params;
-	const { worksIn, ifPlanAllows } = useWorkshop();
+	const { isAdmin, worksIn, ifPlanAllows } = useWorkshop();
 	const isWide = useIsWide();
 	const filters = useBoardFilters();
 	const unfolded = useUnfolding(filters);
@@ -33,6 +33,10 @@ export default function BoardScreen({ navigation, route }) {
 	const newOrder = {
 		label: t("New order"),
 		onPress: () => ifPlanAllows("card", () => navigation.navigate("NewCard", { boardId: id })),
+	};
+	const importing = {
+		label: t("Import a spreadsheet"),
+		onPress: () => navigation.navigate("Import", { id }),
 	};
 
 	const actions = board && (
@@ -55,7 +59,10 @@ export default function BoardScreen({ navigation, route }) {
 			<HandedOn boardId={id} />
 			{canAdd && board.cards.length === 0 && (
 				<Stack style={layout.inset}>
-					<Banner text={t("No open orders here. Press + to add one.")} />
+					<Banner
+						text={t("No open orders here. Press + to add one.")}
+						action={isAdmin && importing}
+					/>
 				</Stack>
 			)}
 			<Loaded entry={entry}>
