@@ -14,8 +14,14 @@ let retry = null;
 let turn = Promise.resolve();
 
 // One change at a time, as reading and writing the list are separate steps.
-const changeAll = (change) =>
-	(turn = turn.catch(() => {}).then(async () => vault.write(change(await readAll()))));
+function changeAll(change) {
+	turn = turn
+		.catch(() => {})
+		.then(readAll)
+		.then(change)
+		.then((all) => (all.length ? vault.write(all) : vault.clear()));
+	return turn;
+}
 
 export const leaveSession = (session) =>
 	changeAll((all) => [...all, { ...session, serverUrl: apiSettings.serverUrl }]);

@@ -1,9 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { addWorker, enrol, PIN } from "../../server/tests/support/stations.js";
 import { createVault } from "../services/device/session-vault";
 import { signOut } from "../stores/lifecycle";
 import { openApp, press, signInAs, type } from "./support/app";
 import { phone } from "./support/phone";
-import { DEMO_OWNER, server } from "./support/server";
+import { DEMO_OWNER, openShop, server } from "./support/server";
 
 afterEach(async () => {
 	if (phone.keychain.size) await signOut();
@@ -57,7 +58,7 @@ test("signing out leaves nothing of the account, and keeps the address", async (
 
 	expect(await screen.findByLabelText("Server address")).toHaveDisplayValue(server.url);
 	await waitFor(async () => expect(await storedText()).not.toContain("Keller"));
-	expect(phone.keychain.size).toBe(0);
+	await waitFor(() => expect(phone.keychain.size).toBe(0));
 });
 
 test("a session that the keychain kept through a reinstall is not used", async () => {
@@ -65,4 +66,26 @@ test("a session that the keychain kept through a reinstall is not used", async (
 	expect(await createVault("session").read()).toHaveProperty("token");
 	await phone.storage.clear();
 	expect(await createVault("session").read()).toBeNull();
+});
+
+test("a pasted link makes the app a station, on which a worker signs in by PIN and leaves", async () => {
+	const shop = await openShop();
+	await addWorker(shop, "Tam", [shop.cut]);
+	await shop.addCard({ title: "Hinge plates" });
+
+	openApp();
+	await press("Set up a station");
+	await type("Station link", (await enrol(server, shop)).url);
+	await press("Open");
+	await press("Use this device as a station");
+
+	await press(/Tam/);
+	for (const digit of PIN) await press(digit);
+	await press("Sign in");
+	await screen.findByText(/Hinge plates/);
+
+	await press("Switch from Tam");
+	await screen.findByText("Who are you?");
+	await waitFor(() => expect([...phone.keychain.keys()]).toEqual(["station"]));
+	expect(await storedText()).not.toContain("Hinge");
 });

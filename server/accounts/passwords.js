@@ -8,6 +8,11 @@ const WRONG_PASSWORDS_ALLOWED = 10;
 
 export const hashPassword = hash;
 
+export const addCredentials = (tx, passwordHash) =>
+	tx.json(sql`
+		insert into credentials (user_id, password_hash)
+		values (request.user_id(), ${passwordHash})`);
+
 export const readCredentials = (db) =>
 	db.value(
 		sql`select to_json(c) from credentials c where user_id = request.user_id() for no key update`,

@@ -41,6 +41,7 @@ export const endSession = (db, tokenHash) =>
 export const endOtherSessions = (db, keptHash) =>
 	db.value(sql`
 		with ended as (
-			delete from sessions where user_id = request.user_id() and token_hash is distinct from ${keptHash}
+			delete from sessions where user_id = request.user_id()
+				and token_hash is distinct from ${keptHash}
 			returning token_hash)
 		select coalesce(json_agg(token_hash), '[]') from ended`);

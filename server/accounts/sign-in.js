@@ -2,19 +2,18 @@ import { randomUUID } from "node:crypto";
 import { bareAddress } from "../../rules/inputs/accounts.js";
 import { sql } from "../database/sql.js";
 import { Refusal } from "../errors.js";
-import { hashPassword, isRightPassword, readCredentials } from "./passwords.js";
+import { addCredentials, hashPassword, isRightPassword, readCredentials } from "./passwords.js";
 import { issueToken, openSession } from "./sessions.js";
 import { refuseIfLocked } from "./two-factor.js";
 
 export async function signUp({ database }, { email, password, display_name }) {
 	const passwordHash = await hashPassword(password);
 	return database.asUser(randomUUID()).transaction(async (tx) => {
-		await tx.json(
-			sql`insert into users (id, email, display_name) values (request.user_id(), ${email}, ${display_name})`,
-		);
-		await tx.json(
-			sql`insert into credentials (user_id, password_hash) values (request.user_id(), ${passwordHash})`,
-		);
+		await tx.json(sql`
+			insert into users (id, email, display_name)
+			values (request.user_id(), ${email}, ${display_name})`);
+		await addCredentials(tx, passwordHash);
+
 		return openSession(tx);
 	});
 }

@@ -21,9 +21,9 @@ export function planRoutes(route, { settings }) {
 			gives: planShape,
 		},
 		({ db, body }) =>
-			db.json(
-				sql`select app.purchase(${body.workshop_id}, ${body.plan_id}, ${body.receipt}, ${settings.SANDBOX_BILLING})`,
-			),
+			db.json(sql`
+				select app.purchase(
+					${body.workshop_id}, ${body.plan_id}, ${body.receipt}, ${settings.SANDBOX_BILLING})`),
 	);
 
 	route(

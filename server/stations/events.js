@@ -5,7 +5,7 @@ const SAME_FOR_ALL = /^(card|comment|time|member|plan|workshop)\./;
 /** A user's connections on any station, and those on the stations of one workshop. */
 export const stationRoom = (userId, workshopId = "") => `station:${userId}:${workshopId}`;
 
-/** Sends an event to `rooms`, which are its `readers`', without telling a shared device too much. */
+/** Sends an event to its `readers` in `rooms`, without telling a shared device too much. */
 export function emitWithCare(io, rooms, readers, name, payload) {
 	if (SAME_FOR_ALL.test(name)) return io.to(rooms).emit(name, payload);
 

@@ -22,7 +22,7 @@ export async function signInOnStation(db, { user_id: userId, pin }) {
 
 	const token = randomToken();
 	await db.json(sql`
-		select app.open_station_session(
-			${userId}, ${pinHash}, ${hashToken(token)}, make_interval(secs => ${SESSION_LIFETIME / 1000}))`);
+		select app.open_station_session(${userId}, ${pinHash}, ${hashToken(token)},
+			make_interval(secs => ${SESSION_LIFETIME / 1000}))`);
 	return { token };
 }

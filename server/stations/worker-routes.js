@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { claimInput } from "../../rules/inputs/accounts.js";
 import { pinInput, workerInput, workerNameInput } from "../../rules/inputs/stations.js";
 import { handleFor } from "../../rules/mentions.js";
-import { hashPassword } from "../accounts/passwords.js";
+import { addCredentials, hashPassword } from "../accounts/passwords.js";
 import { endSession } from "../accounts/sessions.js";
 import { sql } from "../database/sql.js";
 import { object, text } from "../http/shapes.js";
@@ -85,8 +85,7 @@ async function claimAccount(database, { token, email, password }) {
 
 	await database.asSession(hashToken(token), "claim").transaction(async (tx) => {
 		await tx.json(sql`update users set email = ${email} where id = request.user_id()`);
-		await tx.json(sql`
-			insert into credentials (user_id, password_hash) values (request.user_id(), ${passwordHash})`);
+		await addCredentials(tx, passwordHash);
 		await endSession(tx, hashToken(token));
 		await tx.json(sql`select app.announce_own_memberships()`);
 	});

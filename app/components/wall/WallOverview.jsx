@@ -4,6 +4,7 @@ import { turningPoints } from "../../../rules/standing.js";
 import { MINUTE } from "../../../rules/time.js";
 import { ordersAtWork, ordersByConcern, overviewPages } from "../../../rules/wall.js";
 import { addDays, dayOf, instantAt, inZone } from "../../../rules/zones.js";
+import { useConcernWords } from "../../hooks/board/useConcernWords";
 import { useClock, useLastCrossing } from "../../hooks/common/useClock";
 import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
 import { useTurningPage } from "../../hooks/wall/useWall";
@@ -15,15 +16,6 @@ import { PageNumber, WallDeadline } from "./WallParts";
 const LINE_HEIGHT = 72;
 // The head, the counts, the page number and the margins.
 const TAKEN_HEIGHT = 340;
-
-const SECTIONS = (t) => ({
-	late: { title: t("Late"), icon: "warning" },
-	behind: { title: t("Behind"), icon: "flag-outline" },
-	risk: { title: t("At risk"), icon: "trending-down-outline" },
-	hold: { title: t("On hold"), icon: "hand-left-outline" },
-	today: { title: t("Due today"), icon: "today-outline" },
-	working: { title: t("Working now"), icon: "stopwatch-outline" },
-});
 
 /** What is late, at risk and stuck: the counts stay, and the orders behind them turn. */
 export default function WallOverview({ wall }) {
@@ -83,8 +75,18 @@ function useSections({ boards, time_zone: zone }) {
 	];
 }
 
-function Count({ name, orders }) {
+function useSectionWords() {
 	const { t } = useTranslation();
+
+	return {
+		risk: { label: t("At risk"), icon: "trending-down-outline" },
+		...useConcernWords(),
+		working: { label: t("Working now"), icon: "stopwatch-outline" },
+	};
+}
+
+function Count({ name, orders }) {
+	const { label } = useSectionWords()[name];
 	const styles = useStyles();
 	const isRed = name === "late" && orders.length > 0;
 	const tone = isRed ? "onLate" : orders.length > 0 ? "text" : "muted";
@@ -95,7 +97,7 @@ function Count({ name, orders }) {
 				{orders.length}
 			</Text>
 			<Text bold size="small" tone={tone} lines={1}>
-				{SECTIONS(t)[name].title}
+				{label}
 			</Text>
 		</Stack>
 	);
@@ -104,7 +106,7 @@ function Count({ name, orders }) {
 function Section({ name, orders, zone }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	const { title, icon } = SECTIONS(t)[name];
+	const { label, icon } = useSectionWords()[name];
 
 	function describeCause({ hold, promised_at: promisedAt }) {
 		if (name === "hold") return hold.reason;
@@ -117,7 +119,7 @@ function Section({ name, orders, zone }) {
 			<Row style={styles.line}>
 				<Icon name={icon} size={46} tone={name === "late" ? "late" : "brand"} />
 				<Heading size="heading" tone={name === "late" ? "late" : "brand"}>
-					{title}
+					{label}
 				</Heading>
 			</Row>
 			{orders.map((order) => (

@@ -60,8 +60,10 @@ begin
 	end if;
 
 	return array(
-		select s.id from memberships m join boards b using (workshop_id) join stages s on s.board_id = b.id
-		where m.user_id = request.user_id() and m.active and m.workshop_id = request.station_workshop_id()
+		select s.id from memberships m join boards b using (workshop_id)
+			join stages s on s.board_id = b.id
+		where m.user_id = request.user_id() and m.active
+			and m.workshop_id = request.station_workshop_id()
 			and (m.role <> 'member'
 				or (select true from stage_access where membership_id = m.id and stage_id = s.id)));
 end $$;

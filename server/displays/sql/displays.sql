@@ -12,12 +12,18 @@ begin
 	delete from displays where id = d.id and workshop_id = p_workshop;
 	insert into displays (id, workshop_id, name, board_ids, view, language, token_hash)
 	values (d.id, p_workshop, d.name, d.board_ids, d.view, d.language, p_token_hash);
+
+	perform app.announce_devices(p_workshop);
 end $$;
 
 create function app.revoke_display(p_id uuid) returns void language plpgsql security definer as $$
+declare
+	workshop uuid := (select workshop_id from displays where id = p_id);
 begin
-	perform app.claim_workshop((select workshop_id from displays where id = p_id), 'admin');
+	perform app.claim_workshop(workshop, 'admin');
+
 	delete from displays where id = p_id;
+	perform app.announce_devices(workshop);
 end $$;
 
 -- All that the holder of a display's token can reach.

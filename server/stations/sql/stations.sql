@@ -14,19 +14,29 @@ begin
 	insert into stations (id, workshop_id, name, token_hash)
 	values (p_id, p_workshop, p_name, p_token_hash);
 
+	perform app.announce_devices(p_workshop);
 	return json_build_object('id', p_id, 'name', p_name, 'created_at', app.iso(request.now()));
 end $$;
 
 -- Gives the hashes of the sessions that end with it.
 create function app.revoke_station(p_id uuid) returns json language plpgsql security definer as $$
 declare
+	workshop uuid := (select workshop_id from stations where id = p_id);
 	ended json;
 begin
-	perform app.claim_workshop((select workshop_id from stations where id = p_id), 'admin');
+	perform app.claim_workshop(workshop, 'admin');
 
 	ended := to_json(array(select token_hash from sessions where station_id = p_id));
 	delete from stations where id = p_id;
+
+	perform app.announce_devices(workshop);
 	return ended;
+end $$;
+
+create function app.announce_devices(p_workshop uuid) returns void language plpgsql as $$
+begin
+	perform app.emit('devices.changed', array[p_workshop], app.member_ids(p_workshop, 'admin'),
+		json_build_object('workshop_id', p_workshop));
 end $$;
 
 -- The rest is for the holder of a station's token.

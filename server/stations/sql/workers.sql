@@ -24,7 +24,7 @@ begin
 	return app.announce_member(m.id);
 end $$;
 
--- Sets a PIN, or with null takes it away. Gives the hashes of the sessions that end with the old one.
+-- Sets a PIN, or with null takes it away. Gives the hashes of the sessions that end with that.
 -- A PIN lets one act in its person's name, so only the owner sets another admin's.
 create function app.set_pin(p_membership uuid, p_pin_hash text) returns json
 language plpgsql security definer as $$

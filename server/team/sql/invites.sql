@@ -74,6 +74,10 @@ begin
 	if i.email is distinct from (select email from users where id = request.user_id()) then
 		perform app.refuse('invite_wrong_address', jsonb_build_object('email', i.email));
 	end if;
+	if request.user_id() = any (app.member_ids(i.workshop_id)) then
+		perform app.refuse('already_member');
+	end if;
+
 	update invites set accepted_at = request.now() where id = i.id;
 
 	update memberships set active = true, role = i.role

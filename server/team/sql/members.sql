@@ -73,7 +73,7 @@ begin
 	perform app.announce_plan(m.workshop_id);
 end $$;
 
--- The successor, or nobody, gets the open orders that `m` holds and the stages still planned for them.
+-- The successor, or nobody, gets the open orders that `m` holds and the stages planned for them.
 create function app.pass_work_on(m memberships, successor uuid) returns void language plpgsql as $$
 declare
 	c cards;

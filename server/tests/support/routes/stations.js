@@ -37,3 +37,5 @@ export const ROUTES = {
 		answers: "reset_link_expired",
 	},
 };
+
+export const EVENTS = { "devices.changed": ADMINS };
