@@ -61,9 +61,9 @@ story("profile, notifications, workshop, theme and language are changed in Setti
 	await user.sees("one that reads Tue 09:00 will read Tue 15:00");
 	await user.press("Change time zone");
 	await user.sees(/Tue 11 Mar, 15:00 UTC\+07:00/);
-	await user.tick("6 hours before a deadline");
+	await user.page.getByRole("switch", { name: "6 hours before a deadline" }).click();
 	await user.page
-		.getByRole("checkbox", { name: "6 hours before a deadline", checked: false })
+		.getByRole("switch", { name: "6 hours before a deadline", checked: false })
 		.waitFor();
 	await addCard({ schedule: [dueIn(server, cut, 2)] });
 	await user.page.getByRole("tab", { name: "Inbox, 1 unread" }).waitFor();

@@ -13,7 +13,7 @@ import Button from "../ui/Button";
 import { ChipChoice } from "../ui/Chip";
 import { Panel, Row, SideBySide } from "../ui/Layout";
 import Text from "../ui/Text";
-import Toggle from "../ui/Toggle";
+import { SwitchRow } from "../ui/Toggle";
 
 export default function SettingsScreen() {
 	const { t } = useTranslation();
@@ -105,7 +105,7 @@ function Notifications() {
 		<Panel title={t("Notifications")} gap="xs">
 			<Text tone="muted">{t("The Inbox gets all of these either way.")}</Text>
 			{Object.keys(labels).map((kind) => (
-				<Toggle
+				<SwitchRow
 					key={kind}
 					label={labels[kind]}
 					value={!muted.includes(kind)}

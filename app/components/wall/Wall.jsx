@@ -5,6 +5,7 @@ import { useClock } from "../../hooks/common/useClock";
 import { themedStyles, ThemeContext } from "../../hooks/theme/useTheme";
 import { useWall } from "../../hooks/wall/useWall";
 import { useWallTheme } from "../../hooks/wall/useWallTheme";
+import { WorkshopContext } from "../../hooks/workshop/useWorkshop";
 import { describeProblem } from "../../locales/format";
 import SystemBars from "../shell/SystemBars";
 import Icon from "../ui/Icon";
@@ -42,7 +43,9 @@ function Picture({ token }) {
 	return (
 		<Stack grow gap="none" role="main" style={styles.wall}>
 			{isOld ? <OldData since={savedAt} zone={wall.time_zone} /> : <Head wall={wall} />}
-			<Pages wall={wall} />
+			<WorkshopContext value={{ zone: wall.time_zone }}>
+				<Pages wall={wall} />
+			</WorkshopContext>
 		</Stack>
 	);
 }

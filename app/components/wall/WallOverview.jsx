@@ -1,11 +1,9 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { turningPoints } from "../../../rules/standing.js";
-import { MINUTE } from "../../../rules/time.js";
 import { ordersAtWork, ordersByConcern, overviewPages } from "../../../rules/wall.js";
-import { addDays, dayOf, instantAt, inZone } from "../../../rules/zones.js";
+import { inZone } from "../../../rules/zones.js";
 import { useConcernWords } from "../../hooks/board/useConcernWords";
-import { useClock, useLastCrossing } from "../../hooks/common/useClock";
+import { useStanding } from "../../hooks/board/useStanding";
 import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
 import { useTurningPage } from "../../hooks/wall/useWall";
 import Icon from "../ui/Icon";
@@ -50,7 +48,7 @@ export default function WallOverview({ wall }) {
 	);
 }
 
-function useSections({ boards, time_zone: zone }) {
+function useSections({ boards }) {
 	const orders = useMemo(
 		() =>
 			boards.flatMap(({ stages, orders: own }) =>
@@ -62,17 +60,9 @@ function useSections({ boards, time_zone: zone }) {
 		[boards],
 	);
 
-	const deadlines = useMemo(() => orders.flatMap(turningPoints).filter(Boolean), [orders]);
-	const now = Math.max(
-		useLastCrossing(deadlines),
-		useClock((instant) => instant - (instant % MINUTE)),
-	);
-	const dayEnds = instantAt(addDays(dayOf(now, zone), 1), 0, zone);
+	const at = useStanding(orders);
 
-	return [
-		...ordersByConcern(orders, { now, dayEnds }),
-		{ name: "working", orders: ordersAtWork(orders) },
-	];
+	return [...ordersByConcern(orders, at), { name: "working", orders: ordersAtWork(orders) }];
 }
 
 function useSectionWords() {
