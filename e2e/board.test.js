@@ -79,9 +79,10 @@ story("a card that is dragged to the edge scrolls a long board, which stays live
 	const last = user.byId("column-Galvanising 12");
 	await user.card(1).hover();
 	await user.page.mouse.down();
-	await user.page.mouse.move(1_240, 400, { steps: 5 });
+	await user.page.mouse.move(1_230, 400, { steps: 5 });
+	await user.page.mouse.move(1_240, 400, { steps: 2 });
 	await isWhollyInView(last);
-	await last.hover();
+	await user.page.mouse.move(1_200, 400, { steps: 3 });
 	await user.page.mouse.up();
 	await user.lists("column-Galvanising 12", [1]);
 

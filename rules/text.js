@@ -27,13 +27,46 @@ export function fold(text) {
 		.normalize("NFC");
 }
 
-export const searchWords = (query) =>
-	fold(query)
-		.split(/\s+/)
-		.map((word) => word.replace(/^#(?=\d+$)/, ""))
-		.filter(Boolean);
+// What people put into a number or leave out of it, and what a paste brings along unseen.
+const JOINERS = /[-./,:;()+#'"\p{Cf}]/gu;
 
+/** Text as it is searched. Spaces beside a digit go, so "B-XK 4471" is found as "bxk4471". */
+export const searchableProse = (text) =>
+	searchWords(text)
+		.join(" ")
+		.replace(/(\d) | (?=\d)/g, "$1");
+
+/** The same for a job number, a plate or a phone, in which no space means anything. */
+export const searchableCode = (text) => searchWords(text).join("");
+
+export const searchWords = (query) => fold(query).replace(JOINERS, "").split(/\s+/).filter(Boolean);
+
+// Cards are replaced and never changed, so each is folded once.
+const cardTexts = new WeakMap();
+
+/** Whether what a board shows of a card has all the `words`. */
 export function matchesSearch(card, words) {
-	const text = fold(`${card.number} ${card.title} ${card.customer}`);
-	return words.every((word) => text.includes(word));
+	if (!cardTexts.has(card)) {
+		const codes = [card.number, card.reference ?? "", ...Object.values(card.shown_values ?? {})];
+		const texts = [
+			...codes.map(String).map(searchableCode),
+			...[card.title, card.customer].map(searchableProse),
+		];
+		cardTexts.set(card, texts.join(" "));
+	}
+
+	return words.every((word) => cardTexts.get(card).includes(word));
+}
+
+const EXCERPT = { wordsBefore: 3, characters: 100 };
+
+/** A line of `text` that begins just before the first of the `words`. */
+export function excerpt(text, words) {
+	const written = text.trim().split(/\s+/);
+	const first = written.findIndex((one) => words.some((word) => searchableCode(one).includes(word)));
+	const start = first > 2 * EXCERPT.wordsBefore ? first - EXCERPT.wordsBefore : 0;
+
+	const letters = [...written.slice(start).join(" ")];
+	const end = letters.length > EXCERPT.characters ? "…" : "";
+	return (start ? "…" : "") + letters.slice(0, EXCERPT.characters).join("") + end;
 }

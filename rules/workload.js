@@ -1,10 +1,14 @@
-import { addWorkingDays } from "./calendar.js";
+import { addWorkingDays, isWorkingDay } from "./calendar.js";
 import { countStates, deadlineState } from "./deadlines.js";
 import { byUrgency, isBehind } from "./standing.js";
 import { toMillis } from "./time.js";
 import { addDays, dayOf, instantAt } from "./zones.js";
 
 const DAYS_AHEAD = 10;
+const FEWEST_DAYS_TO_LEARN_FROM = 3;
+
+/** Stands among the days ahead for all the time that has gone. */
+export const PASSED = "passed";
 
 /** Open cards that are late, behind, and due today and tomorrow, each most urgent first. */
 export function agenda(cards, now, today, zone) {
@@ -48,12 +52,28 @@ export const daysAhead = (today, calendar) =>
 	);
 
 /**
- * Which of `days` a deadline weighs on: "passed" if it has, and null if it is beyond them. One on
+ * Which of `days` a deadline weighs on: PASSED if it has, and null if it is beyond them. One on
  * a closed day needs its work done on the working day before.
  */
 export function dayOfWork(dueAt, days, now, zone) {
-	if (deadlineState(dueAt, now) === "late") return "passed";
+	if (deadlineState(dueAt, now) === "late") return PASSED;
 
 	const day = dayOf(dueAt, zone);
 	return day > days.at(-1) ? null : (days.findLast((each) => each <= day) ?? days[0]);
 }
+
+/** How many orders a stage gets done in a working day, from those it has `finished` `since` then. */
+export function usualPerDay(finished, since, now, calendar) {
+	if (finished === 0) return null;
+
+	const today = dayOf(now, calendar.time_zone);
+	let days = 0;
+	for (let day = dayOf(since, calendar.time_zone); day <= today; day = addDays(day, 1)) {
+		if (isWorkingDay(day, calendar)) days += 1;
+	}
+
+	return days < FEWEST_DAYS_TO_LEARN_FROM ? null : Math.round((10 * finished) / days) / 10;
+}
+
+/** A stage that finishes an order every other day is not overloaded by one. */
+export const isOverloaded = (due, usual) => usual !== null && due > Math.ceil(usual);

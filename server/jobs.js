@@ -6,6 +6,7 @@ import { clearExpired } from "./clearing/clear-expired.js";
 import { deleteRemovedFiles } from "./files/removal.js";
 import { undoAbandonedImports } from "./imports/store.js";
 import { sendDueReminders } from "./notices/reminders.js";
+import { indexAllWorkshops } from "./search/indexing.js";
 
 // Each is safe to run on several servers at once, and none waits for another.
 const JOBS = {
@@ -15,6 +16,7 @@ const JOBS = {
 	recovery: finishInterruptedWork,
 	sweeps: finishSweeps,
 	imports: undoAbandonedImports,
+	search: indexAllWorkshops,
 	clearing: clearExpired,
 };
 

@@ -54,6 +54,7 @@ export const IN_WORKSHOP = {
 		"boards/:id/finished",
 		lazyScreen(() => import("../components/screens/FinishedScreen")),
 	],
+	Orders: ["orders", lazyScreen(() => import("../components/screens/OrdersScreen"))],
 	Search: ["search", lazyScreen(() => import("../components/screens/SearchScreen"))],
 	Jobs: ["jobs", lazyScreen(() => import("../components/screens/JobsScreen"))],
 	Conversation: [

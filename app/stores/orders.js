@@ -1,37 +1,43 @@
 import { boardService } from "../services/boards";
-import { cardService } from "../services/cards";
+import { orderService } from "../services/orders";
 import { createPagedCache } from "./paged-cache";
+import { createServerCache } from "./server-cache";
 import { throttled } from "./throttled";
 
 /** By board. */
 export const finishedCards = createPagedCache({ fetchPage: boardService.finished });
 
-export const searchKey = (workshopId, query) => JSON.stringify([workshopId, query]);
+/** The key of a search's words, or of a table's filters. */
+export const queryKey = (workshopId, query) => JSON.stringify([workshopId, query]);
 
-export const searches = createPagedCache({
-	fetchPage: (key, cursor) => cardService.search(...JSON.parse(key), cursor),
-});
+const queried = (ask) =>
+	createPagedCache({ fetchPage: (key, cursor) => ask(...JSON.parse(key), cursor) });
 
-export const findByCode = cardService.findByCode;
-export const findByNumber = cardService.findByNumber;
+export const searches = queried(orderService.search);
+export const tables = queried(orderService.table);
 
+/** By workshop. */
+export const weeksAhead = createServerCache({ fetch: orderService.weekAhead });
+
+const LISTS = [finishedCards, searches, tables];
+
+// A changed order may now belong in a list, or no longer, which only the server can tell.
 const lookAgain = throttled(
-	() => [finishedCards, searches].forEach((cache) => cache.invalidateAll()),
+	() => [...LISTS, weeksAhead].forEach((cache) => cache.invalidateAll()),
 	1_000,
 );
 
 export function placeInLists({ card_id: id, card }) {
 	if (card && card.status !== "open") finishedCards.invalidate(card.board_id);
-	for (const cache of [finishedCards, searches]) {
-		cache.updateAll((page) => {
-			if (!page.items.some((item) => item.id === id)) return page;
-			return {
-				...page,
-				items: page.items.flatMap((item) =>
-					item.id !== id ? item : card ? { ...item, ...card } : [],
-				),
-			};
-		});
-	}
+
+	for (const cache of LISTS) cache.updateAll((page) => withChanged(page, id, card));
 	lookAgain();
+}
+
+function withChanged(page, id, card) {
+	const known = page.items.find((item) => item.id === id);
+	if (!known || known.revision >= card?.revision) return page;
+
+	const changed = card ? { ...known, ...card } : [];
+	return { ...page, items: page.items.flatMap((item) => (item === known ? changed : item)) };
 }

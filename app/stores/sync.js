@@ -8,6 +8,7 @@ import { boardLists, boards } from "./boards";
 import { INBOX, notices } from "./notices";
 import { refreshAlarms, registerForPush } from "./push";
 import { eachCache, forget } from "./server-cache";
+import { ownTimeLogs } from "./time";
 import { flushOutbox } from "./useOutbox";
 import { ownId } from "./useSession";
 
@@ -42,8 +43,11 @@ async function refreshCache() {
 	const { ids: visible } = cardIds.length ? await cardService.stillVisible(cardIds) : {};
 	for (const id of cardIds) if (!visible.includes(id)) forget(id, "card_hidden");
 	for (const id of idsOf("boards")) if (!boards.isShown(id)) await boards.load(id);
-	// Without its list, a board that was opened by a link could not be found again offline.
-	for (const id of workshopIds()) if (!boardLists.get(id)) await boardLists.load(id);
+
+	// Offline, these lead to what else is kept, also for someone who only ever followed a link.
+	for (const cache of [boardLists, ownTimeLogs]) {
+		for (const id of workshopIds()) if (!cache.isShown(id)) await cache.load(id);
+	}
 }
 
 const grantsOf = (me) =>

@@ -51,7 +51,6 @@ export const TABLES = [
 	{ name: "field_defs", where: OF_BOARDS, keepsPresent: ["admins_only"] },
 	ofCards("stage_deadlines"),
 	{ name: "cards", sliced: true, where: IN_SLICE, derived: ["summary", "due_at"] },
-	{ name: "card_texts", sliced: true, where: IN_SLICE },
 	ofCards("stage_moves"),
 	ofCards("card_events"),
 	ofCards("time_logs"),
@@ -64,9 +63,10 @@ export const TABLES = [
 	inPages("notices", `${OF_WORKSHOP} and user_id = any (array${PEOPLE})`),
 ];
 
-/** Tables that belong to one server and not to a workshop. */
+/** Tables that belong to one server and not to a workshop, or that are worked out again. */
 export const LEFT_OUT = [
 	"backups",
+	"card_texts",
 	"closed_workshops",
 	"deleted_workshops",
 	"job_leases",

@@ -7,6 +7,7 @@ import { findCustomers } from "../cards/customers.js";
 import { relayed, sql } from "../database/sql.js";
 import { wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
+import { indexBeforeSearch } from "../search/indexing.js";
 import { changeBoard, previewChange } from "./change-board.js";
 import { listBoards } from "./list-boards.js";
 import { effectsShape, layoutShape } from "./shapes.js";
@@ -80,7 +81,10 @@ export function boardRoutes(route, { database, now }) {
 			query: z.object({ q: text(LIMITS.customer).default("") }),
 			gives: shapes.list(shapes.object({ name: shapes.text, phone: shapes.text })),
 		},
-		({ db, params, query }) => findCustomers(db, params.id, query.q),
+		async ({ db, params, query }) => {
+			await indexBeforeSearch(database, db, params.id);
+			return findCustomers(db, params.id, query.q);
+		},
 	);
 
 	route(

@@ -1,4 +1,5 @@
 import { sql } from "../database/sql.js";
+import { indexOldOrders } from "../search/indexing.js";
 import { numberRanges } from "./number-ranges.js";
 
 /**
@@ -18,4 +19,6 @@ export async function catchUp(db, workshopId) {
 			update cards set version = version
 			where workshop_id = ${workshopId} and number > ${after} and number <= ${upTo}`);
 	}
+
+	await indexOldOrders(db, workshopId);
 }

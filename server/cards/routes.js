@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { id, text } from "../../rules/inputs/basics.js";
+import { id } from "../../rules/inputs/basics.js";
 import {
 	bulkChangeInput,
 	cardChangeInput,
@@ -8,18 +8,12 @@ import {
 	moveInput,
 	postponementInput,
 } from "../../rules/inputs/cards.js";
-import { LIMITS } from "../../rules/limits.js";
 import { sql } from "../database/sql.js";
-import { pageQuery, wholeList } from "../http/lists.js";
+import { wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
 import { changeCards } from "./change-many.js";
-import { listFinished, searchCards } from "./find-cards.js";
 import { changeCard, createCard } from "./save-card.js";
-import { bulkResultShape, cardShape, eventShape, moveResultShape, summaryShape } from "./shapes.js";
-
-const listedCard = summaryShape.extend({
-	arrival: shapes.count.optional(),
-});
+import { bulkResultShape, cardShape, eventShape, moveResultShape } from "./shapes.js";
 
 export function cardRoutes(route) {
 	route(
@@ -134,26 +128,6 @@ function moveRoutes(route) {
 
 function findingRoutes(route) {
 	const cardId = shapes.object({ card_id: shapes.id });
-
-	route(
-		"GET /boards/:id/finished",
-		{
-			summary: "Done and cancelled orders, last finished first",
-			query: pageQuery,
-			gives: shapes.list(listedCard),
-		},
-		({ db, params, query }) => listFinished(db, params.id, query.cursor),
-	);
-
-	route(
-		"GET /workshops/:id/search",
-		{
-			summary: "Find any order by number, title or customer, ignoring case and accents",
-			query: pageQuery.extend({ q: text(LIMITS.title).default("") }),
-			gives: shapes.list(listedCard),
-		},
-		({ db, params, query }) => searchCards(db, params.id, query.q, query.cursor),
-	);
 
 	route(
 		"GET /qr/:token",

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { readCardValues } from "../../rules/fields.js";
-import { fold } from "../../rules/text.js";
 import { sql } from "../database/sql.js";
 import { Refusal, refusalOf } from "../errors.js";
 import { randomToken } from "../tokens.js";
@@ -25,7 +24,7 @@ export const createCard = (db, boardId, { id = randomUUID(), ...card }) =>
 			values: checkValues(setting.board.fields, card.values ?? {}, { isNew: true }),
 			qr_token: randomToken(16),
 		};
-		return tx.json(sql`select app.create_card(${boardId}, ${input}, ${searchText(card)})`);
+		return tx.json(sql`select app.create_card(${boardId}, ${input})`);
 	});
 
 export const changeCard = (db, cardId, change) =>
@@ -45,9 +44,7 @@ export const changeCard = (db, cardId, change) =>
 			...readPlan(setting, saved, change),
 			values: checkValues(setting.board.fields, Object.fromEntries(changed), { isNew: false }),
 		};
-		return tx.json(
-			sql`select app.change_card(${cardId}, ${input}, ${searchText({ ...saved, ...change })})`,
-		);
+		return tx.json(sql`select app.change_card(${cardId}, ${input})`);
 	});
 
 /** The first stage of the route in which the user works. */
@@ -66,5 +63,3 @@ function checkValues(fields, inputs, options) {
 		throw refusalOf({ ...problems[field.id], field: `values.${field.id}`, label: field.label });
 	return values;
 }
-
-const searchText = ({ title, customer }) => fold(`${title} ${customer ?? ""}`);

@@ -20,9 +20,11 @@ import { messageRoutes } from "../messages/routes.js";
 import { noticeRoutes } from "../notices/routes.js";
 import { serverRoutes } from "../operator/routes.js";
 import { planRoutes } from "../plans/routes.js";
+import { searchRoutes } from "../search/routes.js";
 import { stationRoutes } from "../stations/routes.js";
 import { teamRoutes } from "../team/routes.js";
 import { timeRoutes } from "../time/routes.js";
+import { workloadRoutes } from "../workload/routes.js";
 import { workshopRoutes } from "../workshops/routes.js";
 import { asRefusal } from "./failures.js";
 import { collectOpenApi, serveOpenApi } from "./openapi.js";
@@ -39,6 +41,8 @@ const SUBJECTS = {
 	Displays: displayRoutes,
 	Boards: boardRoutes,
 	Cards: cardRoutes,
+	Search: searchRoutes,
+	Workload: workloadRoutes,
 	Comments: commentRoutes,
 	Messages: messageRoutes,
 	Notices: noticeRoutes,

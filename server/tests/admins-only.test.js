@@ -67,9 +67,10 @@ test("the database gives a member's own SQL no such value", async () => {
 
 	await assert.rejects(ask('select "values" from cards where id = $1'), /permission denied/);
 	await assert.rejects(ask("select to_json(c) from cards c where id = $1"), /permission denied/);
+	await assert.rejects(ask("select parts from card_texts where card_id = $1"), /permission denied/);
 	assert.deepEqual(await ask("select app.visible_values($1)"), { [size.id]: 2.5 });
 
-	for (const table of ["attachments", "card_events", "card_texts"]) {
+	for (const table of ["attachments", "card_events"]) {
 		const rows = await ask(`select json_agg(t) from ${table} t where card_id = $1`);
 		assert.doesNotMatch(JSON.stringify(rows), /sealed|987654/i, table);
 	}
@@ -87,7 +88,7 @@ test("it is never required of a member, whose save leaves it alone and cannot se
 	await assert.rejects(
 		server.services.database
 			.asUser(an.id)
-			.value({ text: "select app.change_card($1, $2, '')", values: [card.id, change] }),
+			.value({ text: "select app.change_card($1, $2)", values: [card.id, change] }),
 		({ body }) => body.reason === "unknown_field",
 	);
 

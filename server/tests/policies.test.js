@@ -114,7 +114,7 @@ test("no workshop row can be written directly, the plan least of all", async () 
 test("the routines that write refuse a hidden card and another workshop's", async () => {
 	for (const intruder of [mine.bao, theirs.owner, null]) {
 		for (const call of [
-			'app.change_card($1, \'{"version": 1, "title": "X"}\', \'x\')',
+			'app.change_card($1, \'{"version": 1, "title": "X"}\')',
 			"app.move_card($1, gen_random_uuid(), gen_random_uuid(), null)",
 			"app.post_comment($1, gen_random_uuid(), 'X', '{}', null)",
 			"app.log_time($1, gen_random_uuid(), gen_random_uuid(), 1, null)",

@@ -16,6 +16,7 @@ export default function BoardActions({ board }) {
 	const leadTo = (screen, params) => () => navigation.navigate(screen, params);
 
 	const items = [
+		{ label: t("Table"), icon: "grid-outline", onPress: leadTo("Orders", { board_id: board.id }) },
 		{
 			label: t("Finished orders"),
 			icon: "archive-outline",

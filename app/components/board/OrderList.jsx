@@ -31,7 +31,7 @@ function Orders({ boards, items, remarkOf, ...props }) {
 			item.heading ? (
 				<Heading>{item.heading}</Heading>
 			) : (
-				<ListedOrder card={cardOf(item)} boards={boards} remark={remarkOf?.(item)} />
+				<ListedOrder card={cardOf(item)} boards={boards} remarkOf={remarkOf} />
 			),
 		[boards, remarkOf],
 	);
@@ -48,7 +48,7 @@ function Orders({ boards, items, remarkOf, ...props }) {
 }
 
 /** A row at a desk, and elsewhere a card. */
-export function ListedOrder({ card, boards, remark }) {
+export function ListedOrder({ card, boards, remarkOf }) {
 	const openId = useOpenCardId();
 	const Order = useIsDesk() ? OrderRow : OrderCard;
 	const board = boards.find(({ id }) => id === card.board_id);
@@ -58,7 +58,7 @@ export function ListedOrder({ card, boards, remark }) {
 			card={card}
 			board={board}
 			place={describePlace(card, board, boards.length > 1)}
-			remark={remark}
+			remark={remarkOf?.(card, board)}
 			isOpen={card.id === openId}
 			isBrief={Boolean(openId)}
 		/>

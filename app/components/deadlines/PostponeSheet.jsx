@@ -22,6 +22,28 @@ export default function PostponeSheet({ card, onClose }) {
 			action={t("Postpone")}
 			onClose={onClose}
 		>
+			<PostponeFields form={form} />
+			{steps.map(({ stage_id: stageId, to }) => (
+				<Text key={stageId} tone="muted">
+					{stageName(card.board, stageId)}: {formatInstant(to, zone)}
+				</Text>
+			))}
+			{passesPromise ? (
+				<Banner
+					text={t("This goes past the promise, which stays {{time}}.", {
+						time: formatInstant(card.promised_at, zone),
+					})}
+				/>
+			) : null}
+		</FormSheet>
+	);
+}
+
+export function PostponeFields({ form }) {
+	const { t } = useTranslation();
+
+	return (
+		<>
 			<Field
 				label={t("How many")}
 				inputMode="numeric"
@@ -37,18 +59,6 @@ export default function PostponeSheet({ card, onClose }) {
 				]}
 				{...form.field("unit")}
 			/>
-			{steps.map(({ stage_id: stageId, to }) => (
-				<Text key={stageId} tone="muted">
-					{stageName(card.board, stageId)}: {formatInstant(to, zone)}
-				</Text>
-			))}
-			{passesPromise ? (
-				<Banner
-					text={t("This goes past the promise, which stays {{time}}.", {
-						time: formatInstant(card.promised_at, zone),
-					})}
-				/>
-			) : null}
-		</FormSheet>
+		</>
 	);
 }

@@ -5,6 +5,7 @@ import { useConcernCounts } from "../../hooks/board/useStanding";
 import { useIsDesk } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { ListedOrder } from "../board/OrderList";
+import StartButton from "../time/StartButton";
 import Button from "../ui/Button";
 import { Row, Stack } from "../ui/Layout";
 import Text, { Heading } from "../ui/Text";
@@ -44,6 +45,7 @@ export default function Today({ boards, cards, at }) {
 		<>
 			<Section {...myJobs} emptyText={t("You hold no orders now.")} />
 			<Section
+				canStart
 				boards={boards}
 				title={t("Nobody has these yet")}
 				cards={cards.filter((card) => card.holder_id === null && !card.hold)}
@@ -54,10 +56,12 @@ export default function Today({ boards, cards, at }) {
 }
 
 /** The most urgent of `cards`. `all` says how the Jobs screen lists every one. */
-function Section({ title, cards, boards, all, emptyText }) {
+function Section({ title, cards, boards, all, emptyText, canStart }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const most = useIsDesk() ? MOST_ROWS : MOST_CARDS;
+	const isDesk = useIsDesk();
+	const Line = isDesk ? Row : Stack;
+	const most = isDesk ? MOST_ROWS : MOST_CARDS;
 	if (cards.length === 0 && !emptyText) return null;
 
 	return (
@@ -78,7 +82,12 @@ function Section({ title, cards, boards, all, emptyText }) {
 					.sort(byUrgency)
 					.slice(0, most)
 					.map((card) => (
-						<ListedOrder key={card.id} card={card} boards={boards} />
+						<Line key={card.id} gap="xs">
+							<Stack grow={isDesk}>
+								<ListedOrder card={card} boards={boards} />
+							</Stack>
+							{canStart && <StartButton card={card} />}
+						</Line>
 					))}
 			</Stack>
 		</Stack>

@@ -28,7 +28,14 @@ export default function BoardsScreen({ navigation }) {
 		label: t("New board"),
 		onPress: () => workshop.ifPlanAllows("board", () => navigation.navigate("NewBoard")),
 	};
-	const search = (
+	const actions = isWide ? (
+		<Button
+			kind="quiet"
+			icon="grid-outline"
+			label={t("All orders")}
+			onPress={() => navigation.navigate("Orders")}
+		/>
+	) : (
 		<IconButton
 			icon="search"
 			label={t("Find an order")}
@@ -43,7 +50,7 @@ export default function BoardsScreen({ navigation }) {
 			entry={entry}
 			title={t("Boards")}
 			subtitle={!isWide && workshop.name}
-			actions={!isWide && search}
+			actions={actions}
 		>
 			<Loaded entry={entry}>{(data) => <Home {...data} newBoard={newBoard} />}</Loaded>
 		</Screen>

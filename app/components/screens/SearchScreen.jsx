@@ -2,15 +2,17 @@ import { useTranslation } from "react-i18next";
 import { useSearch } from "../../hooks/board/useSearch";
 import { useAddressParam } from "../../hooks/common/useAddressParam";
 import { useIsDesk } from "../../hooks/theme/useTheme";
+import { t as translate } from "../../locales/i18n";
 import OrderList from "../board/OrderList";
 import Screen from "../shell/Screen";
+import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import { layout, Reading } from "../ui/Layout";
 import Loaded from "../ui/Loaded";
 import SearchBox from "../ui/SearchBox";
 
 /** At a desk, its box is the one in the top bar. */
-export default function SearchScreen() {
+export default function SearchScreen({ navigation }) {
 	const { t } = useTranslation();
 	const isDesk = useIsDesk();
 	const [query, setQuery] = useAddressParam("q");
@@ -20,12 +22,23 @@ export default function SearchScreen() {
 		<EmptyState
 			icon="search"
 			title={t("Nothing matches")}
-			text={t("Try a part of the title, the customer, or the order's number.")}
+			text={t(
+				"Try a number, a customer, a phone, or a word from a field, a comment or a file's name.",
+			)}
+		/>
+	);
+
+	const toTable = (
+		<Button
+			kind="quiet"
+			icon="grid-outline"
+			label={t("Table")}
+			onPress={() => navigation.navigate("Orders", { q: query || undefined, state: "all" })}
 		/>
 	);
 
 	return (
-		<Screen isBroad title={t("Search")}>
+		<Screen isBroad title={t("Search")} actions={toTable}>
 			{!isDesk && (
 				<Reading style={layout.inset}>
 					<SearchBox
@@ -39,8 +52,10 @@ export default function SearchScreen() {
 			<Loaded entry={entry}>
 				{({ items }) => (
 					<OrderList
-						placeKey={`search-${query}`}
+						key={entry.shownKey}
+						placeKey={entry.shownKey}
 						items={items}
+						remarkOf={describeMatches}
 						empty={empty}
 						onMore={entry.loadMore}
 					/>
@@ -48,4 +63,18 @@ export default function SearchScreen() {
 			</Loaded>
 		</Screen>
 	);
+}
+
+/** Where an order matched, if that is not among what a list shows of it anyway. */
+function describeMatches(card, board) {
+	const names = {
+		phone: translate("Phone"),
+		description: translate("Description"),
+		comment: translate("Comment"),
+		file: translate("File"),
+	};
+	const nameOf = (match) =>
+		names[match.in] ?? board.fields.find(({ id }) => id === match.field_id)?.label;
+
+	return card.matches.map((match) => `${nameOf(match)}: ${match.text}`).join(" · ") || undefined;
 }

@@ -3,6 +3,7 @@ import { useOpenCards } from "../../hooks/board/useOpenCards";
 import { useStanding } from "../../hooks/board/useStanding";
 import { useAddressParam } from "../../hooks/common/useAddressParam";
 import { useWorkload } from "../../hooks/workload/useWorkload";
+import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import MissingBoards from "../board/MissingBoards";
 import Screen from "../shell/Screen";
 import Button from "../ui/Button";
@@ -13,6 +14,7 @@ import TabStrip from "../ui/TabStrip";
 import Agenda from "../workload/Agenda";
 import ByPerson from "../workload/ByPerson";
 import ByStage from "../workload/ByStage";
+import WeekAhead from "../workload/WeekAhead";
 
 export default function WorkloadScreen({ navigation }) {
 	const { t } = useTranslation();
@@ -36,6 +38,7 @@ export default function WorkloadScreen({ navigation }) {
 
 function Workload({ boards, cards }) {
 	const { t } = useTranslation();
+	const { isAdmin } = useWorkshop();
 	const [chosen, choose] = useAddressParam("tab");
 	const at = useStanding(cards);
 	const { byStage, byHolder, agenda } = useWorkload(cards, at);
@@ -56,9 +59,10 @@ function Workload({ boards, cards }) {
 			label: t("Stages"),
 			view: <ByStage boards={boards} cards={cards} at={at} counts={byStage} />,
 		},
+		isAdmin && { value: "week", label: t("Week ahead"), view: <WeekAhead boards={boards} at={at} /> },
 		{ value: "people", label: t("People"), view: <ByPerson cards={cards} counts={byHolder} /> },
 		{ value: "due", label: t("Deadlines"), view: <Agenda agenda={agenda} /> },
-	];
+	].filter(Boolean);
 	const tab = tabs.find(({ value }) => value === chosen) ?? tabs[0];
 
 	return (

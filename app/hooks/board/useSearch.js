@@ -1,35 +1,40 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { onShortcut } from "../../services/device/shortcuts";
-import { searches, searchKey } from "../../stores/orders";
+import { queryKey, searches, tables } from "../../stores/orders";
 import { useEntry } from "../common/useEntry";
 import { useWorkshop } from "../workshop/useWorkshop";
 
-const PAUSE_IN_TYPING = 60;
+const PAUSE_IN_TYPING = 30;
 
-export function useSearchKey(onPress) {
-	const press = useEffectEvent(onPress);
-	useEffect(() => onShortcut("/", press), []);
-}
+export const useSearch = (words) => useResults(searches, words.trim());
+
+export const useTableRows = (filters) => useResults(tables, filters);
 
 /** The results for `query`. Those of the last one stay on show until they are in. */
-export function useSearch(query) {
-	const wanted = searchKey(useWorkshop().id, query.trim());
+function useResults(cache, query) {
+	const wanted = queryKey(useWorkshop().id, query);
 	const [shown, setShown] = useState(wanted);
 
 	useEffect(() => {
 		if (wanted === shown) return undefined;
 		let isCurrent = true;
 		const timer = setTimeout(
-			() => searches.load(wanted).then(() => isCurrent && setShown(wanted)),
+			() => cache.load(wanted).then(() => isCurrent && setShown(wanted)),
 			PAUSE_IN_TYPING,
 		);
+
 		return () => {
 			isCurrent = false;
 			clearTimeout(timer);
 		};
-	}, [wanted, shown]);
+	}, [cache, wanted, shown]);
 
-	useEffect(() => () => searches.drop((key) => key === shown), [shown]);
+	useEffect(() => () => cache.drop((key) => key === shown), [cache, shown]);
 
-	return useEntry(searches, shown);
+	return { ...useEntry(cache, shown), shownKey: shown };
+}
+
+export function useSearchKey(onPress) {
+	const press = useEffectEvent(onPress);
+	useEffect(() => onShortcut("/", press), []);
 }

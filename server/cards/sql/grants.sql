@@ -14,7 +14,6 @@ grant execute on function
 	app.read_history,
 	app.reopen_card,
 	app.schedule_json,
-	app.search_cards,
 	app.undo_move,
 	app.visible_card,
 	app.visible_values,

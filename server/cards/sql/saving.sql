@@ -14,7 +14,7 @@ begin
 		from workshops w where id = b.workshop_id);
 end $$;
 
-create function app.create_card(p_board uuid, input jsonb, search_text text) returns jsonb
+create function app.create_card(p_board uuid, input jsonb) returns jsonb
 language plpgsql security definer as $$
 declare
 	given cards := jsonb_populate_record(null::cards, input);
@@ -44,7 +44,6 @@ begin
 
 	perform app.save_step(c, null, step) from jsonb_array_elements(input -> 'schedule') step;
 	c := app.insert_card(app.with_promise(c, given.promised_at));
-	insert into card_texts values (c.id, c.workshop_id, c.number, c.number || ' ' || search_text);
 
 	perform app.tell_of_arrival(c, app.announce_card('card.created', c, '{}'),
 		app.people_at_stage(c), '{"wording": "new_order"}');
@@ -81,7 +80,7 @@ begin
 	return c;
 end $$;
 
-create function app.change_card(p_id uuid, input jsonb, search_text text) returns jsonb
+create function app.change_card(p_id uuid, input jsonb) returns jsonb
 language plpgsql security definer as $$
 declare
 	c cards := app.lock_card(p_id);
@@ -104,8 +103,6 @@ begin
 	end if;
 
 	c := app.store_change(c, wanted);
-	update card_texts set text = number || ' ' || search_text
-	where card_id = p_id and text <> number || ' ' || search_text;
 
 	-- Handing a card to someone else can take it out of the user's own sight.
 	return case when request.user_id() = any (app.card_readers(c)) then app.card_json(c)

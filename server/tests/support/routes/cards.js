@@ -4,8 +4,6 @@ import { moveInput } from "../client.js";
 
 export const ROUTES = {
 	"POST /me/visible-cards": { who: SIGNED_IN, body: (shop) => ({ ids: [shop.card.id] }) },
-	"GET /boards/:id/finished": onBoard(MEMBERS),
-	"GET /workshops/:id/search": inWorkshop(MEMBERS, undefined, () => ({ q: "gate" })),
 	"GET /workshops/:id/numbered": inWorkshop(READERS, undefined, () => ({ number: 1 })),
 	"POST /boards/:id/cards": onBoard(READERS, (shop) => ({
 		title: "Classified too",

@@ -1,0 +1,1 @@
+grant execute on function app.stage_loads to pg_database_owner;
