@@ -63,7 +63,9 @@ const EXCERPT = { wordsBefore: 3, characters: 100 };
 /** A line of `text` that begins just before the first of the `words`. */
 export function excerpt(text, words) {
 	const written = text.trim().split(/\s+/);
-	const first = written.findIndex((one) => words.some((word) => searchableCode(one).includes(word)));
+	const first = written.findIndex((one) =>
+		words.some((word) => searchableCode(one).includes(word)),
+	);
 	const start = first > 2 * EXCERPT.wordsBefore ? first - EXCERPT.wordsBefore : 0;
 
 	const letters = [...written.slice(start).join(" ")];

@@ -24,17 +24,18 @@ const SIGNED_IN = [
 	["Scan", "Order or job number"],
 	["Messages", "Priya Shah"],
 	["Inbox", /New message from Priya Shah/],
-	["Card", "Riverside School", () => demo.card.id],
+	["Card", /Two leaves/, () => demo.card.id],
 	["Card", /Drawing revision B/, () => demo.card.id, () => "?tab=thread"],
-	["Card", "No files yet", () => demo.card.id, () => "?tab=files"],
+	["Card", /Gate, revision B/, () => demo.card.id, () => "?tab=files"],
 	["Card", /An Trần/, () => demo.card.id, () => "?tab=time"],
 	["NewCard", /Quantity/, () => demo.board.id],
 	["EditCard", /Quantity/, () => demo.card.id],
-	["Label", "Bike rack for 12", () => demo.card.id],
-	["Code", "#5 Bike rack for 12", () => demo.card.qr_token],
-	["Finished", /Cattle grid panel/, () => demo.board.id],
+	["Label", /Garden gate/, () => demo.card.id],
+	["Code", /Two leaves/, () => demo.card.qr_token],
+	["Finished", /Done/, () => demo.board.id],
 	["Search", "Search"],
-	["Jobs", /Bike rack for 12/, null, () => `?holder=${demo.card.holder_id}`],
+	["Orders", /Garden gate/],
+	["Jobs", /Garden gate/, null, () => `?holder=${demo.card.holder_id}`],
 	["Conversation", /last tin of black primer/, () => demo.thread.id],
 	["Menu", "My hours"],
 	["MyHours", "No time logged yet"],
@@ -56,7 +57,9 @@ const SIGNED_IN = [
 beforeAll(async () => {
 	const marta = await callerFor(DEMO_OWNER);
 	const workshop = `/workshops/${(await marta.call("GET /me")).workshops[0].id}`;
-	const { card_id: cardId } = await marta.call(`GET ${workshop}/numbered?number=5`);
+	const { id: cardId } = (await marta.list(`${workshop}/open-cards`)).find(({ title }) =>
+		title.startsWith("Garden gate"),
+	);
 	demo.card = await marta.call(`GET /cards/${cardId}`);
 	demo.board = demo.card.board;
 	[demo.thread] = await marta.list(`${workshop}/threads`);

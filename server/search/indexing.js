@@ -35,7 +35,7 @@ export async function indexBeforeSearch(database, db, workshopId) {
 }
 
 async function indexChangedOrders(db, workshopId) {
-	for (let hasMore = true; hasMore; ) {
+	for (let hasMore = true; hasMore;) {
 		hasMore = await db.transaction((tx) => indexSome(tx, workshopId));
 	}
 }

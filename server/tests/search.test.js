@@ -72,7 +72,10 @@ test("what is changed or removed is found no more", async () => {
 	const card = await addCard({ title: "Gate" });
 	const comment = { id: randomUUID(), body: "wrong order" };
 	await owner.call(`POST /cards/${card.id}/comments`, comment);
-	const file = await owner.call(`POST /cards/${card.id}/attachments`, fileForm("mistake.pdf", "%PDF"));
+	const file = await owner.call(
+		`POST /cards/${card.id}/attachments`,
+		fileForm("mistake.pdf", "%PDF"),
+	);
 	assert.deepEqual(await found("gate wrong mistake"), [1]);
 
 	await owner.call(`DELETE /cards/${card.id}/comments/${comment.id}`);

@@ -41,7 +41,8 @@ export default function JobsScreen({ navigation, route }) {
 			title={title.filter(Boolean).join(", ")}
 			subtitle={t("Most urgent first")}
 			actions={
-				!day && !show && (
+				!day &&
+				!show && (
 					<Button
 						kind="quiet"
 						icon="grid-outline"

@@ -11,6 +11,7 @@ export default function MenuScreen({ navigation }) {
 	const { name, me, isAdmin, isOnStation } = useWorkshop();
 	const hasUnsent = useOutbox(({ items }) => items.length > 0);
 	const entries = [
+		["Orders", "list-outline", t("All orders")],
 		isAdmin && ["Team", "people-outline", t("Team")],
 		!isOnStation && ["Plan", "ribbon-outline", t("Plan")],
 		isAdmin && ["Export", "download-outline", t("Export")],

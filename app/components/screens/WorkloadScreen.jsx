@@ -59,7 +59,11 @@ function Workload({ boards, cards }) {
 			label: t("Stages"),
 			view: <ByStage boards={boards} cards={cards} at={at} counts={byStage} />,
 		},
-		isAdmin && { value: "week", label: t("Week ahead"), view: <WeekAhead boards={boards} at={at} /> },
+		isAdmin && {
+			value: "week",
+			label: t("Week ahead"),
+			view: <WeekAhead boards={boards} at={at} />,
+		},
 		{ value: "people", label: t("People"), view: <ByPerson cards={cards} counts={byHolder} /> },
 		{ value: "due", label: t("Deadlines"), view: <Agenda agenda={agenda} /> },
 	].filter(Boolean);

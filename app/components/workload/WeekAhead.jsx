@@ -83,7 +83,9 @@ function DayHead({ day }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const lines =
-		day === PASSED ? [t("Passed")] : ["ddd", t("D MMM")].map((form) => moment.utc(day).format(form));
+		day === PASSED
+			? [t("Passed")]
+			: ["ddd", t("D MMM")].map((form) => moment.utc(day).format(form));
 
 	return (
 		<View style={styles.line}>

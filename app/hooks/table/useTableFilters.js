@@ -27,7 +27,9 @@ export function useTableFilters() {
 	);
 	const change = (changes) =>
 		navigation.setParams(
-			Object.fromEntries(Object.entries(changes).map(([name, value]) => [name, value || undefined])),
+			Object.fromEntries(
+				Object.entries(changes).map(([name, value]) => [name, value || undefined]),
+			),
 		);
 
 	// A field's column has the ids of its fields as its key.

@@ -24,7 +24,10 @@ export function useWeekAhead({ now, today }, isWanted = true) {
 			return { usual, due };
 		}
 
-		return { days, stages: new Map(entry.data.items.map((load) => [load.stage_id, describe(load)])) };
+		return {
+			days,
+			stages: new Map(entry.data.items.map((load) => [load.stage_id, describe(load)])),
+		};
 	}, [entry.data, now, today, zone, calendar]);
 
 	return { ...entry, data };
