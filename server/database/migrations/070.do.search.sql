@@ -7,7 +7,7 @@ alter table card_texts
 	alter column text set default '';
 
 create index stale_texts on card_texts (workshop_id, number) where is_stale;
-create index job_numbers on card_texts (workshop_id, (parts ->> 'reference'))
+create index searched_job_numbers on card_texts (workshop_id, (parts ->> 'reference'))
 where parts ->> 'reference' is not null;
 
 -- The texts hold values that are for admins only, so only the search's routines read them.
