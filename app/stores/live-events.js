@@ -6,10 +6,12 @@ import { applyLayout, placeOnBoards } from "./boards";
 import { followCardAccess } from "./card-events";
 import { applyLayoutToCards, applySummary, cards } from "./cards";
 import { applyComment, dropComment } from "./comments";
+import { displays } from "./displays";
 import { applyMessage, applyThreadRead } from "./messages";
 import { applyNotice, applyNoticesRead, dropNotices, retitleNotices } from "./notices";
 import { placeInLists } from "./orders";
 import { refreshAlarmsSoon } from "./push";
+import { stations } from "./stations";
 import { catchUp } from "./sync";
 import { invites, members, purchases } from "./team";
 import { applyEntry, dropEntry, hideTimeLogTitles } from "./time";
@@ -58,6 +60,7 @@ const LIVE_EVENTS = {
 	// Who can read a card, and who gets it next, follow from the team.
 	"member.changed": [applyMember, invalidateByWorkshop(members), cards.invalidateAll],
 	"plan.changed": [applyPlan, invalidateByWorkshop(invites), invalidateByWorkshop(purchases)],
+	"devices.changed": [invalidateByWorkshop(stations), invalidateByWorkshop(displays)],
 	// A new time zone needs its data, which the event does not carry.
 	"workshop.changed": [reloadAccount],
 	"access.changed": [reloadAccount],
