@@ -24,7 +24,7 @@ export function stageRecords(history, stages) {
 }
 
 /** An undo takes back the move before it, whatever else happened between the two. */
-function withoutUndone(events) {
+export function withoutUndone(events) {
 	const standing = [];
 	for (const event of events) {
 		if (event.kind !== "undo") standing.push(event);
