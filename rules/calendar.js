@@ -55,10 +55,11 @@ export const workingTimeBetween = (from, to, calendar) =>
 
 /**
  * A clock that reads 0 at `start` and runs only while the workshop is open, in milliseconds.
- * It keeps the working days that it has met, so one clock serves many readings cheaply.
+ * It keeps the working days that it has met, so one clock serves many readings cheaply. Without
+ * a calendar it never stops.
  */
 export function workingClock(start, calendar) {
-	const upcoming = shiftsFrom(toMillis(start), calendar);
+	const upcoming = calendar ? shiftsFrom(toMillis(start), calendar) : endlessShift(toMillis(start));
 	const shifts = [upcoming.next().value];
 
 	function firstShiftThat(reaches) {
@@ -108,4 +109,8 @@ function* shiftsFrom(start, calendar) {
 		yield { opens, closes, workedBefore };
 		workedBefore += closes - opens;
 	}
+}
+
+function* endlessShift(start) {
+	yield { opens: start, closes: Infinity, workedBefore: 0 };
 }
