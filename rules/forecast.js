@@ -65,6 +65,9 @@ export function forecast({ now, clock, stages, paces }, { route, entered, held =
 	return { likely: finish(LIKELY), safe: finish(SAFE), longest: route[means.indexOf(Math.max(...means))] };
 }
 
+/** The stages of `route` that have neither a finished stay nor usual hours. */
+export const unknownStages = ({ stages }, route) => route.filter((id) => !stages.has(String(id)));
+
 /** By stage, each visit as a stay: its working `length` so far, and the stage that came `next`. */
 function staysIn(visits, now, clock) {
 	const byStage = new Map();

@@ -1,32 +1,21 @@
 import { useTranslation } from "react-i18next";
-import Button, { IconButton } from "../ui/Button";
-import { Row, Stack } from "../ui/Layout";
-import ListRow from "../ui/ListRow";
+import FilePicker from "../files/FilePicker";
+import Labelled from "../ui/Labelled";
+import Toggle from "../ui/Toggle";
 
-export default function NewFiles({ files }) {
+export default function NewFiles({ files, original }) {
 	const { t } = useTranslation();
 
 	return (
-		<Stack gap="xs">
-			{files.picked.map((file) => (
-				<ListRow
-					isQuiet
-					key={file.uri}
-					icon="document-outline"
-					title={file.name}
-					trailing={
-						<IconButton
-							icon="close"
-							tone="muted"
-							label={t("Remove {{name}}", { name: file.name })}
-							onPress={() => files.remove(file)}
-						/>
-					}
-				/>
-			))}
-			<Row>
-				<Button icon="attach" label={t("Add files")} onPress={files.pick} />
-			</Row>
-		</Stack>
+		<>
+			{files.drawings.length > 0 && (
+				<Labelled label={t("Bring from order #{{number}}", { number: original.number })}>
+					{files.drawings.map((file) => (
+						<Toggle key={file.id} label={file.filename} value={files.brought.includes(file)} onChange={(isOn) => files.bring(file, isOn)} />
+					))}
+				</Labelled>
+			)}
+			<FilePicker value={files.picked} onChange={files.setPicked} />
+		</>
 	);
 }

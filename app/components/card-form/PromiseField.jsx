@@ -7,7 +7,8 @@ import Banner from "../ui/Banner";
 import Labelled from "../ui/Labelled";
 import Text from "../ui/Text";
 
-export default function PromiseField({ form, plan, isFixed }) {
+/** `advise(promisedAt, onPromise)` draws what is to be said of a date, also while it is picked. */
+export default function PromiseField({ form, plan, isFixed, advise }) {
 	const { t } = useTranslation();
 	const { zone } = useWorkshop();
 	const promise = form.field("promised_at");
@@ -26,8 +27,9 @@ export default function PromiseField({ form, plan, isFixed }) {
 				label={t("Promised for")}
 				placeholder={t("No promise")}
 				action={t("Set promise")}
-				{...promise}
+				advise={advise} {...promise}
 			/>
+			{advise?.(promise.value, promise.onChange)}
 			{plan.shortfall > 0 && (
 				<Banner
 					icon="hourglass-outline"

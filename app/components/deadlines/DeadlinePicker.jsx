@@ -18,18 +18,20 @@ import Button from "../ui/Button";
 import Chip from "../ui/Chip";
 import { MonthCalendar } from "../ui/DayPicker";
 import { Row } from "../ui/Layout";
+import { View } from "../ui/primitives";
 import { PickerButton } from "../ui/Select";
 import Sheet from "../ui/Sheet";
 import Text from "../ui/Text";
 
 /**
  * A day and an hour on the workshop's clock. An empty one starts from the deadline `after`.
- * `action` words the button that confirms it.
+ * `action` words the button that confirms it, and `advise(instant)` draws a remark above that.
  */
 export default function DeadlinePicker({
 	value,
 	after,
 	action,
+	advise,
 	canClear = true,
 	onChange,
 	...props
@@ -56,6 +58,7 @@ export default function DeadlinePicker({
 				<DeadlineSheet
 					title={props.label}
 					action={action ?? t("Set deadline")}
+					advise={advise}
 					start={value ?? after}
 					canClear={canClear && Boolean(value)}
 					onPick={pick}
@@ -66,7 +69,7 @@ export default function DeadlinePicker({
 	);
 }
 
-function DeadlineSheet({ title, action, start, canClear, onPick, onClose }) {
+function DeadlineSheet({ title, action, advise, start, canClear, onPick, onClose }) {
 	const { t } = useTranslation();
 	const { zone, calendar } = useWorkshop();
 	const today = useClock((now) => dayOf(now, zone));
@@ -84,6 +87,7 @@ function DeadlineSheet({ title, action, start, canClear, onPick, onClose }) {
 			onClose={onClose}
 			footer={
 				<>
+					{advise ? <View style={styles.advice}>{advise(toIso(dueAt))}</View> : null}
 					{canClear && <Button label={t("Clear")} onPress={() => onPick(null)} />}
 					<Button
 						grow
@@ -152,4 +156,4 @@ function Hours({ value, onChange }) {
 	);
 }
 
-const styles = StyleSheet.create({ hour: { paddingHorizontal: 4 } });
+const styles = StyleSheet.create({ advice: { width: "100%" }, hour: { paddingHorizontal: 4 } });

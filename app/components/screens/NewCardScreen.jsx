@@ -8,6 +8,7 @@ import CardFields from "../card-form/CardFields";
 import NewFiles from "../card-form/NewFiles";
 import Plan from "../card-form/Plan";
 import PromiseField from "../card-form/PromiseField";
+import PromiseAdvice from "../forecast/PromiseAdvice";
 import Screen, { Page } from "../shell/Screen";
 import EmptyState from "../ui/EmptyState";
 import FormFooter from "../ui/FormFooter";
@@ -44,9 +45,13 @@ function NewCardForm({ board, ownStages, original }) {
 	const { t } = useTranslation();
 	const { form, plan, files, stageId, startIn } = useNewCard(board, ownStages, original);
 
+	const advise = (promisedAt, onPromise) => (
+		<PromiseAdvice board={board} route={plan.route} promisedAt={promisedAt} onPromise={onPromise} />
+	);
+
 	const planning = (
 		<>
-			<PromiseField form={form} plan={plan} />
+			<PromiseField form={form} plan={plan} advise={advise} />
 			<Plan isNew form={form} plan={plan}>
 				{ownStages.length > 1 && (
 					<Select
@@ -67,7 +72,7 @@ function NewCardForm({ board, ownStages, original }) {
 				form={form}
 				board={board}
 				planning={planning}
-				files={<NewFiles files={files} />}
+				files={<NewFiles files={files} original={original} />}
 			/>
 		</Page>
 	);

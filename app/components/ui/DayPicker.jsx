@@ -9,24 +9,12 @@ import { usePaperTheme } from "../../hooks/theme/usePaperTheme";
 import { themedStyles } from "../../hooks/theme/useTheme";
 import { formatDay } from "../../locales/format";
 import Button from "./Button";
-import Glyph from "./Glyph";
 import { View } from "./primitives";
 import { PickerButton } from "./Select";
 import Sheet from "./Sheet";
 
 // The list of years scrolls to the chosen one only if it is this short, so it follows the value.
 const YEARS = { back: 20, ahead: 9 };
-const IONICON_FOR = {
-	"chevron-left": "chevron-back",
-	"chevron-right": "chevron-forward",
-	"menu-down": "caret-down",
-	"menu-up": "caret-up",
-};
-const PAPER_SETTINGS = {
-	icon: ({ name, size, color }) => (
-		<Glyph aria-hidden name={IONICON_FOR[name] ?? name} size={size} color={color} />
-	),
-};
 
 // The library's dates are in the device's zone, so only their day counts.
 const dayIn = (date) => moment(date).format("YYYY-MM-DD");
@@ -50,7 +38,7 @@ export function MonthCalendar({ value, workingCalendar, onChange }) {
 
 	return (
 		<View style={styles.calendar}>
-			<PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+			<PaperProvider theme={theme}>
 				<Calendar
 					locale={i18n.language}
 					mode="single"

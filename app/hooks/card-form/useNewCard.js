@@ -17,7 +17,7 @@ export function useNewCard(board, ownStages, original) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const { person } = useWorkshop();
-	const files = useNewFiles();
+	const files = useNewFiles(original);
 	const firstTry = useRef(null);
 
 	const [initialValues] = useState(() => ({
@@ -39,13 +39,16 @@ export function useNewCard(board, ownStages, original) {
 			}
 			await files.attachTo(card);
 
-			const needsFile = board.fields.some(({ type, required }) => type === "file" && required);
+			const needsFile = board.fields.some(
+				(field) => field.type === "file" && field.required && !files.brought.some((file) => file.field_id === field.id),
+			);
 			leave(() =>
 				needsFile ? navigation.replace("Card", { id }) : returnToBoard(navigation, board.id),
 			);
 			showToast({
 				icon: "checkmark-circle",
 				text: t("Order #{{number}} was added", { number: card.number }),
+				action: { label: t("Print"), onPress: () => navigation.navigate("Label", { id }) },
 			});
 		},
 	});

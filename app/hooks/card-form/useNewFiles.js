@@ -1,24 +1,29 @@
 import { useState } from "react";
-import { pickFiles } from "../../services/device/picking";
-import { showProblem } from "../../stores/useOverlays";
-import { attachFile } from "../files/useFileActions";
+import { drawingsOf } from "../../../rules/files.js";
+import { attachments, copyFiles } from "../../stores/attachments";
+import { useEntry } from "../common/useEntry";
+import { attachFiles } from "../files/useFileActions";
 
-/** The files for an order that does not exist yet. */
-export function useNewFiles() {
+/** A new order's files: those `picked` for it, and the drawings of the `original` that it repeats. */
+export function useNewFiles(original) {
 	const [picked, setPicked] = useState([]);
+	const [leftIds, setLeftIds] = useState([]);
+
+	const originalFiles = useEntry(attachments, original?.id).data?.items;
+	const drawings = originalFiles ? drawingsOf(original, originalFiles) : [];
+	const brought = drawings.filter(({ id }) => !leftIds.includes(id));
 
 	async function attachTo(card) {
-		for (const file of picked) await attachFile(card, file);
+		await copyFiles(card.id, brought);
+		await attachFiles(card, picked);
 	}
 
 	return {
 		picked,
-		pick: () =>
-			pickFiles({ multiple: true }).then(
-				(files) => setPicked((held) => [...held, ...files]),
-				showProblem,
-			),
-		remove: (file) => setPicked(picked.filter((other) => other !== file)),
+		setPicked,
+		drawings,
+		brought,
+		bring: ({ id }, isBrought) => setLeftIds(isBrought ? leftIds.filter((other) => other !== id) : [...leftIds, id]),
 		attachTo,
 	};
 }

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { stageName } from "../../../rules/stages.js";
+import { dayOf, daysBetween, inZone } from "../../../rules/zones.js";
+import { useClock } from "../common/useClock";
+import { useWorkshop } from "../workshop/useWorkshop";
+
+/** A `forecast` in words, as `{ dates, reason }`. Without dates, the reason says why there are none. */
+export function useForecastWords(forecast, board, promisedAt) {
+	const { t } = useTranslation();
+	const { zone } = useWorkshop();
+	const today = useClock((now) => dayOf(now, zone));
+
+	if (!forecast) return {};
+
+	if (!forecast.likely_at) {
+		const stages = forecast.unknown_stage_ids.map((id) => stageName(board, id)).join(", ");
+		return { reason: stages && t("No forecast yet: {{stages}} without usual hours or finished work", { stages }) };
+	}
+
+	// The hour matters only on a day when it decides something.
+	function say(instant) {
+		const day = dayOf(instant, zone);
+		const hour = inZone(instant, zone).format("HH:mm");
+		if (day === today) return t("today {{hour}}", { hour });
+
+		const words = inZone(instant, zone).format(daysBetween(today, day) < 7 ? "ddd" : t("ddd D MMM"));
+		return promisedAt && day === dayOf(promisedAt, zone) ? `${words} ${hour}` : words;
+	}
+
+	return {
+		dates: t("Likely {{likely}}, safe by {{safe}}", { likely: say(forecast.likely_at), safe: say(forecast.safe_at) }),
+		reason: t("It will wait longest in {{stage}}", { stage: stageName(board, forecast.longest_stage_id) }),
+	};
+}
