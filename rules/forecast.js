@@ -19,8 +19,13 @@ const DRIFT = 0.05;
  * `calendar` is as `calendarOf` gives it, or null for round the clock.
  */
 export function learn({ visits, now, calendar = null, usualHours = {} }) {
-	const known = visits.filter(({ entered }) => entered <= now).sort((a, b) => a.entered - b.entered);
-	const clock = workingClock(known[0]?.entered ?? now, calendar && { time_zone: "UTC", ...calendar });
+	const known = visits
+		.filter(({ entered }) => entered <= now)
+		.sort((a, b) => a.entered - b.entered);
+	const clock = workingClock(
+		known[0]?.entered ?? now,
+		calendar && { time_zone: "UTC", ...calendar },
+	);
 	const staysByStage = staysIn(known, now, clock);
 	const stages = new Map();
 
@@ -57,12 +62,18 @@ export function forecast({ now, clock, stages, paces }, { route, entered, held =
 		);
 	});
 
-	const totals = orderScores.map((_, run) => sum(lengths.map((runs) => runs[run]))).sort((a, b) => a - b);
+	const totals = orderScores
+		.map((_, run) => sum(lengths.map((runs) => runs[run])))
+		.sort((a, b) => a - b);
 	const finish = (share) =>
 		Math.max(now, Math.round(clock.instantAt(start + totals[Math.floor(share * totals.length)])));
 	const means = lengths.map((runs) => mean(runs.map(Math.sqrt)));
 
-	return { likely: finish(LIKELY), safe: finish(SAFE), longest: route[means.indexOf(Math.max(...means))] };
+	return {
+		likely: finish(LIKELY),
+		safe: finish(SAFE),
+		longest: route[means.indexOf(Math.max(...means))],
+	};
 }
 
 /** The stages of `route` that have neither a finished stay nor usual hours. */

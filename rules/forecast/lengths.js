@@ -17,7 +17,7 @@ const GUESS_WEIGHT = 2;
 const LEAST_GUESS_SHARE = 0.1;
 
 // Deviations of the logarithm of a length.
-const USUAL_SPREAD = 0.6;
+const USUAL_SPREAD = 0.5;
 const LEAST_SPREAD = 0.3;
 
 const rowOf = (length) => Math.min(ROWS - 1, Math.log1p(length / SHORTEST) / GROWTH);
@@ -46,7 +46,9 @@ export function learnLengths(stays, usual, now) {
 			else high = middle;
 		}
 
-		return lengthOf(low + Math.min(1, (lasting[low] - share) / (lasting[low] - lasting[high]) || 0));
+		return lengthOf(
+			low + Math.min(1, (lasting[low] - share) / (lasting[low] - lasting[high]) || 0),
+		);
 	}
 
 	return { scoreOf, lengthAt };
@@ -66,7 +68,10 @@ function firstGuess(stays, usual) {
 
 /** For each row, the share of stays that last until it. */
 function lifeTable(stays, guess, now) {
-	const halfLife = Math.max(HALF_LIFE, now - ((stays.at(-RECENT_STAYS) ?? stays[0])?.entered ?? now));
+	const halfLife = Math.max(
+		HALF_LIFE,
+		now - ((stays.at(-RECENT_STAYS) ?? stays[0])?.entered ?? now),
+	);
 	const ended = new Float64Array(ROWS);
 	const stillThere = new Float64Array(ROWS);
 	let present = 0;

@@ -17,11 +17,15 @@ export function learnStage(stays, lengths) {
 	const scored = withQueues(stays).map((stay) => ({ ...stay, score: scoreOf(stay, lengths) }));
 	const byQueue = queueEffect(scored);
 
-	const finished = scored.filter(({ isOver }) => isOver).map((stay) => ({ ...stay, score: stay.score - byQueue(stay.queue) }));
+	const finished = scored
+		.filter(({ isOver }) => isOver)
+		.map((stay) => ({ ...stay, score: stay.score - byQueue(stay.queue) }));
 	const byNext = nextStageEffect(finished);
 
 	const waiting = scored.filter(({ isOver }) => !isOver);
-	const explained = sum(scored.map(({ queue, next, isOver }) => (byQueue(queue) + (isOver ? byNext(next) : 0)) ** 2));
+	const explained = sum(
+		scored.map(({ queue, next, isOver }) => (byQueue(queue) + (isOver ? byNext(next) : 0)) ** 2),
+	);
 
 	return {
 		slowness: (queue, next) => byQueue(queue) + byNext(next),
@@ -34,7 +38,10 @@ export function learnStage(stays, lengths) {
 
 /** Each stay with the logarithm of how many orders were there before it. */
 function withQueues(stays) {
-	const departures = stays.filter(({ isOver }) => isOver).map(({ left }) => left).sort((a, b) => a - b);
+	const departures = stays
+		.filter(({ isOver }) => isOver)
+		.map(({ left }) => left)
+		.sort((a, b) => a - b);
 	let gone = 0;
 
 	return stays.map((stay, index) => {
@@ -53,15 +60,23 @@ function scoreOf({ length, isOver }, lengths) {
 function queueEffect(stays) {
 	const usual = mean(stays.map(({ queue }) => queue));
 	const together = sum(stays.map(({ queue, score }) => (queue - usual) * score));
-	const slope = Math.max(0, together / (sum(stays.map(({ queue }) => (queue - usual) ** 2)) + QUEUE_DAMPING));
+	const slope = Math.max(
+		0,
+		together / (sum(stays.map(({ queue }) => (queue - usual) ** 2)) + QUEUE_DAMPING),
+	);
 
 	return (queue) => slope * (queue - usual);
 }
 
 function nextStageEffect(stays) {
 	const usual = mean(stays.map(({ score }) => score));
-	const groups = scoresBy("next", stays.map(({ next, score }) => ({ next, score: score - usual })));
-	const effects = new Map([...groups].map(([next, scores]) => [next, sum(scores) / (scores.length + NEXT_STAGE_DAMPING)]));
+	const groups = scoresBy(
+		"next",
+		stays.map(({ next, score }) => ({ next, score: score - usual })),
+	);
+	const effects = new Map(
+		[...groups].map(([next, scores]) => [next, sum(scores) / (scores.length + NEXT_STAGE_DAMPING)]),
+	);
 
 	return (next) => effects.get(next) ?? 0;
 }
@@ -74,7 +89,10 @@ export function learnPaces(stages) {
 	const leftovers = stages.flatMap((stage) => stage.leftovers);
 	const usual = mean(leftovers.map(({ score }) => score));
 	const variance = mean([...leftovers.map(({ score }) => (score - usual) ** 2), 1]);
-	const orders = scoresBy("order", leftovers.map(({ order, score }) => ({ order, score: score - usual })));
+	const orders = scoresBy(
+		"order",
+		leftovers.map(({ order, score }) => ({ order, score: score - usual })),
+	);
 
 	let [pairs, agreement] = [PACE.damping, PACE.guess * PACE.damping];
 	for (const scores of orders.values()) {

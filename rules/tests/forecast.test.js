@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { backtest } from "../../bench/forecast/backtest.js";
-import { SHOPS, simulate } from "../../bench/forecast/shops.js";
+import { backtestShop } from "../../bench/forecast/backtest.js";
+import { SHOPS } from "../../bench/forecast/shops.js";
 import { calendarOf } from "../calendar.js";
 import { forecast, learn } from "../forecast.js";
 import { isAtRisk } from "../forecast/risk.js";
@@ -15,17 +15,28 @@ const BERLIN = calendarOf({ time_zone: "Europe/Berlin" });
 const cuts = (hours, { daysAgo = 5, held = 0 } = {}) =>
 	hours.map((length, index) => {
 		const entered = NOW - (daysAgo + hours.length - index) * DAY;
-		return { order: `${daysAgo} ${index}`, stage: "cut", entered, left: entered + length * HOUR + held, held };
+		return {
+			order: `${daysAgo} ${index}`,
+			stage: "cut",
+			entered,
+			left: entered + length * HOUR + held,
+			held,
+		};
 	});
 
 const times = (count, hours) => Array(count).fill(hours);
 
 function hoursToGo(history, order = {}) {
-	const dates = forecast(learn({ now: NOW, calendar: null, ...history }), { route: ["cut"], entered: NOW, ...order });
+	const dates = forecast(learn({ now: NOW, calendar: null, ...history }), {
+		route: ["cut"],
+		entered: NOW,
+		...order,
+	});
 	return dates && { likely: (dates.likely - NOW) / HOUR, safe: (dates.safe - NOW) / HOUR };
 }
 
-const isNear = (value, wanted) => assert.ok(Math.abs(value / wanted - 1) < 0.12, `${value} for ${wanted}`);
+const isNear = (value, wanted) =>
+	assert.ok(Math.abs(value / wanted - 1) < 0.12, `${value} for ${wanted}`);
 
 test("likely is the middle stay, and safe the one that 85 in 100 keep to", () => {
 	const hours = Array.from({ length: 100 }, (_, index) => 1 + ((index * 7) % 20));
@@ -48,7 +59,10 @@ test("a stage leans on its usual hours until it has history, and with neither th
 test("only working time counts, and no time on hold", () => {
 	const model = learn({ visits: [], now: NOW, calendar: BERLIN, usualHours: { cut: 4 } });
 
-	assert.match(toIso(forecast(model, { route: ["cut"], entered: NOW }).likely), /^2027-03-15T(09:5|10:0)/);
+	assert.match(
+		toIso(forecast(model, { route: ["cut"], entered: NOW }).likely),
+		/^2027-03-15T(09:5|10:0)/,
+	);
 	isNear(hoursToGo({ visits: cuts(times(40, 4), { held: 10 * HOUR }) }).likely, 4);
 });
 
@@ -82,7 +96,11 @@ test("the stage with most time to go is named", () => {
 });
 
 test("in a simulated shop with queues, it is far nearer than the mean lead time", () => {
-	const { error, yardstickError, safeHeld } = backtest(simulate(SHOPS["Line with a bottleneck"], "test"), 7);
+	const { error, yardstickError, safeHeld } = backtestShop(SHOPS["Line with a bottleneck"], {
+		seed: "test",
+		logs: 6,
+		every: 25,
+	});
 
 	assert.ok(error < 0.7 * yardstickError, `${error} against ${yardstickError}`);
 	assert.ok(safeHeld > 0.8 && safeHeld < 0.92, `${safeHeld}`);

@@ -72,7 +72,9 @@ async function assess(services, boardId, ids, options) {
 		}
 
 		if (findings.length > 0) {
-			await database.job.json(sql`select app.save_assessments(${boardId}, ${JSON.stringify(findings)})`);
+			await database.job.json(
+				sql`select app.save_assessments(${boardId}, ${JSON.stringify(findings)})`,
+			);
 		}
 	}
 }

@@ -22,7 +22,8 @@ export async function modelOf(services, boardId, { isRenewed = false } = {}) {
 
 	const key = `${boardId} ${JSON.stringify(basis)}`;
 	const isRecent = Math.abs(now - lessons.get(key)?.at) < MODEL_LIFETIME;
-	if (isRenewed || !isRecent) lessons.set(key, { at: now, model: learnBoard(services, boardId, basis, now) });
+	if (isRenewed || !isRecent)
+		lessons.set(key, { at: now, model: learnBoard(services, boardId, basis, now) });
 
 	try {
 		return { model: { ...(await lessons.get(key).model), now }, calendar: calendarOf(basis) };
@@ -34,7 +35,9 @@ export async function modelOf(services, boardId, { isRenewed = false } = {}) {
 
 async function learnBoard({ database }, boardId, basis, now) {
 	const calendar = calendarOf(basis);
-	const ids = await database.job.value(sql`select app.orders_to_learn_from(${boardId}, ${MOST_ORDERS})`);
+	const ids = await database.job.value(
+		sql`select app.orders_to_learn_from(${boardId}, ${MOST_ORDERS})`,
+	);
 
 	const visits = [];
 	for await (const orders of logsOf(database, ids)) {

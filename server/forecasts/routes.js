@@ -42,13 +42,17 @@ export function forecastRoutes(route, services) {
 async function forecastCard(services, db, cardId) {
 	const boardId = await db.value(sql`select to_json(board_id) from app.visible_card(${cardId})`);
 	const learnt = await modelOf(services, boardId);
-	const [order] = await services.database.job.value(sql`select app.order_logs(${[cardId]}::uuid[])`);
+	const [order] = await services.database.job.value(
+		sql`select app.order_logs(${[cardId]}::uuid[])`,
+	);
 
 	return order?.route ? answer(learnt, order.route, forecastOrder(learnt, order)) : NO_FORECAST;
 }
 
 async function forecastNewOrder(services, db, boardId, wanted) {
-	const stageIds = await db.value(sql`select to_json(app.stage_order(id)) from app.visible_board(${boardId})`);
+	const stageIds = await db.value(
+		sql`select to_json(app.stage_order(id)) from app.visible_board(${boardId})`,
+	);
 	const route = wanted ?? stageIds;
 	if (!route.every((stageId) => stageIds.includes(stageId))) throw new Refusal("unknown_stage");
 
@@ -56,10 +60,20 @@ async function forecastNewOrder(services, db, boardId, wanted) {
 	return answer(learnt, route, forecast(learnt.model, { route, entered: learnt.model.now }));
 }
 
-const NO_FORECAST = { likely_at: null, safe_at: null, longest_stage_id: null, unknown_stage_ids: [] };
+const NO_FORECAST = {
+	likely_at: null,
+	safe_at: null,
+	longest_stage_id: null,
+	unknown_stage_ids: [],
+};
 
 function answer({ model }, route, dates) {
 	if (!dates) return { ...NO_FORECAST, unknown_stage_ids: unknownStages(model, route) };
 
-	return { ...NO_FORECAST, likely_at: toIso(dates.likely), safe_at: toIso(dates.safe), longest_stage_id: dates.longest };
+	return {
+		...NO_FORECAST,
+		likely_at: toIso(dates.likely),
+		safe_at: toIso(dates.safe),
+		longest_stage_id: dates.longest,
+	};
 }

@@ -12,7 +12,10 @@ const assess = () => assessAllOrders(server.services);
 async function openShopWithHours() {
 	server.setTime("2027-03-08T07:00:00Z");
 	const shop = await openShop(server);
-	const stages = shop.board.stages.map((stage, index) => ({ ...stage, usual_hours: [4, 12, 4][index] }));
+	const stages = shop.board.stages.map((stage, index) => ({
+		...stage,
+		usual_hours: [4, 12, 4][index],
+	}));
 	await shop.owner.editBoard(shop.board, { stages });
 
 	return shop;
@@ -24,7 +27,9 @@ const riskNotices = async (person) =>
 test("an order's forecast follows its route, and names where it will wait longest", async () => {
 	const { owner, board, cut, weld, paint, addCard } = await openShopWithHours();
 	const whole = await owner.call(`GET /cards/${(await addCard()).id}/forecast`);
-	const short = await owner.call(`GET /boards/${board.id}/forecast?stage_ids=${cut.id},${paint.id}`);
+	const short = await owner.call(
+		`GET /boards/${board.id}/forecast?stage_ids=${cut.id},${paint.id}`,
+	);
 
 	assert.match(whole.likely_at, /^2027-03-10/);
 	assert.match(whole.safe_at, /^2027-03-11/);
@@ -40,9 +45,17 @@ test("without usual hours there is no forecast until the stages have finished wo
 
 	server.advance(HOUR);
 	await owner.move(first, cut, weld);
-	assert.deepEqual(await forecast(), { likely_at: null, safe_at: null, longest_stage_id: null, unknown_stage_ids: [weld.id, paint.id] });
+	assert.deepEqual(await forecast(), {
+		likely_at: null,
+		safe_at: null,
+		longest_stage_id: null,
+		unknown_stage_ids: [weld.id, paint.id],
+	});
 
-	for (const [from, to] of [[weld, paint], [paint, null]]) {
+	for (const [from, to] of [
+		[weld, paint],
+		[paint, null],
+	]) {
 		server.advance(HOUR);
 		await owner.move(first, from, to);
 	}
@@ -54,8 +67,14 @@ test("without usual hours there is no forecast until the stages have finished wo
 test("an order at risk is marked, and the admins alone are told, once", async () => {
 	const { owner, cut, addCard, hire } = await openShopWithHours();
 	const an = await hire("An", { stages: [cut] });
-	const cards = [await addCard({ promised_at: "2027-03-09" }), await addCard({ promised_at: "2027-03-19" })];
-	const marks = () => assess().then(() => Promise.all(cards.map(async ({ id }) => (await an.call(`GET /cards/${id}`)).at_risk)));
+	const cards = [
+		await addCard({ promised_at: "2027-03-09" }),
+		await addCard({ promised_at: "2027-03-19" }),
+	];
+	const marks = () =>
+		assess().then(() =>
+			Promise.all(cards.map(async ({ id }) => (await an.call(`GET /cards/${id}`)).at_risk)),
+		);
 
 	assert.deepEqual(await marks(), [true, false]);
 	await owner.edit(cards[0], { promised_at: "2027-03-18" });
@@ -74,7 +93,9 @@ test("many orders that become at risk together make one notice", async () => {
 	await Promise.all(Array.from({ length: 7 }, () => addCard({ promised_at: "2027-03-09" })));
 
 	await Promise.all([assess(), assess()]);
-	assert.deepEqual(await riskNotices(owner), ["7 orders are at risk of missing their promise: #1, #2, #3, #4, #5, …"]);
+	assert.deepEqual(await riskNotices(owner), [
+		"7 orders are at risk of missing their promise: #1, #2, #3, #4, #5, …",
+	]);
 });
 
 test("a new order is assessed without waiting for the job, and its version stays", async (t) => {
@@ -82,6 +103,9 @@ test("a new order is assessed without waiting for the job, and its version stays
 	const live = await owner.listen({ workshop_id: id });
 	t.after(watchOrders(server.services));
 
-	const [{ card }, created] = await Promise.all([live.next("card.changed"), addCard({ promised_at: "2027-03-09" })]);
+	const [{ card }, created] = await Promise.all([
+		live.next("card.changed"),
+		addCard({ promised_at: "2027-03-09" }),
+	]);
 	assert.deepEqual([card.at_risk, card.version], [true, created.version]);
 });

@@ -11,7 +11,12 @@ export default function NewFiles({ files, original }) {
 			{files.drawings.length > 0 && (
 				<Labelled label={t("Bring from order #{{number}}", { number: original.number })}>
 					{files.drawings.map((file) => (
-						<Toggle key={file.id} label={file.filename} value={files.brought.includes(file)} onChange={(isOn) => files.bring(file, isOn)} />
+						<Toggle
+							key={file.id}
+							label={file.filename}
+							value={files.brought.includes(file)}
+							onChange={(isOn) => files.bring(file, isOn)}
+						/>
 					))}
 				</Labelled>
 			)}

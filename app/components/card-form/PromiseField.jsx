@@ -27,7 +27,8 @@ export default function PromiseField({ form, plan, isFixed, advise }) {
 				label={t("Promised for")}
 				placeholder={t("No promise")}
 				action={t("Set promise")}
-				advise={advise} {...promise}
+				advise={advise}
+				{...promise}
 			/>
 			{advise?.(promise.value, promise.onChange)}
 			{plan.shortfall > 0 && (

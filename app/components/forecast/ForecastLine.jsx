@@ -13,7 +13,12 @@ export default function ForecastLine({ card }) {
 	const { dates, reason } = useForecastWords(forecast, card.board, card.promised_at);
 	const atRisk = useClock((now) => isAtRisk(forecast?.likely_at, card.promised_at, now));
 
-	if (!dates) return reason ? <Text size="small" tone="muted">{reason}</Text> : null;
+	if (!dates)
+		return reason ? (
+			<Text size="small" tone="muted">
+				{reason}
+			</Text>
+		) : null;
 
 	return (
 		<ListRow

@@ -45,8 +45,10 @@ const TAKES_THE_ROOM = { flexGrow: 1, flexShrink: 1, flexBasis: 220 };
 
 function verdictOn(promisedAt, { likely_at: likely, safe_at: safe }, t) {
 	if (!promisedAt) return null;
-	if (promisedAt >= safe) return { icon: "checkmark-circle-outline", words: t("Yes, that date is safe"), isSafe: true };
-	if (promisedAt >= likely) return { icon: "analytics-outline", words: t("Probably, with little to spare") };
+	if (promisedAt >= safe)
+		return { icon: "checkmark-circle-outline", words: t("Yes, that date is safe"), isSafe: true };
+	if (promisedAt >= likely)
+		return { icon: "analytics-outline", words: t("Probably, with little to spare") };
 
 	return { icon: "trending-down-outline", words: t("Unlikely by then") };
 }

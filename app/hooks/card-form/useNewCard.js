@@ -40,7 +40,10 @@ export function useNewCard(board, ownStages, original) {
 			await files.attachTo(card);
 
 			const needsFile = board.fields.some(
-				(field) => field.type === "file" && field.required && !files.brought.some((file) => file.field_id === field.id),
+				(field) =>
+					field.type === "file" &&
+					field.required &&
+					!files.brought.some((file) => file.field_id === field.id),
 			);
 			leave(() =>
 				needsFile ? navigation.replace("Card", { id }) : returnToBoard(navigation, board.id),

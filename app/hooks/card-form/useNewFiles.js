@@ -23,7 +23,8 @@ export function useNewFiles(original) {
 		setPicked,
 		drawings,
 		brought,
-		bring: ({ id }, isBrought) => setLeftIds(isBrought ? leftIds.filter((other) => other !== id) : [...leftIds, id]),
+		bring: ({ id }, isBrought) =>
+			setLeftIds(isBrought ? leftIds.filter((other) => other !== id) : [...leftIds, id]),
 		attachTo,
 	};
 }

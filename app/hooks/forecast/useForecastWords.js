@@ -14,7 +14,10 @@ export function useForecastWords(forecast, board, promisedAt) {
 
 	if (!forecast.likely_at) {
 		const stages = forecast.unknown_stage_ids.map((id) => stageName(board, id)).join(", ");
-		return { reason: stages && t("No forecast yet: {{stages}} without usual hours or finished work", { stages }) };
+		return {
+			reason:
+				stages && t("No forecast yet: {{stages}} without usual hours or finished work", { stages }),
+		};
 	}
 
 	// The hour matters only on a day when it decides something.
@@ -23,12 +26,19 @@ export function useForecastWords(forecast, board, promisedAt) {
 		const hour = inZone(instant, zone).format("HH:mm");
 		if (day === today) return t("today {{hour}}", { hour });
 
-		const words = inZone(instant, zone).format(daysBetween(today, day) < 7 ? "ddd" : t("ddd D MMM"));
+		const words = inZone(instant, zone).format(
+			daysBetween(today, day) < 7 ? "ddd" : t("ddd D MMM"),
+		);
 		return promisedAt && day === dayOf(promisedAt, zone) ? `${words} ${hour}` : words;
 	}
 
 	return {
-		dates: t("Likely {{likely}}, safe by {{safe}}", { likely: say(forecast.likely_at), safe: say(forecast.safe_at) }),
-		reason: t("It will wait longest in {{stage}}", { stage: stageName(board, forecast.longest_stage_id) }),
+		dates: t("Likely {{likely}}, safe by {{safe}}", {
+			likely: say(forecast.likely_at),
+			safe: say(forecast.safe_at),
+		}),
+		reason: t("It will wait longest in {{stage}}", {
+			stage: stageName(board, forecast.longest_stage_id),
+		}),
 	};
 }
