@@ -24,6 +24,8 @@ export const NOTICE_TEXTS = {
 	hold_lifted: "Order #{{number}} is no longer on hold",
 	rush: "Order #{{number}} is now a rush",
 	promise_missed: "Order #{{number}} has missed its promise",
+	at_risk: "Order #{{number}} is at risk of missing its promise",
+	many_at_risk: "{{total}} orders are at risk of missing their promise: {{numbers}}",
 
 	// These stand for several notices, and have no card: they should open My jobs.
 	many_arrived: "{{total}} orders have come to you: {{numbers}}",

@@ -4,6 +4,7 @@ import { backUpDueWorkshops } from "./backups/schedule.js";
 import { finishSweeps } from "./boards/sweeps.js";
 import { clearExpired } from "./clearing/clear-expired.js";
 import { deleteRemovedFiles } from "./files/removal.js";
+import { assessAllOrders, watchOrders } from "./forecasts/assess.js";
 import { undoAbandonedImports } from "./imports/store.js";
 import { sendDueReminders } from "./notices/reminders.js";
 import { indexAllWorkshops } from "./search/indexing.js";
@@ -15,6 +16,7 @@ const JOBS = {
 	backups: backUpDueWorkshops,
 	recovery: finishInterruptedWork,
 	sweeps: finishSweeps,
+	forecasts: assessAllOrders,
 	imports: undoAbandonedImports,
 	search: indexAllWorkshops,
 	clearing: clearExpired,
@@ -37,6 +39,7 @@ export function startJobs(services) {
 	const runAll = () => Promise.all(Object.keys(JOBS).map(run));
 	const idle = () => Promise.all(running.values());
 	const schedule = new Cron("*/5 * * * *", runAll);
+	const stopWatching = watchOrders(services);
 	runAll();
 
 	return {
@@ -44,7 +47,7 @@ export function startJobs(services) {
 		nextRun: () => schedule.nextRun(),
 		stop() {
 			schedule.stop();
-			return idle();
+			return Promise.all([idle(), stopWatching()]);
 		},
 	};
 }

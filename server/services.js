@@ -1,3 +1,4 @@
+import { EventEmitter } from "node:events";
 import { mkdir } from "node:fs/promises";
 import path from "node:path";
 import pino from "pino";
@@ -27,7 +28,10 @@ export async function openServices(settings, { now = Date.now, logTo, mayStartEm
 	});
 
 	const live = createLive();
-	const database = await openDatabase(settings, { now, log, onEvents: live.send, mayStartEmpty });
+	// The live events of this server's own transactions, once they have committed.
+	const committed = new EventEmitter().on("events", live.send);
+	const onEvents = (events) => committed.emit("events", events);
+	const database = await openDatabase(settings, { now, log, onEvents, mayStartEmpty });
 	database.shareEvents?.(live);
 
 	async function close() {
@@ -44,6 +48,7 @@ export async function openServices(settings, { now = Date.now, logTo, mayStartEm
 			spoolDir,
 			database,
 			live,
+			committed,
 			signingSecret: await readSigningSecret(database),
 			...(await openStorage(settings, database, log)),
 			withRoom: createRoomKeeper(settings, database),

@@ -25,6 +25,7 @@ export const summaryShape = named("CardSummary", {
 	promised_at: instant.nullable(),
 	closed_at: instant.nullable(),
 	rush: flag,
+	at_risk: flag.describe("By the forecast, likely to be finished after its promise"),
 	hold: object({ reason: text, since: instant }).nullable(),
 	rework: object({ reason: text }).nullable().describe("Set while its last move was backwards"),
 	shown_values: values.describe("Of the fields that show on an open card"),

@@ -14,6 +14,7 @@ import { displayRoutes } from "../displays/routes.js";
 import { Refusal } from "../errors.js";
 import { exportRoutes } from "../exports/routes.js";
 import { fileRoutes } from "../files/routes.js";
+import { forecastRoutes } from "../forecasts/routes.js";
 import { labelRoutes } from "../labels/routes.js";
 import { importRoutes } from "../imports/routes.js";
 import { messageRoutes } from "../messages/routes.js";
@@ -41,6 +42,7 @@ const SUBJECTS = {
 	Displays: displayRoutes,
 	Boards: boardRoutes,
 	Cards: cardRoutes,
+	Forecasts: forecastRoutes,
 	Search: searchRoutes,
 	Workload: workloadRoutes,
 	Comments: commentRoutes,

@@ -34,6 +34,7 @@ begin
 			c.stage_id, ahead[1] as next_stage_id, c.holder_id, c.version, c.revision, c.rush,
 			app.iso(c.due_at) as due_at, app.iso(c.promised_at) as promised_at,
 			app.iso(c.closed_at) as closed_at,
+			is_open and c.at_risk and c.promised_at is not null as at_risk,
 			-- The earliest deadline of a later stage is the first that can get into trouble.
 			(select json_build_object('stage_id', stage_id, 'due_at', app.iso(due_at))
 				from stage_deadlines
