@@ -5,7 +5,6 @@ import { describeProblem } from "../../locales/format";
 import { t } from "../../locales/i18n";
 import { newId } from "../../services/device/ids";
 import { showLimit } from "../../stores/useOverlays";
-import { useAction } from "../common/useAction";
 
 const errorsOf = (problems = []) =>
 	Object.fromEntries(
@@ -24,7 +23,21 @@ export function useForm({
 }) {
 	// What the form creates keeps one id over every try, so that it is created once.
 	const [id] = useState(newId);
-	const formik = useFormik({ initialValues, validateOnBlur: false, validateOnChange: false });
+	const formik = useFormik({
+		initialValues,
+		validateOnBlur: false,
+		validateOnChange: false,
+		validate: (values) => errorsOf(read(values).problems),
+		onSubmit: save,
+	});
+
+	async function save(values, { resetForm }) {
+		try {
+			await onSubmit(read(values).value, { id, values, resetForm, resume });
+		} catch (error) {
+			showFailure(error);
+		}
+	}
 
 	/** Goes on after a stale save, with `merged` values and a list of what was changed. */
 	function resume(merged, changes) {
@@ -43,14 +56,12 @@ export function useForm({
 		else formik.setStatus(describeProblem(error));
 	}
 
-	// formik's own submit redraws the form three times before the request leaves.
-	const [submit, isBusy] = useAction(async () => {
-		const { values, resetForm } = formik;
-		const { value, problems } = read(values);
-		formik.setErrors(errorsOf(problems));
+	async function submit() {
+		if (formik.isSubmitting) return;
+
 		formik.setStatus(null);
-		if (!problems) await onSubmit(value, { id, values, resetForm, resume });
-	}, showFailure);
+		await formik.submitForm();
+	}
 
 	function set(key, value) {
 		formik.setFieldValue(key, value);
@@ -65,8 +76,8 @@ export function useForm({
 		errors: formik.errors,
 		problem: formik.status,
 		isDirty: formik.dirty,
-		isBusy,
-		submit: () => submit(),
+		isBusy: formik.isSubmitting,
+		submit,
 		set,
 		/** The props of the input for `key`. */
 		field: (key) => ({
