@@ -9,6 +9,7 @@
 		<meta name="color-scheme" content="dark light" />
 		<title>Workshop Tracker</title>
 		<link rel="icon" href="./assets/icon.svg?inline" />
+		<link rel="apple-touch-icon" href="/icon-192.png" />
 		<style>
 			html,
 			body,

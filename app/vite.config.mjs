@@ -2,19 +2,25 @@
 // finely, and the board page has to be small.
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vite";
-import { VitePWA } from "vite-plugin-pwa";
 import { firstPage } from "./web/first-page.mjs";
 import { iconSubset } from "./web/icon-subset.mjs";
+import { installable } from "./web/installable.mjs";
 import { precompress } from "./web/precompress.mjs";
 import { dropUnusedModules } from "./web/unused-modules.mjs";
 
 const MATERIAL_ICON = fileURLToPath(
 	new URL("components/ui/paper/MaterialIcon.jsx", import.meta.url),
 );
-const EXTENSIONS = [".jsx", ".js", ".mjs", ".tsx", ".ts"];
+
+const ENDINGS = [".jsx", ".js", ".mjs", ".tsx", ".ts"];
+const extensions = [...ENDINGS.map((ending) => `.web${ending}`), ...ENDINGS, ".json"];
+
+// React Native's libraries ship JSX in .js files, and re-export types as if they were values.
+const FOR_NATIVE_LIBRARIES = { moduleTypes: { ".js": "jsx" }, shimMissingExports: true };
 
 export default defineConfig({
 	base: "/app/",
+	publicDir: "web/public",
 	logLevel: "error",
 	define: { __DEV__: "false", global: "globalThis", "process.env.EXPO_OS": '"web"' },
 	resolve: {
@@ -22,8 +28,11 @@ export default defineConfig({
 			{ find: /^react-native$/, replacement: "react-native-web" },
 			{ find: /^.*vector-icons\/MaterialCommunityIcons$/, replacement: MATERIAL_ICON },
 		],
-		extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS, ".json"],
+		extensions,
 		mainFields: ["browser", "module", "main"],
+	},
+	optimizeDeps: {
+		rolldownOptions: { ...FOR_NATIVE_LIBRARIES, resolve: { extensions } },
 	},
 	build: {
 		outDir: "../dist/web",
@@ -31,26 +40,7 @@ export default defineConfig({
 		cssCodeSplit: false,
 		modulePreload: { polyfill: false },
 		reportCompressedSize: false,
-		rolldownOptions: {
-			// React Native's libraries ship JSX in .js files, and re-export types as if they were values.
-			moduleTypes: { ".js": "jsx" },
-			shimMissingExports: true,
-		},
+		rolldownOptions: FOR_NATIVE_LIBRARIES,
 	},
-	plugins: [
-		iconSubset(),
-		dropUnusedModules(),
-		firstPage(),
-		VitePWA({
-			injectRegister: false,
-			manifest: false,
-			workbox: {
-				skipWaiting: true,
-				clientsClaim: true,
-				inlineWorkboxRuntime: true,
-				globPatterns: ["**/*.{js,css,html}"],
-			},
-		}),
-		precompress(),
-	],
+	plugins: [iconSubset(), dropUnusedModules(), firstPage(), installable(), precompress()],
 });

@@ -14,7 +14,12 @@ const server = spawn(
 	["--watch", inRepository("bin/workshop-tracker.js"), ...process.argv.slice(2)],
 	{
 		stdio: "inherit",
-		env: { DATA_DIR: inRepository(".dev-data"), ...process.env, HOST: "127.0.0.1", PORT: serverPort },
+		env: {
+			DATA_DIR: inRepository(".dev-data"),
+			...process.env,
+			HOST: "127.0.0.1",
+			PORT: serverPort,
+		},
 	},
 );
 for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => server.kill(signal));

@@ -5,6 +5,7 @@ import Loaded from "../components/ui/Loaded";
 import { useEntry } from "../hooks/common/useEntry";
 import { useTheme } from "../hooks/theme/useTheme";
 import { useDepartures, useSelectedWorkshop, WorkshopContext } from "../hooks/workshop/useWorkshop";
+import { environment } from "../services/device/environment";
 import { account, ME } from "../stores/account";
 import { useSession } from "../stores/useSession";
 import { awaitedLink, awaitLink } from "./awaited";
@@ -15,9 +16,13 @@ import { NAVIGATOR_PROPS, screensOf } from "./screensOf";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createRootStack();
-const TITLE = {
-	formatter: (options) => [options?.title, "Workshop Tracker"].filter(Boolean).join(" · "),
-};
+
+const titleWith = (unread) => ({
+	formatter(options) {
+		const title = [options?.title, "Workshop Tracker"].filter(Boolean).join(" · ");
+		return unread ? `(${unread}) ${title}` : title;
+	},
+});
 
 export default function RootNavigator() {
 	const userId = useSession((session) => session.userId);
@@ -34,6 +39,7 @@ export default function RootNavigator() {
 			<PhaseNavigator
 				key={`${phase} ${departures}`}
 				phase={phase}
+				unread={me.data?.unread_notices}
 				followsAnother={hasOpened}
 				onOpen={setHasOpened}
 			/>
@@ -42,7 +48,7 @@ export default function RootNavigator() {
 }
 
 /** The first navigator opens where the link or address points. A later one starts afresh. */
-const PhaseNavigator = memo(function PhaseNavigator({ phase, followsAnother, onOpen }) {
+const PhaseNavigator = memo(function PhaseNavigator({ phase, unread, followsAnother, onOpen }) {
 	const { dark, colors } = useTheme();
 	const [start] = useState(() =>
 		followsAnother ? stateFor(phase, awaitedLink() ?? pickerIfNeeded()) : undefined,
@@ -61,6 +67,7 @@ const PhaseNavigator = memo(function PhaseNavigator({ phase, followsAnother, onO
 			);
 		onOpen(true);
 		fetchAhead();
+		if (phase === "inWorkshop") environment.keepStorage();
 	}, [phase, start, onOpen]);
 
 	const container = useRef(null);
@@ -73,7 +80,7 @@ const PhaseNavigator = memo(function PhaseNavigator({ phase, followsAnother, onO
 			linking={linking}
 			initialState={start}
 			theme={theme}
-			documentTitle={TITLE}
+			documentTitle={titleWith(unread)}
 			ref={container}
 			onReady={note}
 			onStateChange={note}

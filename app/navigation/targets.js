@@ -15,7 +15,11 @@ export function tabsOnBoard(id) {
 	return { name: "Tabs", state: { routes: [{ name: "BoardsTab", state: boards }] } };
 }
 
-export function toNoticeTarget({ kind, card_id: cardId, thread_id: threadId }) {
+/** Null for a notice that leads nowhere. */
+export function toNoticeTarget({ kind, details, card_id: cardId, thread_id: threadId }, userId) {
 	if (threadId) return ["Conversation", { id: threadId }];
+	if (details?.wording?.startsWith("many_")) return ["Jobs", { holder: userId }];
+	if (!cardId) return null;
+
 	return ["Card", kind === "mention" ? { id: cardId, tab: "thread" } : { id: cardId }];
 }

@@ -7,6 +7,7 @@ import { environment } from "../services/device/environment";
 import { newId } from "../services/device/ids";
 import { noticeService } from "../services/notices";
 import { PushGateway } from "../services/PushGateway";
+import { announceMissed, noteAlarms } from "./announcements";
 import { throttled } from "./throttled";
 import { setPreferences, usePreferences } from "./usePreferences";
 import { ownId } from "./useSession";
@@ -15,6 +16,11 @@ import { ownId } from "./useSession";
 export async function registerForPush() {
 	if (!usePreferences.getState().pushToken) await setPreferences({ pushToken: `local-${newId()}` });
 	await PushGateway.register(usePreferences.getState().pushToken);
+}
+
+export async function catchUpWhileClosed() {
+	await announceMissed();
+	await refreshAlarms();
 }
 
 let replacing = Promise.resolve();
@@ -44,7 +50,9 @@ async function replaceAlarms() {
 		}),
 	);
 	await alarms.replace(wanted, t("Deadlines"));
+
 	if (ownId() !== userId) await alarms.clear();
+	else await noteAlarms(items.map(({ card_id: cardId, at }) => ({ cardId, at: toMillis(at) })));
 }
 
 export const refreshAlarmsSoon = throttled(refreshAlarms, 5_000);

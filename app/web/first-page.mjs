@@ -14,6 +14,7 @@ const isPart = (chunk) => chunk.type === "chunk" && chunk.name in PARTS;
 
 export const firstPage = () => ({
 	name: "first-page",
+	apply: "build",
 	outputOptions: (options) => ({
 		...options,
 		codeSplitting: {

@@ -36,7 +36,9 @@ function personAt(driver) {
 		eventually(async () => act(await driver.findElement(locator)));
 	const named = (role) => (name) =>
 		withElement(
-			inView(`@role="${role}" and (starts-with(@aria-label, "${name}") or .//*[starts-with(., "${name}")])`),
+			inView(
+				`@role="${role}" and (starts-with(@aria-label, "${name}") or .//*[starts-with(., "${name}")])`,
+			),
 			(element) => element.click(),
 		);
 

@@ -3,16 +3,18 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { CONTENT_WIDTH, SPACE, topBarHeight } from "../../constants/Theme";
+import { CONTENT_WIDTH, RADIUS, SPACE, topBarHeight } from "../../constants/Theme";
 import { useOpenCard } from "../../hooks/shell/useOpenCardId";
 import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { isOrder } from "../../navigation/orders";
 import SwitchWorker from "../station/SwitchWorker";
+import TimerBar from "../time/TimerBar";
 import { IconButton } from "../ui/Button";
 import { ContentWidth, layout, Reading, Row, Stack } from "../ui/Layout";
 import { KeyboardAvoidingView, View } from "../ui/primitives";
 import Text, { Heading } from "../ui/Text";
+import { InstallHint } from "./DeviceHints";
 import StatusLines from "./StatusLines";
 
 /**
@@ -21,28 +23,26 @@ import StatusLines from "./StatusLines";
  * Content keeps to a width that reads well, unless the screen `isBroad` or `isFullWidth`.
  */
 export default function Screen({
-	title,
-	subtitle,
-	actions,
 	entry,
 	isHome,
 	overTabs = isHome,
 	isBroad,
 	isFullWidth,
 	children,
+	...head
 }) {
-	const { t } = useTranslation();
 	const styles = useStyles();
 	const navigation = useNavigation();
 	const insets = useSafeAreaInsets();
-	const workshop = useWorkshop();
 	const { isWide, touch } = useTheme();
+	const isInWorkshop = Boolean(useWorkshop());
 	const openCard = useOpenCard();
+
+	const hasTopBar = isWide && isInWorkshop;
 	const isInPane = isOrder(useRoute()) && Boolean(openCard);
-	const hasTopBar = isWide && Boolean(workshop);
 	const width = isFullWidth ? "full" : isBroad ? "broad" : "reading";
 
-	useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+	useEffect(() => navigation.setOptions({ title: head.title }), [navigation, head.title]);
 
 	const clearOfBars = {
 		paddingTop: hasTopBar ? 0 : insets.top,
@@ -50,6 +50,7 @@ export default function Screen({
 		paddingLeft: insets.left,
 		paddingRight: insets.right,
 	};
+
 	return (
 		<KeyboardAvoidingView
 			behavior="padding"
@@ -59,41 +60,50 @@ export default function Screen({
 			<ContentWidth value={CONTENT_WIDTH[width]}>
 				<View style={[layout.grow, clearOfBars]}>
 					<Reading gap="none">
-						<Row gap="none" style={[styles.head, (isHome || isInPane) && styles.withoutBack]}>
-							{!isHome && !isInPane && (
-								<IconButton
-									icon="arrow-back"
-									label={t("Back")}
-									onPress={openCard?.close ?? navigation.goBack}
-								/>
-							)}
-							<Stack grow gap="none" style={!actions && styles.titleAlone}>
-								<Heading level={1} size={isHome ? "title" : "heading"} lines={2}>
-									{title || " "}
-								</Heading>
-								{subtitle ? (
-									<Text size="small" tone="muted" lines={1}>
-										{subtitle}
-									</Text>
-								) : null}
-							</Stack>
-							{actions}
-							{isHome && !hasTopBar ? <SwitchWorker /> : null}
-							{isInPane && <IconButton icon="close" label={t("Close")} onPress={openCard.close} />}
-							{isHome && workshop && !hasTopBar ? (
-								<IconButton
-									icon="menu"
-									label={t("Menu")}
-									onPress={() => navigation.navigate("Menu")}
-								/>
-							) : null}
-						</Row>
-						{!openCard || isInPane ? <StatusLines entry={entry} /> : null}
+						<Head
+							isHome={isHome}
+							hasMenu={isHome && isInWorkshop && !hasTopBar}
+							onBack={!isHome && !isInPane && (openCard?.close ?? navigation.goBack)}
+							onClose={isInPane && openCard.close}
+							{...head}
+						/>
+						{/* With an order open beside a screen, each of these is said once. */}
+						{isInWorkshop && !isInPane && <TimerBar navigation={navigation} style={styles.timer} />}
+						{(isInPane || !openCard) && <StatusLines entry={entry} />}
+						{isInWorkshop && isHome && <InstallHint />}
 					</Reading>
 					{children}
 				</View>
 			</ContentWidth>
 		</KeyboardAvoidingView>
+	);
+}
+
+function Head({ title, subtitle, actions, isHome, hasMenu, onBack, onClose }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const navigation = useNavigation();
+
+	return (
+		<Row gap="none" style={[styles.head, !onBack && styles.withoutBack]}>
+			{onBack && <IconButton icon="arrow-back" label={t("Back")} onPress={onBack} />}
+			<Stack grow gap="none" style={!actions && styles.titleAlone}>
+				<Heading level={1} size={isHome ? "title" : "heading"} lines={2}>
+					{title || " "}
+				</Heading>
+				{subtitle ? (
+					<Text size="small" tone="muted" lines={1}>
+						{subtitle}
+					</Text>
+				) : null}
+			</Stack>
+			{actions}
+			{onClose && <IconButton icon="close" label={t("Close")} onPress={onClose} />}
+			{hasMenu && <SwitchWorker />}
+			{hasMenu && (
+				<IconButton icon="menu" label={t("Menu")} onPress={() => navigation.navigate("Menu")} />
+			)}
+		</Row>
 	);
 }
 
@@ -129,6 +139,7 @@ const useStyles = themedStyles(({ colors, touch }) => ({
 		paddingHorizontal: SPACE.xs,
 		paddingVertical: SPACE.xs,
 	},
+	timer: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm, borderRadius: RADIUS.md },
 	titleAlone: { paddingRight: SPACE.md },
 	withoutBack: { paddingLeft: SPACE.lg },
 	page: { padding: SPACE.lg, paddingTop: SPACE.xs },

@@ -1,3 +1,4 @@
+import { useHandScanner } from "../../hooks/labels/useHandScanner";
 import { usePushes } from "../../hooks/notices/usePushes";
 import { useIsWide } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
@@ -13,16 +14,11 @@ export default function Shell({ state, navigation, children }) {
 	const workshop = useWorkshop();
 	const isWide = useIsWide();
 	usePushes(navigation, Boolean(workshop));
-	const tabs = state.routes[0].state;
+	useHandScanner((token) => navigation.navigate("Code", { token }), Boolean(workshop));
+
 	return (
 		<View style={layout.grow}>
-			{workshop && isWide ? (
-				<TopBar
-					navigation={navigation}
-					state={state}
-					current={tabs?.routes[tabs.index ?? 0].name ?? "BoardsTab"}
-				/>
-			) : null}
+			{workshop && isWide ? <TopBar navigation={navigation} state={state} /> : null}
 			<View role="main" style={layout.grow}>
 				{children}
 			</View>

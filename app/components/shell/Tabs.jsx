@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADIUS, SPACE, TOUCH, topBarHeight } from "../../constants/Theme";
+import { RADIUS, SPACE, topBarHeight } from "../../constants/Theme";
 import { useTabs } from "../../hooks/shell/useTabs";
 import { themedStyles, useIsWide, useTheme } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
@@ -51,7 +51,10 @@ export function BottomTabs({ state, navigation }) {
 	);
 }
 
-export function TopBar({ navigation, state, current }) {
+export function TopBar({ navigation, state }) {
+	const tabs = state.routes[0].state;
+	const current = tabs?.routes[tabs.index ?? 0].name ?? "BoardsTab";
+
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { scale } = useTheme();
@@ -97,7 +100,7 @@ const useStyles = themedStyles(({ colors, touch }) => ({
 		alignItems: "center",
 		justifyContent: "center",
 		gap: 2,
-		minHeight: TOUCH.main + SPACE.xs,
+		minHeight: touch.main + SPACE.xs,
 	},
 	tabIcon: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs, borderRadius: RADIUS.lg },
 	tabIconOn: { backgroundColor: colors.brandTint },
@@ -111,5 +114,5 @@ const useStyles = themedStyles(({ colors, touch }) => ({
 	},
 	name: { maxWidth: 220 },
 	pill: { borderWidth: 0, borderRadius: RADIUS.md },
-	end: { justifyContent: "flex-end", minWidth: touch.other },
+	end: { justifyContent: "flex-end", minWidth: 2 * touch.other },
 }));

@@ -3,35 +3,54 @@ import { describeNotice } from "../../locales/format";
 import { t } from "../../locales/i18n";
 import { toNoticeTarget } from "../../navigation/targets";
 import { alarms } from "../../services/device/alarms";
+import { environment } from "../../services/device/environment";
 import { PushGateway } from "../../services/PushGateway";
+import { announce, subjectOf } from "../../stores/announcements";
+import { isThreadInView } from "../../stores/comments";
 import { markRead } from "../../stores/notices";
 import { showNews, showProblem } from "../../stores/useOverlays";
+import { ownId } from "../../stores/useSession";
 
-export function openNotice(navigation, notice) {
-	if (!notice.read) markRead([notice.id]).catch((error) => error.isTemporary || showProblem(error));
-	if (notice.card_id || notice.thread_id) navigation.navigate(...toNoticeTarget(notice));
-}
-
-// An order's two reminders can fall on the same minute, and are then one banner.
-const subjectOf = ({ id, kind, card_id: cardId }) =>
-	kind.startsWith("due_") ? `due ${cardId}` : id;
-
-/** Shows each push as a banner, and opens the order of an alarm that was tapped. */
+/** Shows each push, and opens what a tapped notification is about. */
 export function usePushes(navigation, isOn) {
 	useEffect(() => {
 		if (!isOn) return undefined;
-		const stopBanners = PushGateway.onReceive((notice) => {
-			const isOnScreen =
-				notice.thread_id && navigation.getState().routes.at(-1).params?.id === notice.thread_id;
-			if (isOnScreen) return;
-			showNews({
-				subject: subjectOf(notice),
-				icon: "notifications",
-				text: [describeNotice(notice), notice.title].filter(Boolean).join(": "),
-				action: { label: t("Open"), onPress: () => openNotice(navigation, notice) },
-			});
-		});
-		const stopAlarms = alarms.onOpen((id) => navigation.navigate("Card", { id }));
-		return () => [stopBanners, stopAlarms].forEach((stop) => stop?.());
+
+		const stops = [
+			PushGateway.onReceive((notice) => showPush(navigation, notice).catch(() => {})),
+			alarms.onOpen(({ notice, cardId }) =>
+				notice ? openNotice(navigation, notice) : navigation.navigate("Card", { id: cardId }),
+			),
+		];
+		return () => stops.forEach((stop) => stop());
 	}, [navigation, isOn]);
+}
+
+// The system may refuse a notification, and the notice is in the Inbox all the same.
+async function showPush(navigation, notice) {
+	if (!environment.isInFront()) return announce([notice]);
+
+	if (!isOnScreen(notice)) {
+		showNews({
+			subject: subjectOf(notice),
+			icon: "notifications",
+			text: [describeNotice(notice), notice.title].filter(Boolean).join(": "),
+			action: toNoticeTarget(notice) && {
+				label: t("Open"),
+				onPress: () => openNotice(navigation, notice),
+			},
+		});
+	}
+
+	return alarms.prepare(t("Inbox"));
+}
+
+const isOnScreen = ({ kind, card_id: cardId, thread_id: threadId }) =>
+	isThreadInView(kind === "mention" ? cardId : threadId);
+
+export function openNotice(navigation, notice) {
+	if (!notice.read) markRead([notice.id]).catch((error) => error.isTemporary || showProblem(error));
+
+	const target = toNoticeTarget(notice, ownId());
+	if (target) navigation.navigate(...target);
 }

@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { AppState } from "react-native";
 
-const CHANNEL = "deadlines";
+const CHANNELS = { alarms: "deadlines", notices: "notices" };
 // iOS drops an instant's milliseconds, and throws where it then lies in the past.
 const SHORTEST_LEAD = 2_000;
 
@@ -24,13 +24,8 @@ export const alarms = {
 	/** Replaces all alarms with `wanted`, each `{ id, at, title, body, cardId }` by the device's clock. */
 	async replace(wanted, channelName) {
 		await Notifications.cancelAllScheduledNotificationsAsync();
-		if (wanted.length === 0) return;
-		// Android asks for permission only once a channel exists.
-		await Notifications.setNotificationChannelAsync(CHANNEL, {
-			name: channelName,
-			importance: Notifications.AndroidImportance.HIGH,
-		});
-		if (!(await isPermitted())) return;
+		if (wanted.length === 0 || !(await isPermitted(CHANNELS.alarms, channelName))) return;
+
 		for (const { id, at, title, body, cardId } of wanted) {
 			await Notifications.scheduleNotificationAsync({
 				identifier: id,
@@ -38,10 +33,25 @@ export const alarms = {
 				trigger: {
 					type: Notifications.SchedulableTriggerInputTypes.DATE,
 					date: Math.max(at, Date.now() + SHORTEST_LEAD),
-					channelId: CHANNEL,
+					channelId: CHANNELS.alarms,
 				},
 			});
 		}
+	},
+
+	/** A phone asks by itself, with the first reminder or notice. */
+	awaitsPress: () => false,
+	prepare: (channelName) => isPermitted(CHANNELS.notices, channelName),
+
+	/** Shows `{ id, title, data }` at once. */
+	async show({ id, title, data }, channelName) {
+		if (!(await isPermitted(CHANNELS.notices, channelName))) return;
+
+		await Notifications.scheduleNotificationAsync({
+			identifier: id,
+			content: { title, sound: true, data },
+			trigger: { channelId: CHANNELS.notices },
+		});
 	},
 
 	async clear() {
@@ -49,12 +59,12 @@ export const alarms = {
 		await Notifications.dismissAllNotificationsAsync();
 	},
 
-	/** Calls `listener` with the card of a tapped alarm, also of one that started the app. */
+	/** Calls `listener` with the `data` of a tapped notification, also of one that started the app. */
 	onOpen(listener) {
 		const open = (response) => {
 			if (!response) return;
 			Notifications.clearLastNotificationResponse();
-			listener(response.notification.request.content.data.cardId);
+			listener(response.notification.request.content.data);
 		};
 		open(Notifications.getLastNotificationResponse());
 		const subscription = Notifications.addNotificationResponseReceivedListener(open);
@@ -62,8 +72,14 @@ export const alarms = {
 	},
 };
 
-// Android calls a permission "denied" before it was ever asked for, so only `canAskAgain` tells.
-async function isPermitted() {
+async function isPermitted(channel, name) {
+	// Android asks for permission only once a channel exists.
+	await Notifications.setNotificationChannelAsync(channel, {
+		name,
+		importance: Notifications.AndroidImportance.HIGH,
+	});
+
+	// It calls a permission "denied" before it was ever asked for, so only `canAskAgain` tells.
 	const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
 	if (granted || !canAskAgain || hasAsked || AppState.currentState !== "active") return granted;
 	hasAsked = true;

@@ -12,6 +12,9 @@ export const environment = {
 	/** A buzz that gloves can feel. A phone without one is no fault. */
 	confirmByTouch: () =>
 		Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(() => {}),
+	canBeInstalled: false,
+	keepStorage() {},
+	isInFront: () => AppState.currentState !== "background",
 	onWake: (listener) =>
 		AppState.addEventListener("change", (state) => state === "active" && listener()),
 	onSleep: (listener) =>

@@ -4,12 +4,18 @@ const onVisibility = (state, listener) =>
 		() => document.visibilityState === state && listener(),
 	);
 
+const hasMouse = !matchMedia("(pointer: coarse)").matches;
+
 export const environment = {
 	defaultServerUrl: location.origin,
 	locale: navigator.language,
 	canChooseServer: false,
 	canUseCamera: isSecureContext,
-	hasMouse: !matchMedia("(pointer: coarse)").matches,
+	hasMouse,
+	canBeInstalled: !hasMouse && !matchMedia("(display-mode: standalone)").matches,
+	/** Asks the browser not to erase unsent work. It may refuse, and over plain HTTP it cannot be asked. */
+	keepStorage: () => void navigator.storage?.persist?.().catch(() => {}),
+	isInFront: () => document.visibilityState === "visible",
 	openSettings: null,
 	confirmByTouch() {},
 	reload: () => location.reload(),

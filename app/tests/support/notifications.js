@@ -37,6 +37,7 @@ export function createNotifications() {
 		setNotificationHandler: (handler) => (tray.handler = handler),
 		setNotificationChannelAsync: async (id) => tray.channels.push(id),
 		async scheduleNotificationAsync(request) {
+			if (!request.trigger.date) return void tray.shown.push(request);
 			if (!isAndroid && Math.floor(request.trigger.date / 1000) * 1000 <= Date.now())
 				throw new Error("time interval must be greater than 0");
 			tray.scheduled.push(request);
