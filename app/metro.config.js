@@ -1,6 +1,9 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
+// Expo's own fetch takes a download that was cut off for a whole one on Android.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders.push(path.join(__dirname, "../rules"));
 

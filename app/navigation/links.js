@@ -47,7 +47,15 @@ export const linkingFor = (phase) => ({
 	},
 });
 
-export const noteScreens = (state) => pageMemory.note("screens", state);
+export const noteScreens = (state) => pageMemory.note("screens", settled(state));
+
+// A navigator's params say where it was last sent, and it would go there again.
+const settled = (state) => ({
+	...state,
+	routes: state.routes.map((route) =>
+		route.state ? { ...route, params: undefined, state: settled(route.state) } : route,
+	),
+});
 
 /** An address names one screen. After a reload, those that lay under it are put back too. */
 function screensBeforeReload(phase, linked) {
