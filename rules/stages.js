@@ -5,8 +5,15 @@ export const stageName = (board, stageId) =>
 		board.deleted_stages.find(({ id }) => id === stageId)
 	)?.name;
 
-/** The stages on either side of a card's. Past the last one there is none, and the card is done. */
-export function neighbours(board, stageId) {
-	const index = board.stages.findIndex(({ id }) => id === stageId);
-	return { previous: board.stages[index - 1], next: board.stages[index + 1] };
+/** The stages that an order does not skip. The one that it is in always counts. */
+export const routeOf = (stages, card) =>
+	stages.filter(({ id }) => id === card.stage_id || !card.skipped_stage_ids?.includes(id));
+
+/** The stage before an order's own on its route. */
+export function previousStage(stages, card) {
+	const route = routeOf(stages, card);
+	return route[route.findIndex(({ id }) => id === card.stage_id) - 1];
 }
+
+export const isBackwards = (stages, fromId, toId) =>
+	stages.slice(0, stages.findIndex(({ id }) => id === fromId)).some(({ id }) => id === toId);

@@ -5,6 +5,9 @@ import { createServerCache } from "./server-cache";
 /** By id: a card in full. */
 export const cards = createServerCache({ keptAs: "cards", fetch: cardService.read });
 
+/** By card id. */
+export const histories = createServerCache({ keptAs: "histories", fetch: cardService.history });
+
 /** What a card has in full, beyond the summary that boards list. */
 const DETAILS = [
 	"workshop_id",
@@ -65,6 +68,8 @@ function applySaved(card) {
 }
 
 export function applySummary({ card_id: id, card: summary }) {
+	if (summary) histories.invalidate(id);
+
 	// A move is heard of twice, from its reply and from its event.
 	const isKnown = (card) => card?.revision >= summary.revision;
 	if (!summary || isKnown(cards.get(id))) return;

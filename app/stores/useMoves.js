@@ -20,7 +20,7 @@ function applyMove(move) {
 	return move;
 }
 
-export async function moveCard(card, stageId) {
+export async function moveCard(card, stageId, reason) {
 	const route = [card.id, card.version, card.stage_id, stageId].join();
 	if (unanswered?.route !== route) unanswered = { route, id: newId() };
 	try {
@@ -28,6 +28,7 @@ export async function moveCard(card, stageId) {
 			id: unanswered.id,
 			from_stage_id: card.stage_id,
 			to_stage_id: stageId,
+			reason,
 		});
 		unanswered = null;
 		return applyMove(move);

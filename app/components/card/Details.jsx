@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import { useAction } from "../../hooks/common/useAction";
 import { useAttach, useUploads } from "../../hooks/files/useFileActions";
-import { formatDay, formatNumber } from "../../locales/format";
 import { FileRow, UploadRow } from "../files/FileRows";
 import Banner from "../ui/Banner";
 import Button, { IconButton } from "../ui/Button";
@@ -10,16 +9,16 @@ import Labelled from "../ui/Labelled";
 import { Panel, Row } from "../ui/Layout";
 import Text from "../ui/Text";
 
-const FORMATS = { number: formatNumber, date: formatDay };
-
 export default function Details({ card, files }) {
 	const { t } = useTranslation();
 	const [call] = useAction(() =>
 		Linking.openURL(`tel:${card.customer_phone.replace(/[^\d+]/g, "")}`),
 	);
+
 	return (
 		<Panel title={t("Details")}>
 			<Value label={t("Title")} text={card.title} />
+			<Value label={t("Job number")} text={card.reference} />
 			<Value label={t("Customer")} text={card.customer} />
 			{card.customer_phone ? (
 				<Row>
@@ -32,28 +31,16 @@ export default function Details({ card, files }) {
 					/>
 				</Row>
 			) : null}
-			{card.board.fields.map((field) => {
-				const value = card.values[field.id];
-				if (field.type === "file")
-					return (
-						<FileField
-							key={field.id}
-							card={card}
-							field={field}
-							file={files?.find(({ id }) => id === value)}
-						/>
-					);
-				// A type that has just been changed reaches the board a moment before its values.
-				const format =
-					(typeof value === "number") === (field.type === "number") && FORMATS[field.type];
-				return (
-					<Value
+			{card.board.fields
+				.filter(({ type }) => type === "file")
+				.map((field) => (
+					<FileField
 						key={field.id}
-						label={field.label}
-						text={value !== undefined && (format ? format(value) : String(value))}
+						card={card}
+						field={field}
+						file={files?.find(({ id }) => id === card.values[field.id])}
 					/>
-				);
-			})}
+				))}
 		</Panel>
 	);
 }

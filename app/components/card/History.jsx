@@ -1,38 +1,34 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { stageName } from "../../../rules/stages.js";
+import { describeEvent } from "../../hooks/card/describeEvent";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant } from "../../locales/format";
+import Button from "../ui/Button";
 import { Panel } from "../ui/Layout";
 import ListRow from "../ui/ListRow";
 
-export default function History({ card }) {
+const SHOWN_AT_FIRST = 8;
+
+export default function History({ board, history }) {
 	const { t } = useTranslation();
 	const { zone, nameOf } = useWorkshop();
+	const [showsAll, setShowsAll] = useState(false);
 
-	function describe(move) {
-		const stages = {
-			from: stageName(card.board, move.from_stage_id),
-			to: stageName(card.board, move.to_stage_id),
-		};
-		return {
-			create: t("Created in {{to}}", stages),
-			move: move.to_stage_id ? `${stages.from} → ${stages.to}` : t("Done after {{from}}", stages),
-			cancel: t("Cancelled in {{from}}", stages),
-			reopen: t("Reopened into {{to}}", stages),
-			undo: t("Undone, back to {{to}}", stages),
-		}[move.kind];
-	}
+	const shown = showsAll ? history : history.slice(0, SHOWN_AT_FIRST);
 
 	return (
-		<Panel title={t("History")} gap="xs">
-			{[...card.moves].reverse().map((move) => (
+		<Panel testID="history" title={t("History")} gap="xs">
+			{shown.map((event, index) => (
 				<ListRow
 					isQuiet
-					key={move.id}
-					title={describe(move)}
-					detail={`${nameOf(move.by_user_id)} · ${formatInstant(move.at, zone)}`}
+					key={history.length - index}
+					title={describeEvent(event, { t, board, zone, nameOf }) ?? t("Changed")}
+					detail={[nameOf(event.by_user_id), formatInstant(event.at, zone)].filter(Boolean).join(" · ")}
 				/>
 			))}
+			{shown.length < history.length && (
+				<Button kind="quiet" label={t("Show earlier")} onPress={() => setShowsAll(true)} />
+			)}
 		</Panel>
 	);
 }

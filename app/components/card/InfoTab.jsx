@@ -1,38 +1,53 @@
 import { memo, useDeferredValue } from "react";
-import { useTranslation } from "react-i18next";
+import { useEntry } from "../../hooks/common/useEntry";
+import { histories } from "../../stores/cards";
 import { Page } from "../shell/Screen";
-import Banner from "../ui/Banner";
+import Loaded from "../ui/Loaded";
 import CustomerStatus from "./CustomerStatus";
 import Details, { MissingFiles } from "./Details";
 import History from "./History";
+import LastComment from "./LastComment";
 import MoreActions from "./MoreActions";
 import MoveBar from "./MoveBar";
 import Standing from "./Standing";
-import StageLine from "./StageLine";
+import Timetable from "./Timetable";
+import Warnings from "./Warnings";
+import WhatToMake from "./WhatToMake";
 
-const LowerPanels = memo(function LowerPanels({ card, files }) {
-	return (
-		<>
-			<Details card={card} files={files} />
-			<CustomerStatus card={card} />
-			{!card.board.archived && <MoreActions card={card} />}
-			<History card={card} />
-		</>
-	);
-});
-
-export default function InfoTab({ card, files }) {
-	const { t } = useTranslation();
-	// What lies below the first screenful follows a moment later, so that a press shows sooner.
-	const deferred = useDeferredValue(card, null);
+/** `card` is what is known so far: what its board lists of it, until `entry` has it in full. */
+export default function InfoTab({ card, entry, files, lastComment }) {
 	const isLive = card.status === "open" && !card.board.archived;
+	// What lies below the first screenful follows a moment later, so that a press shows sooner.
+	const deferred = useDeferredValue(entry.data, null);
+
 	return (
 		<Page footer={isLive && <MoveBar card={card} />}>
-			{card.board.archived && <Banner text={t("This board is archived, so it is read-only")} />}
-			{isLive && <MissingFiles card={card} />}
 			<Standing card={card} isLive={isLive} />
-			<StageLine card={card} isLive={isLive} />
-			{deferred ? <LowerPanels card={deferred} files={files} /> : null}
+			<Warnings card={card} isLive={isLive} />
+			<Loaded entry={entry}>
+				{() => (
+					<>
+						{isLive && <MissingFiles card={card} />}
+						<WhatToMake card={card} files={files} />
+						{lastComment ? <LastComment comment={lastComment} /> : null}
+						{deferred ? <LowerPanels card={deferred} files={files} isLive={isLive} /> : null}
+					</>
+				)}
+			</Loaded>
 		</Page>
 	);
 }
+
+const LowerPanels = memo(function LowerPanels({ card, files, isLive }) {
+	const history = useEntry(histories, card.id).data?.items;
+
+	return (
+		<>
+			<Timetable card={card} history={history} isLive={isLive} />
+			<Details card={card} files={files} />
+			<CustomerStatus card={card} />
+			{!card.board.archived && <MoreActions card={card} />}
+			{history ? <History board={card.board} history={history} /> : null}
+		</>
+	);
+});

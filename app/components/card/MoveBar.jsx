@@ -1,84 +1,82 @@
-import { useNavigation } from "@react-navigation/native";
-import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { neighbours } from "../../../rules/stages.js";
+import { StyleSheet } from "react-native";
+import { isBackwards, stageName } from "../../../rules/stages.js";
+import { SPACE } from "../../constants/Theme";
+import { useOrderSheet } from "../../hooks/card/useAsSeen";
+import { showMoveProblem, useMoveAndFollow } from "../../hooks/card/useMoveActions";
 import { useAction } from "../../hooks/common/useAction";
-import { showMoveProblem, useMove } from "../../hooks/card/useMoveActions";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
-import Button, { IconButton } from "../ui/Button";
+import StartButton from "../time/StartButton";
+import { IconButton } from "../ui/Button";
 import { layout, Row } from "../ui/Layout";
 import { OptionSheet } from "../ui/Select";
+import MoveBackSheet from "./MoveBackSheet";
+import SteadyButton from "./SteadyButton";
 
-// A quick reply would otherwise let the second half of a double tap move the card a second stage.
-const DOUBLE_TAP = 400;
-
-/** One big button that says where the card goes and to whom, between Back and any other stage. */
+/** Start, and one big button that says where the order goes next on its route, and to whom. */
 export default function MoveBar({ card }) {
 	const { t } = useTranslation();
-	const navigation = useNavigation();
 	const { nameOf } = useWorkshop();
-	const moveTo = useMove(card.board);
-	const [isPicking, setIsPicking] = useState(false);
-	const isResting = useRef(false);
-	const [move, isBusy] = useAction(async (stageId) => {
-		if (!(await moveTo(card, stageId)).card) navigation.goBack();
-	}, showMoveProblem);
+	const sheet = useOrderSheet(card);
+	const [move, isBusy] = useAction(useMoveAndFollow(card.board), showMoveProblem);
 
-	function press(stage) {
-		if (isResting.current) return;
-		isResting.current = true;
-		setTimeout(() => (isResting.current = false), DOUBLE_TAP);
-		move(stage?.id ?? null);
+	// Only the order in full knows who would get it.
+	function receiver({ holders_on_entry: holders }, stageId) {
+		const name = nameOf(holders?.[stageId]);
+		return holders && (name ? t("to {{name}}", { name }) : t("with no holder yet"));
 	}
 
-	const { previous, next } = neighbours(card.board, card.stage_id);
-	function receiver(stage) {
-		const name = nameOf(card.holders_on_entry[stage.id]);
-		return name ? t("to {{name}}", { name }) : t("with no holder yet");
+	const optionsFor = (seen) => [
+		...seen.board.stages
+			.filter(({ id }) => id !== seen.stage_id)
+			.map(({ id, name }) => ({ value: id, label: name, detail: receiver(seen, id) })),
+		{ value: null, label: t("Mark as done") },
+	];
+
+	function pick(seen, stageId) {
+		if (isBackwards(seen.board.stages, seen.stage_id, stageId)) sheet.open("back", { seen, stageId });
+		else move(seen, stageId);
 	}
-	const others = card.board.stages.filter(({ id }) => id !== card.stage_id);
+
+	const nextId = card.next_stage_id;
+	const next = stageName(card.board, nextId);
 
 	return (
-		<Row>
-			{previous && (
-				<IconButton
-					kind="other"
-					icon="play-skip-back-outline"
-					label={t("Move back to {{stage}}", { stage: previous.name })}
-					onPress={() => press(previous)}
-				/>
-			)}
-			<Button
+		<Row style={styles.bar}>
+			<StartButton card={card} style={styles.start} />
+			<SteadyButton
 				kind="main"
 				style={layout.grow}
-				label={next ? t("Move to {{stage}}", { stage: next.name }) : t("Mark as done")}
-				detail={next && receiver(next)}
+				label={nextId ? t("Move to {{stage}}", { stage: next }) : t("Mark as done")}
+				detail={nextId && receiver(card, nextId)}
 				isBusy={isBusy}
-				onPress={() => press(next)}
+				onPress={() => move(card, nextId)}
 			/>
-			{others.length > 0 && (
+			{card.board.stages.length > 1 && (
 				<IconButton
 					kind="other"
 					icon="ellipsis-horizontal"
 					label={t("Move to another stage")}
-					onPress={() => setIsPicking(true)}
+					onPress={() => sheet.open("stages")}
 				/>
 			)}
-			{isPicking && (
+
+			{sheet.name === "stages" && (
 				<OptionSheet
 					title={t("Move to another stage")}
-					options={[
-						...others.map((stage) => ({
-							value: stage.id,
-							label: stage.name,
-							detail: receiver(stage),
-						})),
-						{ value: null, label: t("Mark as done") },
-					]}
-					onPick={move}
-					onClose={() => setIsPicking(false)}
+					options={optionsFor(sheet.seen)}
+					onPick={(stageId) => pick(sheet.seen, stageId)}
+					onClose={sheet.close}
 				/>
+			)}
+			{sheet.name === "back" && (
+				<MoveBackSheet card={sheet.seen} stageId={sheet.stageId} onClose={sheet.close} />
 			)}
 		</Row>
 	);
 }
+
+const styles = StyleSheet.create({
+	bar: { alignItems: "stretch" },
+	start: { maxWidth: "36%", paddingHorizontal: SPACE.md },
+});

@@ -1,70 +1,64 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { stageOutcome } from "../../../rules/deadlines.js";
+import { stageRecords } from "../../../rules/history.js";
+import { routeOf } from "../../../rules/stages.js";
 import { SPACE } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant } from "../../locales/format";
 import LaterStageLine from "../deadlines/LaterStageLine";
-import PostponeSheet from "../deadlines/PostponeSheet";
-import Button from "../ui/Button";
 import Icon from "../ui/Icon";
-import { Panel, Row, Stack } from "../ui/Layout";
+import { Row, Stack } from "../ui/Layout";
 import Pill from "../ui/Pill";
 import { View } from "../ui/primitives";
 import Text from "../ui/Text";
 
 const MARKS = {
-	passed: { name: "checkmark-circle", tone: "brand" },
-	skipped: { name: "remove-circle-outline", tone: "muted" },
+	done: { name: "checkmark-circle", tone: "brand" },
+	passedBy: { name: "remove-circle-outline", tone: "muted" },
 	current: { name: "radio-button-on", tone: "brand" },
 	ahead: { name: "ellipse-outline", tone: "muted" },
 };
 
-/** The stages as a line of progress, each with its deadline and whether that was met. */
-export default function StageLine({ card, isLive }) {
-	const { t } = useTranslation();
-	const [isPostponing, setIsPostponing] = useState(false);
+/** The order's route as a line of progress, each stage with its deadline and whether that was met. */
+export default function StageLine({ card, history = [], isLive }) {
 	const { stages } = card.board;
+	const records = stageRecords(history, stages);
+
+	// Work that was done in a skipped stage after all stays in view.
+	const route = routeOf(stages, card);
+	const shown = stages.filter((stage) => route.includes(stage) || records[stage.id].isDone);
 	const reached =
-		card.status === "done" ? stages.length : stages.findIndex(({ id }) => id === card.stage_id);
-	const dueAtOf = (stage) => card.schedule.find((step) => step.stage_id === stage.id)?.due_at;
-	const canPostpone = isLive && stages.slice(reached).some(dueAtOf);
+		card.status === "done" ? shown.length : shown.findIndex(({ id }) => id === card.stage_id);
+
+	function placeOf(stage, index) {
+		if (index === reached) return "current";
+		if (records[stage.id].isDone) return "done";
+		return index < reached ? "passedBy" : "ahead";
+	}
 
 	return (
-		<Panel
-			title={t("Stages")}
-			action={canPostpone && <Button label={t("Postpone")} onPress={() => setIsPostponing(true)} />}
-		>
-			<Stack gap="none">
-				{stages.map((stage, index) => {
-					const behind = card.moves.some((move) => move.to_stage_id === stage.id)
-						? "passed"
-						: "skipped";
-					const place = index === reached ? "current" : index < reached ? behind : "ahead";
-					return (
-						<Step
-							key={stage.id}
-							card={card}
-							stage={stage}
-							dueAt={dueAtOf(stage)}
-							place={place}
-							isLive={isLive}
-							isLast={index === stages.length - 1}
-						/>
-					);
-				})}
-			</Stack>
-			{isPostponing && <PostponeSheet card={card} onClose={() => setIsPostponing(false)} />}
-		</Panel>
+		<Stack gap="none">
+			{shown.map((stage, index) => (
+				<Step
+					key={stage.id}
+					card={card}
+					stage={stage}
+					place={placeOf(stage, index)}
+					outcome={records[stage.id].outcome}
+					isLive={isLive}
+					isLast={index === shown.length - 1}
+				/>
+			))}
+		</Stack>
 	);
 }
 
-function Step({ card, stage, dueAt, place, isLive, isLast }) {
+function Step({ card, stage, place, outcome, isLive, isLast }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { zone, nameOf } = useWorkshop();
-	const outcome = place === "passed" && stageOutcome(stage.id, dueAt, card.moves);
+
+	const dueAt = card.schedule.find((step) => step.stage_id === stage.id)?.due_at;
 	const isAhead = isLive && place === "ahead";
 	const detail = [
 		dueAt && formatInstant(dueAt, zone),
@@ -72,6 +66,7 @@ function Step({ card, stage, dueAt, place, isLive, isLast }) {
 	]
 		.filter(Boolean)
 		.join(" · ");
+
 	return (
 		<Row
 			gap="md"
@@ -80,8 +75,10 @@ function Step({ card, stage, dueAt, place, isLive, isLast }) {
 			style={styles.step}
 		>
 			<View style={styles.rail}>
-				<Icon size={22} {...MARKS[place]} />
-				{!isLast && <View style={[styles.line, place === "passed" && styles.linePassed]} />}
+				<View {...(place === "done" && { role: "img", "aria-label": t("Done") })}>
+					<Icon size={22} {...MARKS[place]} />
+				</View>
+				{!isLast && <View style={[styles.line, place === "done" && styles.lineDone]} />}
 			</View>
 			<Stack grow gap="none" style={!isLast && styles.words}>
 				<Row>
@@ -106,6 +103,6 @@ const useStyles = themedStyles(({ colors }) => ({
 	step: { alignItems: "stretch" },
 	rail: { alignItems: "center" },
 	line: { flex: 1, width: 2, backgroundColor: colors.line },
-	linePassed: { backgroundColor: colors.brand },
+	lineDone: { backgroundColor: colors.brand },
 	words: { paddingBottom: SPACE.md },
 }));

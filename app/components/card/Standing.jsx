@@ -1,20 +1,21 @@
-import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { activeDeadline } from "../../../rules/deadlines.js";
-import { stageName } from "../../../rules/stages.js";
-import { useAction } from "../../hooks/common/useAction";
-import { useDeadlineState } from "../../hooks/common/useClock";
+import { routeOf, stageName } from "../../../rules/stages.js";
+import { SPACE } from "../../constants/Theme";
+import { useOrderSheet } from "../../hooks/card/useAsSeen";
+import { useChangeHolder } from "../../hooks/card/useCardActions";
 import { useCanUndo, useUndo } from "../../hooks/card/useMoveActions";
-import { usePeopleOptions } from "../../hooks/workshop/usePeopleOptions";
+import { useDeadlineState } from "../../hooks/common/useClock";
 import { themedStyles } from "../../hooks/theme/useTheme";
+import { usePeopleOptions } from "../../hooks/workshop/usePeopleOptions";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
-import { changeCard } from "../../stores/cards";
 import { StatusPill } from "../board/OrderCard";
 import DeadlinePill from "../deadlines/DeadlinePill";
+import PromiseWords from "../deadlines/PromiseWords";
+import Avatar from "../ui/Avatar";
 import Button from "../ui/Button";
 import { Panel, Row } from "../ui/Layout";
-import ListRow from "../ui/ListRow";
+import Pill from "../ui/Pill";
 import { OptionSheet } from "../ui/Select";
 import Text from "../ui/Text";
 
@@ -22,68 +23,88 @@ import Text from "../ui/Text";
 export default function Standing({ card, isLive }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	const navigation = useNavigation();
-	const holder = useWorkshop().nameOf(card.holder_id);
-	const people = usePeopleOptions(t("Nobody"));
 	const dueAt = activeDeadline(card, card.board);
 	const state = useDeadlineState(dueAt);
-	const lastMove = card.moves?.at(-1);
-	const canUndo = useCanUndo(lastMove) && !card.board.archived;
-	const [undo, isUndoing] = useUndo();
-	const [isPicking, setIsPicking] = useState(false);
-	const [handTo, isHanding] = useAction(async (holderId) => {
-		if ((await changeCard(card, { holder_id: holderId })).hidden) navigation.goBack();
-	});
+
+	const route = routeOf(card.board.stages, card);
+	const step = route.findIndex(({ id }) => id === card.stage_id) + 1;
+	const isOpen = card.status === "open";
 
 	return (
-		<Panel testID="standing" style={[styles.panel, styles[state]]}>
+		<Panel testID="standing" gap="xs" style={[styles.panel, styles[state]]}>
 			<Row wrap>
-				<Text bold size="title" style={styles.stage}>
+				<Text bold size="heading" style={styles.stage}>
 					{stageName(card.board, card.stage_id)}
+					{isOpen && card.skipped_stage_ids ? (
+						<Text size="small" tone="muted">
+							{"  "}
+							{t("step {{step}} of {{steps}}", { step, steps: route.length })}
+						</Text>
+					) : null}
 				</Text>
+				{isOpen && card.rush ? <Pill look="brand" icon="flash" label={t("Rush")} /> : null}
 				{dueAt ? <DeadlinePill dueAt={dueAt} /> : <StatusPill card={card} board={card.board} />}
 			</Row>
-			{card.status === "open" && (
-				<ListRow
-					person={holder}
-					icon="person-outline"
-					title={holder ?? t("Nobody holds it")}
-					trailing={
-						isLive ? (
-							<Button
-								label={t("Change")}
-								name={t("Change holder")}
-								isBusy={isHanding}
-								onPress={() => setIsPicking(true)}
-							/>
-						) : null
-					}
-				/>
-			)}
-			{canUndo && (
-				<Button
-					icon="arrow-undo-outline"
-					label={t("Undo the last move")}
-					isBusy={isUndoing}
-					onPress={() => undo(lastMove)}
-				/>
-			)}
-			{isPicking && (
-				<OptionSheet
-					title={t("Change holder")}
-					options={people}
-					value={card.holder_id}
-					onPick={handTo}
-					onClose={() => setIsPicking(false)}
-				/>
-			)}
+			{isOpen && <Holder card={card} isLive={isLive} />}
+			{!card.board.archived && <Undo move={card.moves?.at(-1)} />}
 		</Panel>
 	);
 }
 
+function Holder({ card, isLive }) {
+	const { t } = useTranslation();
+	const name = useWorkshop().nameOf(card.holder_id);
+	const people = usePeopleOptions(t("Nobody"));
+	const sheet = useOrderSheet(card);
+	const [changeHolder, isBusy] = useChangeHolder();
+
+	return (
+		<Row>
+			{name ? <Avatar name={name} size="small" /> : null}
+			<Text grow tone={name ? "text" : "muted"}>{name ?? t("Nobody holds it")}</Text>
+			<PromiseWords card={card} />
+			{isLive && (
+				<Button
+					kind="quiet"
+					label={t("Change")}
+					name={t("Change holder")}
+					isBusy={isBusy}
+					onPress={() => sheet.open("holder")}
+				/>
+			)}
+
+			{sheet.name === "holder" && (
+				<OptionSheet
+					title={t("Change holder")}
+					options={people}
+					value={sheet.seen.holder_id}
+					onPick={(holderId) => changeHolder(sheet.seen, holderId)}
+					onClose={sheet.close}
+				/>
+			)}
+		</Row>
+	);
+}
+
+function Undo({ move }) {
+	const { t } = useTranslation();
+	const [undo, isBusy] = useUndo();
+	if (!useCanUndo(move)) return null;
+
+	return (
+		<Button
+			kind="quiet"
+			icon="arrow-undo-outline"
+			label={t("Undo the last move")}
+			isBusy={isBusy}
+			onPress={() => undo(move)}
+		/>
+	);
+}
+
 const useStyles = themedStyles(({ colors }) => ({
-	panel: { borderTopWidth: 5 },
-	stage: { flexGrow: 1 },
+	panel: { borderTopWidth: 5, paddingVertical: SPACE.sm },
+	stage: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.xs },
 	soon: { borderColor: colors.soonStrip, backgroundColor: colors.soonTint },
 	late: { borderColor: colors.lateStrip, backgroundColor: colors.lateTint },
 }));

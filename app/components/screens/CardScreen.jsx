@@ -1,46 +1,36 @@
 import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { SPACE } from "../../constants/Theme";
 import { useCard, useListedCard } from "../../hooks/card/useCardData";
 import { useEntry } from "../../hooks/common/useEntry";
+import { themedStyles, useIsDesk } from "../../hooks/theme/useTheme";
 import { attachments } from "../../stores/attachments";
 import { comments } from "../../stores/comments";
 import { timeLogs } from "../../stores/time";
 import InfoTab from "../card/InfoTab";
-import Standing from "../card/Standing";
+import FileDrop from "../files/FileDrop";
 import FilesTab from "../files/FilesTab";
 import Screen from "../shell/Screen";
 import ThreadTab from "../thread/ThreadTab";
 import TimeTab from "../time/TimeTab";
 import { IconButton } from "../ui/Button";
-import { Reading } from "../ui/Layout";
+import { Row, Stack } from "../ui/Layout";
 import Loaded from "../ui/Loaded";
 import TabStrip from "../ui/TabStrip";
 
+const TABS = ["info", "thread", "files", "time"];
+
 export default function CardScreen({ navigation, route }) {
 	const { t } = useTranslation();
-	const { id, tab = "info" } = route.params;
-	const entry = useCard(id);
-	const card = entry.data;
-	// On bad Wi-Fi, or none, what the board knows is there at once.
-	const listed = useListedCard(!card && (!entry.error || entry.error.isTemporary) && id);
-	const known = card ?? listed;
-	// All tabs load once the card is drawn, so that each is there to read if the Wi-Fi then goes.
-	const drawnId = useDeferredValue(card?.id, null);
-	const thread = useEntry(comments, drawnId);
-	const files = useEntry(attachments, drawnId);
-	const time = useEntry(timeLogs, drawnId);
+	const isDesk = useIsDesk();
+	const { id } = route.params;
+	const tab = TABS.includes(route.params.tab) ? route.params.tab : "info";
 
-	const counted = (label, list) =>
-		list?.items.length ? `${label} ${list.items.length}${list.next ? "+" : ""}` : label;
-	const tabs = [
-		{ value: "info", label: t("Info") },
-		{ value: "thread", label: counted(t("Thread"), thread.data) },
-		{ value: "files", label: counted(t("Files"), files.data) },
-		{ value: "time", label: t("Time") },
-	];
-	const actions = card && (
+	const entry = useCard(id);
+	// On bad Wi-Fi, or none, what the board knows is there at once.
+	const listed = useListedCard(!entry.data && (!entry.error || entry.error.isTemporary) && id);
+	const card = entry.data ?? listed;
+
+	const actions = entry.data && (
 		<>
 			<IconButton
 				icon="qr-code-outline"
@@ -59,40 +49,80 @@ export default function CardScreen({ navigation, route }) {
 
 	return (
 		<Screen
+			isFullWidth={isDesk}
 			entry={entry}
-			title={known ? `#${known.number} ${known.title}` : t("Order")}
-			subtitle={known?.board.name}
+			title={card ? `#${card.number} ${card.title}` : t("Order")}
+			subtitle={card && [card.reference, card.customer, card.board.name].filter(Boolean).join(" · ")}
 			actions={actions}
 		>
-			{known ? (
-				<TabStrip
-					tabs={tabs}
-					value={tab}
+			{card ? (
+				<Tabs
+					key={id}
+					card={card}
+					entry={entry}
+					tab={tab}
 					onChange={(value) => navigation.setParams({ tab: value })}
 				/>
-			) : null}
-			{listed && tab === "info" ? (
-				<Reading style={styles.standing}>
-					<Standing card={listed} />
-				</Reading>
-			) : null}
-			<Loaded entry={entry}>
-				{() => (
-					<>
-						{tab === "thread" && <ThreadTab card={card} entry={thread} files={files.data?.items} />}
-						{tab === "files" && <FilesTab card={card} entry={files} />}
-						{tab === "time" && <TimeTab card={card} entry={time} />}
-						{!["thread", "files", "time"].includes(tab) && (
-							<InfoTab card={card} files={files.data?.items} />
-						)}
-					</>
-				)}
-			</Loaded>
+			) : (
+				<Loaded entry={entry} />
+			)}
 		</Screen>
 	);
 }
 
-// Where the Info tab will have it.
-const styles = StyleSheet.create({
-	standing: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
-});
+/** At a desk the thread stays in view beside the other tabs. */
+function Tabs({ card, entry, tab, onChange }) {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const isDesk = useIsDesk();
+
+	// All tabs load once the card is drawn, so that each is there to read if the Wi-Fi then goes.
+	const drawnId = useDeferredValue(card.id, null);
+	const thread = useEntry(comments, drawnId).data;
+	const files = useEntry(attachments, drawnId).data;
+	useEntry(timeLogs, drawnId);
+
+	const counted = (label, list) =>
+		list?.items.length ? `${label} ${list.items.length}${list.next ? "+" : ""}` : label;
+	const tabs = [
+		{ value: "info", label: t("Info") },
+		{ value: "thread", label: counted(t("Thread"), thread) },
+		{ value: "files", label: counted(t("Files"), files) },
+		{ value: "time", label: t("Time") },
+	];
+
+	return (
+		<>
+			<TabStrip tabs={tabs} value={tab} onChange={onChange} />
+			<Row grow gap="none" style={styles.columns}>
+				{tab !== "thread" && (
+					<Stack gap="none" style={[styles.main, isDesk && styles.besideThread]}>
+						{tab === "info" && (
+							<InfoTab
+								card={card}
+								entry={entry}
+								files={files?.items}
+								lastComment={!isDesk && thread?.items[0]}
+							/>
+						)}
+						{tab === "files" && <FilesTab card={card} />}
+						{tab === "time" && <TimeTab card={card} />}
+					</Stack>
+				)}
+				{(tab === "thread" || isDesk) && (
+					<Stack gap="none" role="region" aria-label={t("Thread")} style={styles.thread}>
+						<ThreadTab card={card} />
+					</Stack>
+				)}
+			</Row>
+			{!card.board.archived && <FileDrop card={card} />}
+		</>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	columns: { alignItems: "stretch" },
+	main: { flex: 6 },
+	thread: { flex: 5 },
+	besideThread: { borderRightWidth: 1, borderColor: colors.line },
+}));

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { UNDO_WINDOW } from "../../../rules/limits.js";
@@ -17,14 +18,15 @@ export const showMoveProblem = (error) =>
 			: error,
 	);
 
-/** Gives `move(card, stageId)`, which says where the card went and to whom. A null stage is done. */
+/** Gives `move(card, stageId, reason)`, which says where the card went and to whom. A null stage is done. */
 export function useMove(board) {
 	const { t } = useTranslation();
 	const { nameOf } = useWorkshop();
 
 	return useCallback(
-		async (card, stageId) => {
-			const move = await moveCard(card, stageId);
+		async (card, stageId, reason) => {
+			const move = await moveCard(card, stageId, reason);
+
 			const details = {
 				number: card.number,
 				stage: stageName(board, stageId),
@@ -46,6 +48,17 @@ export function useMove(board) {
 		},
 		[board, nameOf, t],
 	);
+}
+
+/** The same on an order's own screen, which closes once the order has left the user's sight. */
+export function useMoveAndFollow(board) {
+	const navigation = useNavigation();
+	const move = useMove(board);
+
+	return async (card, stageId, reason) => {
+		const result = await move(card, stageId, reason);
+		if (!result.card) navigation.goBack();
+	};
 }
 
 export const useUndo = () => useAction(undoMove, showMoveProblem);
