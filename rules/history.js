@@ -23,6 +23,29 @@ export function stageRecords(history, stages) {
 	return records;
 }
 
+/**
+ * Where a closed order's time went, in elapsed milliseconds: `inStages` by stage id, summed over its
+ * visits, and `onHold`, which is part of that. `sentBackTo` has the stages where work was redone.
+ */
+export function timeSpent(history) {
+	const spent = { inStages: {}, onHold: 0, sentBackTo: [] };
+	const state = { stageId: null, isHeld: false, since: 0 };
+
+	for (const { kind, at, details } of withoutUndone([...history].reverse())) {
+		const elapsed = toMillis(at) - state.since;
+		if (state.stageId) {
+			spent.inStages[state.stageId] = (spent.inStages[state.stageId] ?? 0) + elapsed;
+			if (state.isHeld) spent.onHold += elapsed;
+		}
+
+		state.since = toMillis(at);
+		if (kind === "hold") state.isHeld = details.to !== null;
+		if (MOVE_KINDS.includes(kind)) state.stageId = details.to_stage_id;
+		if (details.backwards) spent.sentBackTo.push(details.to_stage_id);
+	}
+	return spent;
+}
+
 /** An undo takes back the move before it, whatever else happened between the two. */
 export function withoutUndone(events) {
 	const standing = [];
