@@ -15,7 +15,7 @@ atBothSizes(
 		const user = await openAt(owner, `cards/${card.id}`);
 		async function pressTwice(name) {
 			const button = user.page.getByRole("button", { name });
-			await button.waitFor();
+			await button.scrollIntoViewIfNeeded();
 			await setTimeout(500);
 			const { x, y, width, height } = await button.boundingBox();
 			const place = [x + width / 2, y + height / 2];

@@ -13,7 +13,5 @@ export const cardService = {
 	liftHold: (id) => http.delete(`/cards/${id}/hold`),
 	changeMany: (workshopId, input) => http.post(`/workshops/${workshopId}/bulk-changes`, input),
 	history: (id) => http.get(`/cards/${id}/history`),
-	findByCode: (token) => http.get(`/qr/${encodeURIComponent(token)}`),
-	findByNumber: (workshopId, number) => http.get(`/workshops/${workshopId}/numbered`, { number }),
 	stillVisible: (ids) => http.post("/me/visible-cards", { ids }),
 };

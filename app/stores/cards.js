@@ -67,6 +67,8 @@ function applySaved(card) {
 	return card;
 }
 
+export const refetchHistory = ({ card_id: id }) => histories.invalidate(id);
+
 export function applySummary({ card_id: id, card: summary }) {
 	if (summary) histories.invalidate(id);
 

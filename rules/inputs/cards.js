@@ -74,15 +74,3 @@ export const bulkChangeInput = z.object({
 		.max(LIMITS.cardsAtOnce)
 		.superRefine(distinct("id", "duplicate_entry")),
 });
-
-export const messageBody = z.object({ body: requiredText(LIMITS.message) });
-
-export const messageInput = messageBody.extend({ id, created_at: instant.optional() });
-
-export const timeCorrectionInput = z.object({ minutes: z.int().min(1).max(LIMITS.entryMinutes) });
-
-export const timeLogInput = timeCorrectionInput.extend({
-	id,
-	stage_id: id,
-	ended_at: instant.optional(),
-});

@@ -1,15 +1,14 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { before, test } from "node:test";
-import { useServer } from "./support/server.js";
+import { after, before, test } from "node:test";
+import { startTestServer } from "./support/server.js";
 import { openShop } from "./support/shop.js";
-
-const server = useServer();
 
 // In Berlin the clocks go forward in the night to Sunday, 28 March 2027.
 const berlin = (day, time) => `2027-03-${day}T${time}:00${day > 27 ? "+02:00" : "+01:00"}`;
 const RANGE = "from=2027-03-26&to=2027-03-29";
 
+let server;
 let shop;
 let an;
 
@@ -24,6 +23,7 @@ let an;
  * Order 4 is finished at 00:00 on Tuesday, 5 is cancelled, and 6 is still open.
  */
 before(async () => {
+	server = await startTestServer();
 	server.setTime(berlin(26, "08:00"));
 	shop = await openShop(server);
 	an = await shop.hire("An", { stages: shop.board.stages });
@@ -59,6 +59,8 @@ before(async () => {
 		await act();
 	}
 });
+
+after(() => server.close());
 
 const report = (range = RANGE) => shop.owner.call(`GET ${shop.path}/report?${range}`);
 

@@ -31,20 +31,23 @@ export default function Standing({ card, isLive }) {
 	const isOpen = card.status === "open";
 
 	return (
-		<Panel testID="standing" gap="xs" style={[styles.panel, styles[state]]}>
+		<Panel testID="standing" gap="none" style={[styles.panel, styles[state]]}>
 			<Row wrap>
 				<Text bold size="heading" style={styles.stage}>
 					{stageName(card.board, card.stage_id)}
-					{isOpen && card.skipped_stage_ids ? (
-						<Text size="small" tone="muted">
-							{"  "}
-							{t("step {{step}} of {{steps}}", { step, steps: route.length })}
-						</Text>
-					) : null}
 				</Text>
 				{isOpen && card.rush ? <Pill look="brand" icon="flash" label={t("Rush")} /> : null}
 				{dueAt ? <DeadlinePill dueAt={dueAt} /> : <StatusPill card={card} board={card.board} />}
 			</Row>
+			{isOpen && (
+				<Row wrap gap="none" style={styles.progress}>
+					<Text size="small" tone="muted">
+						{/* A board's list does not know the route. */}
+						{card.skipped_stage_ids ? t("Step {{step}} of {{steps}}", { step, steps: route.length }) : " "}
+					</Text>
+					<PromiseWords card={card} />
+				</Row>
+			)}
 			{isOpen && <Holder card={card} isLive={isLive} />}
 			{!card.board.archived && <Undo move={card.moves?.at(-1)} />}
 		</Panel>
@@ -53,25 +56,25 @@ export default function Standing({ card, isLive }) {
 
 function Holder({ card, isLive }) {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const name = useWorkshop().nameOf(card.holder_id);
 	const people = usePeopleOptions(t("Nobody"));
 	const sheet = useOrderSheet(card);
 	const [changeHolder, isBusy] = useChangeHolder();
 
 	return (
-		<Row>
-			{name ? <Avatar name={name} size="small" /> : null}
-			<Text grow tone={name ? "text" : "muted"}>{name ?? t("Nobody holds it")}</Text>
-			<PromiseWords card={card} />
-			{isLive && (
-				<Button
-					kind="quiet"
-					label={t("Change")}
-					name={t("Change holder")}
-					isBusy={isBusy}
-					onPress={() => sheet.open("holder")}
-				/>
-			)}
+		<Row style={styles.holder}>
+				{name ? <Avatar name={name} size="small" /> : null}
+				<Text grow>{name ?? t("Nobody holds it")}</Text>
+				{isLive && (
+					<Button
+						kind="quiet"
+						label={t("Change")}
+						name={t("Change holder")}
+						isBusy={isBusy}
+						onPress={() => sheet.open("holder")}
+					/>
+				)}
 
 			{sheet.name === "holder" && (
 				<OptionSheet
@@ -102,9 +105,11 @@ function Undo({ move }) {
 	);
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, touch }) => ({
+	progress: { justifyContent: "space-between", columnGap: SPACE.md },
+	holder: { minHeight: touch.other, marginBottom: -SPACE.sm, marginRight: -SPACE.md },
 	panel: { borderTopWidth: 5, paddingVertical: SPACE.sm },
-	stage: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.xs },
+	stage: { flexGrow: 1, flexShrink: 1 },
 	soon: { borderColor: colors.soonStrip, backgroundColor: colors.soonTint },
 	late: { borderColor: colors.lateStrip, backgroundColor: colors.lateTint },
 }));

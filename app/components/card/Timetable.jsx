@@ -8,7 +8,8 @@ import Icon from "../ui/Icon";
 import { Panel, Row, Stack } from "../ui/Layout";
 import Pill from "../ui/Pill";
 import Text from "../ui/Text";
-import StageActions from "./StageActions";
+import OtherMoves from "./OtherMoves";
+import PaceActions from "./PaceActions";
 import StageLine from "./StageLine";
 
 export default function Timetable({ card, history, isLive }) {
@@ -18,7 +19,12 @@ export default function Timetable({ card, history, isLive }) {
 		<Panel title={t("Stages")}>
 			<StageLine card={card} history={history} isLive={isLive} />
 			{card.promised_at ? <PromiseLine card={card} /> : null}
-			{isLive && <StageActions card={card} />}
+			{isLive && (
+<Stack gap="sm">
+<PaceActions card={card} />
+{card.board.stages.length > 1 && <OtherMoves card={card} />}
+</Stack>
+)}
 		</Panel>
 	);
 }

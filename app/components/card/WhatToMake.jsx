@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { drawingsOf } from "../../../rules/files.js";
 import { SPACE } from "../../constants/Theme";
 import { formatFieldValue } from "../../locales/format";
 import Drawings from "../files/Drawings";
@@ -14,7 +15,7 @@ const MOST_DRAWINGS = 4;
 export default function WhatToMake({ card, files = [] }) {
 	const { t } = useTranslation();
 	const fields = card.board.fields.filter(({ id, type }) => type !== "file" && id in card.values);
-	const drawings = files.filter((file) => !file.comment_id).slice(0, MOST_DRAWINGS);
+	const drawings = drawingsOf(card, files).slice(0, MOST_DRAWINGS);
 	if (!card.description && fields.length === 0 && drawings.length === 0) return null;
 
 	return (

@@ -61,6 +61,17 @@ export function useMoveAndFollow(board) {
 	};
 }
 
+/** Gives `(card, stageId)` to say who would get it there, which only the card in full knows. */
+export function useReceiverWords() {
+	const { t } = useTranslation();
+	const { nameOf } = useWorkshop();
+
+	return ({ holders_on_entry: holders }, stageId) => {
+		const name = nameOf(holders?.[stageId]);
+		return holders && (name ? t("to {{name}}", { name }) : t("with no holder yet"));
+	};
+}
+
 export const useUndo = () => useAction(undoMove, showMoveProblem);
 
 export function useCanUndo(move) {

@@ -90,11 +90,11 @@ function Charts(props) {
 			<SideBySide minWidth={380}>
 				<>
 					<PromisesByWeek {...props} />
-					<HoursByPerson {...props} />
+					<Rework {...props} />
 				</>
 				<>
 					<TimeInStages {...props} />
-					<Rework {...props} />
+					<HoursByPerson {...props} />
 				</>
 			</SideBySide>
 		</>

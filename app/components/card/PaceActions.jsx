@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { remainingRoute } from "../../../rules/planning.js";
-import { previousStage } from "../../../rules/stages.js";
 import { useOrderSheet } from "../../hooks/card/useAsSeen";
 import { useSetRush } from "../../hooks/card/useCardActions";
 import { holdCard } from "../../stores/cards";
@@ -8,41 +7,30 @@ import PostponeSheet from "../deadlines/PostponeSheet";
 import Button from "../ui/Button";
 import { Row } from "../ui/Layout";
 import HoldSheet from "./HoldSheet";
-import MoveBackSheet from "./MoveBackSheet";
 import SteadyButton from "./SteadyButton";
 
-/** For when an order does not go to plan. */
-export default function StageActions({ card }) {
+/** Hold, Rush and Postpone. */
+export default function PaceActions({ card }) {
 	const { t } = useTranslation();
 	const sheet = useOrderSheet(card);
 	const [setRush, isBusy] = useSetRush();
 
-	const { stages } = card.board;
-	const previous = previousStage(stages, card);
-	const hasDeadline = remainingRoute(stages, card.stage_id, card.skipped_stage_ids).some(({ id }) =>
+	const ahead = remainingRoute(card.board.stages, card.stage_id, card.skipped_stage_ids);
+	const hasDeadline = ahead.some(({ id }) =>
 		card.schedule.some((step) => step.stage_id === id && step.due_at),
 	);
 
 	return (
 		<Row wrap>
-			<Button grow icon="hand-left-outline" label={t("Hold")} onPress={() => sheet.open("hold")} />
+			<Button grow label={t("Hold")} onPress={() => sheet.open("hold")} />
 			<SteadyButton
 				grow
-				icon="flash-outline"
 				label={card.rush ? t("End the rush") : t("Rush")}
 				isBusy={isBusy}
 				onPress={() => setRush(card, !card.rush)}
 			/>
 			{hasDeadline && (
-				<Button grow icon="time-outline" label={t("Postpone")} onPress={() => sheet.open("postpone")} />
-			)}
-			{previous && (
-				<Button
-					grow
-					icon="arrow-undo-outline"
-					label={t("Move back to {{stage}}", { stage: previous.name })}
-					onPress={() => sheet.open("back", { stageId: previous.id })}
-				/>
+				<Button grow label={t("Postpone")} onPress={() => sheet.open("postpone")} />
 			)}
 
 			{sheet.name === "hold" && (
@@ -53,9 +41,6 @@ export default function StageActions({ card }) {
 				/>
 			)}
 			{sheet.name === "postpone" && <PostponeSheet card={sheet.seen} onClose={sheet.close} />}
-			{sheet.name === "back" && (
-				<MoveBackSheet card={sheet.seen} stageId={sheet.stageId} onClose={sheet.close} />
-			)}
 		</Row>
 	);
 }
