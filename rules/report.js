@@ -25,7 +25,8 @@ export const GROUPS = {
 	missed: { has: (order) => order.lateBy > 0, span: (order) => order.lateBy },
 	held: { has: (order) => order.onHold > 0, span: (order) => order.onHold },
 	reworked: {
-		has: ({ sentBackTo }, stageId) => (stageId ? sentBackTo.includes(stageId) : sentBackTo.length > 0),
+		has: ({ sentBackTo }, stageId) =>
+			stageId ? sentBackTo.includes(stageId) : sentBackTo.length > 0,
 	},
 	stage: {
 		has: (order, stageId) => stageId in order.inStages,

@@ -16,4 +16,9 @@ export function previousStage(stages, card) {
 }
 
 export const isBackwards = (stages, fromId, toId) =>
-	stages.slice(0, stages.findIndex(({ id }) => id === fromId)).some(({ id }) => id === toId);
+	stages
+		.slice(
+			0,
+			stages.findIndex(({ id }) => id === fromId),
+		)
+		.some(({ id }) => id === toId);

@@ -32,6 +32,10 @@ export const createCard = (boardId, input) => cardService.create(boardId, input)
 export const changeCard = (card, change) =>
 	save(card, cardService.change(card.id, { version: card.version, ...change }));
 
+/** For what a summary holds, which is on screen as soon as it is heard of. */
+export const changeSummary = (card, change) =>
+	changeCard(card, { version: card.heardVersion ?? card.version, ...change });
+
 /** `steps` are `{ stage_id, from, to }`, with `from` as the user saw it. */
 export const postponeCard = (card, steps) => save(card, cardService.postpone(card.id, steps));
 
@@ -79,7 +83,9 @@ export function applySummary({ card_id: id, card: summary }) {
 	// The stage and holder show at once. The version waits for the rest, or a form opened meanwhile
 	// could save over changes that it has not seen.
 	cards.update(id, (card) =>
-		isKnown(card) ? card : { ...card, ...summary, version: card.version },
+		isKnown(card)
+			? card
+			: { ...card, ...summary, version: card.version, heardVersion: summary.version },
 	);
 	cards.invalidate(id);
 }

@@ -4,7 +4,9 @@ import { createServerCache } from "./server-cache";
 
 export const reportKey = (workshopId, query) => JSON.stringify([workshopId, query]);
 
-export const reports = createServerCache({ fetch: (key) => reportService.read(...JSON.parse(key)) });
+export const reports = createServerCache({
+	fetch: (key) => reportService.read(...JSON.parse(key)),
+});
 
 export const reportOrders = createPagedCache({
 	fetchPage: (key, cursor) => reportService.orders(...JSON.parse(key), cursor),

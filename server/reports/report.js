@@ -47,7 +47,10 @@ export async function listReportOrders(db, workshopId, { group, of, cursor, ...d
 	return {
 		items: shown
 			.filter(({ id }) => id in summaries)
-			.map(({ id, span }) => ({ ...summaries[id], hours: span === undefined ? null : span / HOUR })),
+			.map(({ id, span }) => ({
+				...summaries[id],
+				hours: span === undefined ? null : span / HOUR,
+			})),
 		next: found.length > cursor + PAGE_SIZE ? String(cursor + PAGE_SIZE) : null,
 	};
 }

@@ -31,9 +31,18 @@ before(async () => {
 
 	const one = await addCard({ promised_at: "2027-03-26" });
 	const two = await addCard({ promised_at: "2027-03-29" });
-	const [three, four, five, six] = [await addCard(), await addCard(), await addCard(), await addCard()];
+	const [three, four, five, six] = [
+		await addCard(),
+		await addCard(),
+		await addCard(),
+		await addCard(),
+	];
 	const log = (person, card, minutes) =>
-		person.call(`POST /cards/${card.id}/time-logs`, { id: randomUUID(), stage_id: cut.id, minutes });
+		person.call(`POST /cards/${card.id}/time-logs`, {
+			id: randomUUID(),
+			stage_id: cut.id,
+			minutes,
+		});
 	let slip;
 
 	for (const [day, time, act] of [
@@ -96,7 +105,8 @@ test("hours are those of the entries that ended in the range, on any order", asy
 });
 
 test("a range ends at the workshop's midnight, and an empty one has no medians", async () => {
-	const finishedOn = async (day) => (await report(`from=2027-03-${day}&to=2027-03-${day}`)).finished;
+	const finishedOn = async (day) =>
+		(await report(`from=2027-03-${day}&to=2027-03-${day}`)).finished;
 	assert.deepEqual(await Promise.all([26, 27, 28, 29, 30].map(finishedOn)), [2, 0, 0, 1, 1]);
 
 	const { weeks, stages } = await report("from=2027-03-27&to=2027-03-28");
@@ -106,7 +116,9 @@ test("a range ends at the workshop's midnight, and an empty one has no medians",
 test("each number opens its orders, longest first where it is a time", async () => {
 	const behind = async (query) =>
 		(await shop.owner.list(`${shop.path}/report/orders?${RANGE}&group=${query}`))
-			.map(({ number, hours }) => (hours === null ? `#${number}` : `#${number} ${hours.toFixed(1)}`))
+			.map(({ number, hours }) =>
+				hours === null ? `#${number}` : `#${number} ${hours.toFixed(1)}`,
+			)
 			.join(", ");
 
 	for (const [query, orders] of [

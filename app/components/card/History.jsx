@@ -23,7 +23,9 @@ export default function History({ board, history }) {
 					isQuiet
 					key={history.length - index}
 					title={describeEvent(event, { t, board, zone, nameOf }) ?? t("Changed")}
-					detail={[nameOf(event.by_user_id), formatInstant(event.at, zone)].filter(Boolean).join(" · ")}
+					detail={[nameOf(event.by_user_id), formatInstant(event.at, zone)]
+						.filter(Boolean)
+						.join(" · ")}
 				/>
 			))}
 			{shown.length < history.length && (

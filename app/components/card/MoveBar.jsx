@@ -2,7 +2,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { stageName } from "../../../rules/stages.js";
 import { SPACE } from "../../constants/Theme";
-import { showMoveProblem, useMoveAndFollow, useReceiverWords } from "../../hooks/card/useMoveActions";
+import {
+	showMoveProblem,
+	useMoveAndFollow,
+	useReceiverWords,
+} from "../../hooks/card/useMoveActions";
 import { useAction } from "../../hooks/common/useAction";
 import StartButton from "../time/StartButton";
 import { Row } from "../ui/Layout";

@@ -1,7 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { isBackwards, previousStage } from "../../../rules/stages.js";
 import { useOrderSheet } from "../../hooks/card/useAsSeen";
-import { showMoveProblem, useMoveAndFollow, useReceiverWords } from "../../hooks/card/useMoveActions";
+import {
+	showMoveProblem,
+	useMoveAndFollow,
+	useReceiverWords,
+} from "../../hooks/card/useMoveActions";
 import { useAction } from "../../hooks/common/useAction";
 import Button from "../ui/Button";
 import { Row } from "../ui/Layout";
@@ -25,7 +29,8 @@ export default function OtherMoves({ card }) {
 	];
 
 	function pick(seen, stageId) {
-		if (isBackwards(seen.board.stages, seen.stage_id, stageId)) sheet.open("back", { seen, stageId });
+		if (isBackwards(seen.board.stages, seen.stage_id, stageId))
+			sheet.open("back", { seen, stageId });
 		else move(seen, stageId);
 	}
 

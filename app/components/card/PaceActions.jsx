@@ -29,9 +29,7 @@ export default function PaceActions({ card }) {
 				isBusy={isBusy}
 				onPress={() => setRush(card, !card.rush)}
 			/>
-			{hasDeadline && (
-				<Button grow label={t("Postpone")} onPress={() => sheet.open("postpone")} />
-			)}
+			{hasDeadline && <Button grow label={t("Postpone")} onPress={() => sheet.open("postpone")} />}
 
 			{sheet.name === "hold" && (
 				<HoldSheet

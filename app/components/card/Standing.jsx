@@ -43,7 +43,9 @@ export default function Standing({ card, isLive }) {
 				<Row wrap gap="none" style={styles.progress}>
 					<Text size="small" tone="muted">
 						{/* A board's list does not know the route. */}
-						{card.skipped_stage_ids ? t("Step {{step}} of {{steps}}", { step, steps: route.length }) : " "}
+						{card.skipped_stage_ids
+							? t("Step {{step}} of {{steps}}", { step, steps: route.length })
+							: " "}
 					</Text>
 					<PromiseWords card={card} />
 				</Row>
@@ -64,17 +66,17 @@ function Holder({ card, isLive }) {
 
 	return (
 		<Row style={styles.holder}>
-				{name ? <Avatar name={name} size="small" /> : null}
-				<Text grow>{name ?? t("Nobody holds it")}</Text>
-				{isLive && (
-					<Button
-						kind="quiet"
-						label={t("Change")}
-						name={t("Change holder")}
-						isBusy={isBusy}
-						onPress={() => sheet.open("holder")}
-					/>
-				)}
+			{name ? <Avatar name={name} size="small" /> : null}
+			<Text grow>{name ?? t("Nobody holds it")}</Text>
+			{isLive && (
+				<Button
+					kind="quiet"
+					label={t("Change")}
+					name={t("Change holder")}
+					isBusy={isBusy}
+					onPress={() => sheet.open("holder")}
+				/>
+			)}
 
 			{sheet.name === "holder" && (
 				<OptionSheet

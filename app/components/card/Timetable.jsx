@@ -20,11 +20,11 @@ export default function Timetable({ card, history, isLive }) {
 			<StageLine card={card} history={history} isLive={isLive} />
 			{card.promised_at ? <PromiseLine card={card} /> : null}
 			{isLive && (
-<Stack gap="sm">
-<PaceActions card={card} />
-{card.board.stages.length > 1 && <OtherMoves card={card} />}
-</Stack>
-)}
+				<Stack gap="sm">
+					<PaceActions card={card} />
+					{card.board.stages.length > 1 && <OtherMoves card={card} />}
+				</Stack>
+			)}
 		</Panel>
 	);
 }

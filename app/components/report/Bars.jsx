@@ -23,7 +23,11 @@ export default function Bars({ bars, scale = Math.max(...bars.map(({ value }) =>
 						<Text bold>{words}</Text>
 					</Row>
 					<View
-						style={[styles.bar, isMuted && styles.muted, { width: `${(100 * value) / (scale || 1)}%` }]}
+						style={[
+							styles.bar,
+							isMuted && styles.muted,
+							{ width: `${(100 * value) / (scale || 1)}%` },
+						]}
 					/>
 				</Touchable>
 			))}

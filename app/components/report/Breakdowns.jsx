@@ -12,11 +12,16 @@ export function TimeInStages({ report, onOpen }) {
 	const scale = Math.max(report.median_held_hours, ...visited.map((stage) => stage.median_hours));
 
 	function barOf(stage, stages) {
-		const isSlowest = stages.every((other) => other === stage || other.median_hours < stage.median_hours);
+		const isSlowest = stages.every(
+			(other) => other === stage || other.median_hours < stage.median_hours,
+		);
 
 		return {
 			key: stage.stage_id,
-			label: isSlowest && stages.length > 1 ? t("{{stage}} (slowest)", { stage: stage.name }) : stage.name,
+			label:
+				isSlowest && stages.length > 1
+					? t("{{stage}} (slowest)", { stage: stage.name })
+					: stage.name,
 			value: stage.median_hours,
 			words: formatElapsed(stage.median_hours),
 			isMuted: !isSlowest,
@@ -59,7 +64,11 @@ export function Rework({ report, onOpen }) {
 	return (
 		<Panel title={t("Orders sent back, by the stage they went to")}>
 			{redone.length === 0 && <Text tone="muted">{t("No order was sent back.")}</Text>}
-			<ByBoard stages={redone} barOf={barOf} scale={Math.max(...redone.map((stage) => stage.reworked))} />
+			<ByBoard
+				stages={redone}
+				barOf={barOf}
+				scale={Math.max(...redone.map((stage) => stage.reworked))}
+			/>
 		</Panel>
 	);
 }

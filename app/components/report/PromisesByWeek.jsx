@@ -60,7 +60,11 @@ function Week({ week: { monday, promised, on_time: kept }, most, onPress }) {
 
 	return (
 		<Touchable
-			label={t("Week of {{day}}: {{kept}} of {{promised}} kept", { day: formatDay(monday), kept, promised })}
+			label={t("Week of {{day}}: {{kept}} of {{promised}} kept", {
+				day: formatDay(monday),
+				kept,
+				promised,
+			})}
 			style={styles.week}
 			onPress={onPress}
 		>

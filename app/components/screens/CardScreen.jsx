@@ -52,7 +52,9 @@ export default function CardScreen({ navigation, route }) {
 			isFullWidth={isDesk}
 			entry={entry}
 			title={card ? `#${card.number} ${card.title}` : t("Order")}
-			subtitle={card && [card.reference, card.customer, card.board.name].filter(Boolean).join(" · ")}
+			subtitle={
+				card && [card.reference, card.customer, card.board.name].filter(Boolean).join(" · ")
+			}
 			actions={actions}
 		>
 			{card ? (

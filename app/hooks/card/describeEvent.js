@@ -16,7 +16,9 @@ export function describeEvent({ kind, details }, { t, board, zone, nameOf }) {
 		stage: stage(details.stage_id),
 	});
 	const withHolder = (words) =>
-		details.holder_id ? `${words}, ${t("to {{name}}", { name: person(details.holder_id) })}` : words;
+		details.holder_id
+			? `${words}, ${t("to {{name}}", { name: person(details.holder_id) })}`
+			: words;
 
 	function move() {
 		if (!details.to_stage_id) return t("Done after {{from}}", stages);
@@ -48,7 +50,9 @@ export function describeEvent({ kind, details }, { t, board, zone, nameOf }) {
 				? t("Promise: {{from}} → {{to}}", change(time))
 				: t("Promised for {{to}}", change(time)),
 		hold: () =>
-			details.to ? t("On hold: {{reason}}", { reason: holdWords(t, details.to) }) : t("Hold lifted"),
+			details.to
+				? t("On hold: {{reason}}", { reason: holdWords(t, details.to) })
+				: t("Hold lifted"),
 		rush: () => (details.to ? t("Marked as a rush") : t("No longer a rush")),
 		removal: () => removals()[details.what],
 	}[kind]?.();

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { changeCard, liftHold } from "../../stores/cards";
+import { changeSummary, liftHold } from "../../stores/cards";
 import { cancelCard, reopenCard } from "../../stores/useMoves";
 import { confirm } from "../../stores/useOverlays";
 import { useAction } from "../common/useAction";
@@ -12,12 +12,12 @@ export function useChangeHolder() {
 	const navigation = useNavigation();
 
 	return useAction(async (card, holderId) => {
-		const saved = await changeCard(card, { holder_id: holderId });
+		const saved = await changeSummary(card, { holder_id: holderId });
 		if (saved.hidden) navigation.goBack();
 	});
 }
 
-export const useSetRush = () => useAction((card, rush) => changeCard(card, { rush }));
+export const useSetRush = () => useAction((card, rush) => changeSummary(card, { rush }));
 
 export const useLiftHold = () => useAction(liftHold);
 

@@ -31,7 +31,9 @@ export default function ReportOrdersScreen({ route }) {
 			if (group === "person") return formatHours(hours);
 
 			const span = formatElapsed(hours);
-			return ["missed", "promised"].includes(group) ? t("{{span}} after the promise", { span }) : span;
+			return ["missed", "promised"].includes(group)
+				? t("{{span}} after the promise", { span })
+				: span;
 		},
 		[group, t],
 	);
@@ -44,7 +46,9 @@ export default function ReportOrdersScreen({ route }) {
 						<OrderList
 							items={items}
 							remarkOf={remarkOf}
-							empty={<EmptyState icon="file-tray-outline" title={t("No such orders on these days")} />}
+							empty={
+								<EmptyState icon="file-tray-outline" title={t("No such orders on these days")} />
+							}
 							onMore={entry.loadMore}
 						/>
 					)}

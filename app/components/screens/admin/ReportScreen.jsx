@@ -19,7 +19,8 @@ export default function ReportScreen({ navigation }) {
 	const { days } = range;
 	const entry = useReport(days);
 
-	const openOrders = (group, more) => navigation.navigate("ReportOrders", { ...days, group, ...more });
+	const openOrders = (group, more) =>
+		navigation.navigate("ReportOrders", { ...days, group, ...more });
 
 	return (
 		<Screen
@@ -43,7 +44,8 @@ export default function ReportScreen({ navigation }) {
 function RangeChoice({ days, usual, setDays, setFrom, setTo }) {
 	const { t } = useTranslation();
 	const [wantsOther, setWantsOther] = useState(false);
-	const chosen = !wantsOther && usual.find((one) => one.days.from === days.from && one.days.to === days.to);
+	const chosen =
+		!wantsOther && usual.find((one) => one.days.from === days.from && one.days.to === days.to);
 
 	function choose(one) {
 		setWantsOther(false);
@@ -54,9 +56,20 @@ function RangeChoice({ days, usual, setDays, setFrom, setTo }) {
 		<>
 			<Row wrap role="radiogroup" aria-label={t("Days")}>
 				{usual.map((one) => (
-					<Chip key={one.label} role="radio" label={one.label} isOn={one === chosen} onPress={() => choose(one)} />
+					<Chip
+						key={one.label}
+						role="radio"
+						label={one.label}
+						isOn={one === chosen}
+						onPress={() => choose(one)}
+					/>
 				))}
-				<Chip role="radio" label={t("Other days")} isOn={!chosen} onPress={() => setWantsOther(true)} />
+				<Chip
+					role="radio"
+					label={t("Other days")}
+					isOn={!chosen}
+					onPress={() => setWantsOther(true)}
+				/>
 			</Row>
 			{!chosen && (
 				<SideBySide minWidth={150}>
