@@ -1,4 +1,5 @@
 import { OperatorError } from "./errors.js";
+import { listensEverywhere, originOf, outsideOrigin } from "./http/addresses.js";
 import { buildApp } from "./http/app.js";
 import { startJobs } from "./jobs.js";
 import { acceptConnections } from "./live/connections.js";
@@ -27,9 +28,10 @@ export async function startServer(settings, options) {
 	const jobs = startJobs(services);
 	const stopCommands = services.database.embedded ? await acceptCommands(services) : undefined;
 
-	const host = ["0.0.0.0", "::"].includes(settings.HOST) ? "127.0.0.1" : settings.HOST;
+	const { port } = app.server.address();
 	return {
-		url: `http://${host.includes(":") ? `[${host}]` : host}:${app.server.address().port}`,
+		url: originOf(listensEverywhere(settings.HOST) ? "127.0.0.1" : settings.HOST, port),
+		outsideUrl: outsideOrigin(settings, port),
 		app,
 		services,
 		jobs,

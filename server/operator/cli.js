@@ -3,6 +3,7 @@ import os from "node:os";
 import path from "node:path";
 import { InvalidArgumentError, program } from "commander";
 import { FolderInUse, OperatorError, Refusal } from "../errors.js";
+import { listensEverywhere } from "../http/addresses.js";
 import { VERSION } from "../http/openapi.js";
 import { startServer } from "../server.js";
 import { openServices } from "../services.js";
@@ -106,9 +107,20 @@ async function serve(settings, afterClosing) {
 	return server;
 }
 
-function announce({ url, services: { settings } }) {
-	console.log(`Workshop Tracker is running at ${url}`);
-	console.log(`Data folder: ${settings.DATA_DIR}`);
+async function announce({ url, outsideUrl, services: { settings } }) {
+	const lines = [`Workshop Tracker is running at ${url}`, `Data folder: ${settings.DATA_DIR}`];
+
+	if (outsideUrl) {
+		const { default: qrCode } = await import("qrcode");
+		// A log has no colours to keep the code dark on light.
+		const drawing = process.stdout.isTTY ? { type: "terminal", small: true } : { type: "utf8" };
+		lines.push(`On a phone, open ${outsideUrl} or scan this:`);
+		lines.push(await qrCode.toString(`${outsideUrl}/app/`, drawing));
+	} else if (!listensEverywhere(settings.HOST)) {
+		lines.push("Only this computer can open it. HOST=0.0.0.0 lets phones on its network in.");
+	}
+
+	console.log(lines.join("\n"));
 }
 
 async function serveDemo() {
@@ -120,7 +132,7 @@ async function serveDemo() {
 	const { seedDemo } = await import("../demo/seed.js");
 	try {
 		const signIns = await seedDemo(settings);
-		announce(await serve(settings, discard));
+		await announce(await serve(settings, discard));
 		console.log(
 			`\nAn invented workshop, deleted when you stop the server. Sign in as:\n${signIns}`,
 		);

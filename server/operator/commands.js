@@ -2,6 +2,7 @@ import { issueToken } from "../accounts/sessions.js";
 import { disableTwoFactor } from "../accounts/two-factor.js";
 import { sql } from "../database/sql.js";
 import { OperatorError } from "../errors.js";
+import { originOf, outsideOrigin } from "../http/addresses.js";
 import { randomToken } from "../tokens.js";
 import { backup, deleteWorkshop, restore } from "./backup-commands.js";
 import { findWorkshop, listWorkshops } from "./workshops.js";
@@ -24,7 +25,7 @@ export const COMMANDS = {
 		if (!userId) throw new OperatorError(`No account has the address ${address}.`);
 		if (lostPhone) await disableTwoFactor(database.asUser(userId));
 		const token = await issueToken(database.asUser(userId), "reset");
-		const origin = settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`;
+		const origin = outsideOrigin(settings, settings.PORT) ?? originOf("127.0.0.1", settings.PORT);
 		return `This link works once, for 24 hours:\n${origin}/app/reset/${token}`;
 	},
 
