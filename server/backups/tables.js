@@ -20,7 +20,7 @@ const inPages = (name, where) => ({
 });
 
 /**
- * What a backup holds of workshop $1, in the order in which it is restored.
+ * What a backup holds of workshop $1, in the order in which it is restored. In `where`, the table is `t`.
  *
  * - `shared`: the rows may be on the server already, for another workshop.
  * - `derived`: columns that are worked out again.
@@ -58,6 +58,12 @@ export const TABLES = [
 	ofCards("attachments"),
 	ofCards("removals"),
 	{ name: "imports", where: OF_BOARDS },
+	ofCards("approvals"),
+	{
+		name: "customer_links",
+		where: `${OF_WORKSHOP} and (select true from cards where id = t.card_id)`,
+		keepsPresent: true,
+	},
 	{ name: "direct_threads", where: OF_WORKSHOP },
 	inPages("direct_messages", `thread_id = any (array(${THREADS}))`),
 	inPages("notices", `${OF_WORKSHOP} and user_id = any (array${PEOPLE})`),

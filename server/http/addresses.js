@@ -15,7 +15,9 @@ export function isPublicOrigin(origin) {
 	if (!URL.canParse(origin)) return false;
 
 	const host = new URL(origin).hostname.replace(/^\[|\]$/g, "");
-	return ipaddr.isValid(host) ? ipaddr.process(host).range() === "unicast" : !PRIVATE_NAME.test(host);
+	return ipaddr.isValid(host)
+		? ipaddr.process(host).range() === "unicast"
+		: !PRIVATE_NAME.test(host);
 }
 
 /**

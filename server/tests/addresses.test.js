@@ -32,10 +32,12 @@ test("the network address is the one that a phone on the Wi-Fi reaches", (t) => 
 });
 
 test("only a public address opens for a customer", () => {
-	const hosts = "127.0.0.1 localhost 192.168.1.20 10.1.1.1 172.20.0.1 100.64.0.1 [::1] [fd00::1] office shop.local";
+	const hosts =
+		"127.0.0.1 localhost 192.168.1.20 10.1.1.1 172.20.0.1 100.64.0.1 [::1] [fd00::1] office shop.local";
 	for (const host of hosts.split(" ")) assert.ok(!isPublicOrigin(`http://${host}:3000`), host);
 
-	for (const host of ["orders.example.com", "172.32.0.1"]) assert.ok(isPublicOrigin(`https://${host}`));
+	for (const host of ["orders.example.com", "172.32.0.1"])
+		assert.ok(isPublicOrigin(`https://${host}`));
 });
 
 test("links made at a loopback address use the network's, once the server listens there", async (t) => {

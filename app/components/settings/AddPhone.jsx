@@ -27,7 +27,9 @@ function Instructions() {
 	if (isOnThisComputer(address)) {
 		return (
 			<Text selectable>
-				{t("To let phones in, connect the server's computer to the shop's network and start it with HOST=0.0.0.0.")}
+				{t(
+					"To let phones in, connect the server's computer to the shop's network and start it with HOST=0.0.0.0.",
+				)}
 			</Text>
 		);
 	}

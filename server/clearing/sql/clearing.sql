@@ -26,6 +26,7 @@ create function app.clear_expired() returns void language plpgsql security defin
 begin
 	perform app.require_actor('job');
 	perform app.purge_deleted_fields();
+	perform app.drop_ended_links();
 
 	delete from sessions where expires_at <= request.now();
 	delete from password_attempts where resets_at <= request.now();
