@@ -5,6 +5,7 @@ import { openNotice } from "../../hooks/notices/usePushes";
 import { useAccount } from "../../hooks/workshop/useWorkshop";
 import { describeNotice, formatInstant } from "../../locales/format";
 import { INBOX, markRead, notices } from "../../stores/notices";
+import { NotificationHint } from "../shell/DeviceHints";
 import Screen from "../shell/Screen";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
@@ -74,7 +75,13 @@ export default function InboxScreen({ navigation }) {
 		>
 			<Loaded entry={entry}>
 				{({ items }) => (
-					<List items={items} renderItem={renderNotice} empty={empty} onMore={entry.loadMore} />
+					<List
+						items={items}
+						renderItem={renderNotice}
+						header={<NotificationHint />}
+						empty={empty}
+						onMore={entry.loadMore}
+					/>
 				)}
 			</Loaded>
 		</Screen>
