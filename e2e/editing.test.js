@@ -175,6 +175,8 @@ atBothSizes(
 		await user.page.getByRole("button", { name: /^Move to Weld/ }).dblclick({ delay: 40 });
 		await user.reads("standing", /^Weld/);
 		await user.move("Move back to Cut");
+		await user.press("Move back");
+		await user.reads("standing", /^Cut/);
 		await user.press("Move to another stage");
 		await user.press(/^Paint/);
 		await user.reads("standing", /^Paint/);

@@ -60,18 +60,3 @@ export function byDeadline(a, b) {
 	// The server writes every instant in one format, in which text order is time order.
 	return a.due_at < b.due_at ? -1 : 1;
 }
-
-/**
- * Whether a stage that the card has left was finished in time: "met", "missed", or null where
- * there is nothing to judge. `moves` is the card's history, oldest first.
- */
-export function stageOutcome(stageId, dueAt, moves) {
-	const standing = moves.filter(
-		(move, index) => move.kind !== "undo" && moves[index + 1]?.kind !== "undo",
-	);
-	const last = standing.findLast((move) =>
-		[move.from_stage_id, move.to_stage_id].includes(stageId),
-	);
-	if (dueAt == null || !last || last.to_stage_id === stageId || last.kind === "cancel") return null;
-	return deadlineState(dueAt, toMillis(last.at)) === "late" ? "missed" : "met";
-}

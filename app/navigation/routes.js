@@ -87,4 +87,9 @@ export const IN_WORKSHOP = {
 		lazyScreen(() => import("../components/screens/admin/ImportScreen")),
 	],
 	Export: ["export", lazyScreen(() => import("../components/screens/admin/ExportScreen"))],
+	Report: ["report", lazyScreen(() => import("../components/screens/admin/ReportScreen"))],
+	ReportOrders: [
+		"report/orders",
+		lazyScreen(() => import("../components/screens/admin/ReportOrdersScreen")),
+	],
 };

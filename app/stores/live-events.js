@@ -4,7 +4,7 @@ import { account, applyMember, applyPlan, ME } from "./account";
 import { dropFile, refetchAttachments } from "./attachments";
 import { applyLayout, placeOnBoards } from "./boards";
 import { followCardAccess } from "./card-events";
-import { applyLayoutToCards, applySummary, cards } from "./cards";
+import { applyLayoutToCards, applySummary, cards, refetchHistory } from "./cards";
 import { applyComment, dropComment } from "./comments";
 import { displays } from "./displays";
 import { applyMessage, applyThreadRead } from "./messages";
@@ -44,11 +44,11 @@ const LIVE_EVENTS = {
 
 	"comment.new": [applyComment],
 	"comment.changed": [applyComment],
-	"comment.removed": [dropComment],
+	"comment.removed": [dropComment, refetchHistory],
 	"attachment.new": [refetchAttachments],
-	"attachment.removed": [dropFile],
+	"attachment.removed": [dropFile, refetchHistory],
 	"time.changed": [applyEntry],
-	"time.removed": [dropEntry],
+	"time.removed": [dropEntry, refetchHistory],
 
 	"dm.new": [applyMessage],
 	"dm.read": [applyThreadRead],

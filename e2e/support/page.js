@@ -42,11 +42,8 @@ export function personAt(page, origin) {
 			}),
 		card: (number) => byId(`card-${number}`),
 		isLive: () => eventually(() => assert.ok(isLive)),
-		/** Presses a move button, after the pause in which it ignores a second tap. */
-		async move(label) {
-			await page.waitForTimeout(450);
-			await named("button")(new RegExp(`^${label}`));
-		},
+		/** A move button's name goes on to say who gets the order. */
+		move: (label) => named("button")(new RegExp(`^${label}`)),
 		/** The orders in a column, or on the screen, from the top down. */
 		lists: (id, numbers) =>
 			eventually(

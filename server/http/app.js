@@ -20,6 +20,7 @@ import { importRoutes } from "../imports/routes.js";
 import { messageRoutes } from "../messages/routes.js";
 import { noticeRoutes } from "../notices/routes.js";
 import { serverRoutes } from "../operator/routes.js";
+import { reportRoutes } from "../reports/routes.js";
 import { planRoutes } from "../plans/routes.js";
 import { searchRoutes } from "../search/routes.js";
 import { stationRoutes } from "../stations/routes.js";
@@ -53,6 +54,7 @@ const SUBJECTS = {
 	Labels: labelRoutes,
 	Imports: importRoutes,
 	Exports: exportRoutes,
+	Report: reportRoutes,
 	Backups: backupRoutes,
 };
 

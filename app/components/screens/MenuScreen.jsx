@@ -14,6 +14,7 @@ export default function MenuScreen({ navigation }) {
 		["Orders", "list-outline", t("All orders")],
 		isAdmin && ["Team", "people-outline", t("Team")],
 		!isOnStation && ["Plan", "ribbon-outline", t("Plan")],
+		isAdmin && ["Report", "stats-chart-outline", t("Report")],
 		isAdmin && ["Export", "download-outline", t("Export")],
 		["MyHours", "stopwatch-outline", t("My hours")],
 		hasUnsent && ["Unsent", "cloud-upload-outline", t("Unsent")],
