@@ -1,1 +1,0 @@
-export { lazyPart as lazyScreen } from "../components/ui/lazyPart";
