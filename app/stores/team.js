@@ -7,7 +7,6 @@ import { createServerCache } from "./server-cache";
 export const members = createServerCache({ fetch: teamService.members });
 export const invites = createServerCache({ fetch: teamService.invites });
 export const purchases = createServerCache({ fetch: workshopService.purchases });
-export const backups = createServerCache({ fetch: workshopService.backups });
 
 /** By token. */
 export const invitePreviews = createServerCache({ fetch: teamService.previewInvite });

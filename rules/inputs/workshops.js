@@ -4,7 +4,7 @@ import { isHandle } from "../mentions.js";
 import { PRO_MONTHS } from "../plans.js";
 import { fold } from "../text.js";
 import { email } from "./accounts.js";
-import { id, requiredText } from "./basics.js";
+import { id, requiredText, text } from "./basics.js";
 import { calendarInput } from "./calendar.js";
 
 const name = requiredText(LIMITS.name);
@@ -21,7 +21,7 @@ export const workshopInput = z.object({ id: id.optional(), name, time_zone: requ
 
 export const workshopChangeInput = workshopInput
 	.omit({ id: true })
-	.extend({ calendar: calendarInput })
+	.extend({ phone: text(LIMITS.phone), calendar: calendarInput })
 	.partial();
 
 export const workshopDeletionInput = z.object({ name });

@@ -1,5 +1,6 @@
 import * as inputs from "../../rules/inputs/accounts.js";
 import { sql } from "../database/sql.js";
+import { outsideOrigin } from "../http/addresses.js";
 import { array, count, flag, object, text } from "../http/shapes.js";
 import { timeLogShape } from "../time/shapes.js";
 import { workshopShape } from "../workshops/shapes.js";
@@ -19,10 +20,11 @@ export function profileRoutes(route, { settings }) {
 				running_timer: timeLogShape.nullable(),
 				unread_notices: count,
 				public_url: text.nullable(),
+				network_url: text.nullable().describe("Where other devices reach the server, if they can"),
 				sandbox_billing: flag,
 			}),
 		},
-		({ db, tokenHash }) =>
+		({ db, tokenHash, socket }) =>
 			db.transaction(async (tx) => {
 				await renewSession(tx, tokenHash);
 				const account = await tx.value(sql`
@@ -33,6 +35,7 @@ export function profileRoutes(route, { settings }) {
 					...account,
 					workshops: await readOwnWorkshops(tx),
 					public_url: settings.PUBLIC_URL ?? null,
+					network_url: outsideOrigin(settings, socket.localPort),
 					sandbox_billing: settings.SANDBOX_BILLING,
 				};
 			}),

@@ -30,6 +30,10 @@ export const summaryShape = named("CardSummary", {
 	rework: object({ reason: text }).nullable().describe("Set while its last move was backwards"),
 	shown_values: values.describe("Of the fields that show on an open card"),
 	timing_ids: ids.describe("Who has a timer running on it"),
+	approval: z
+		.enum(["asked", "approved", "changes", "outdated"])
+		.nullable()
+		.describe("Of its latest question to the customer"),
 	has_files: flag,
 	has_comments: flag,
 });

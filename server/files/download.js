@@ -10,7 +10,7 @@ const HEADERS = {
 };
 
 /** Replies with `file`, a row of attachments that the caller has been found to have access to. */
-export async function sendFile(services, reply, file, { thumbnail } = {}) {
+export async function sendFile(services, reply, file, { thumbnail, inline } = {}) {
 	const isPicture = isPreviewable(file.mime);
 
 	if (thumbnail) {
@@ -26,7 +26,9 @@ export async function sendFile(services, reply, file, { thumbnail } = {}) {
 	// Whatever the file claims to be, a browser may show it only as a plain picture.
 	reply.type(isPicture ? file.mime : "application/octet-stream").headers({
 		...HEADERS,
-		"content-disposition": contentDisposition(file.filename),
+		"content-disposition": contentDisposition(file.filename, {
+			type: inline && isPicture ? "inline" : "attachment",
+		}),
 		"content-length": file.size_bytes,
 	});
 	return stream;

@@ -11,6 +11,9 @@ import { boardRoutes } from "../boards/routes.js";
 import { cardRoutes } from "../cards/routes.js";
 import { commentRoutes } from "../comments/routes.js";
 import { displayRoutes } from "../displays/routes.js";
+import { customerPages } from "../customers/public/pages.js";
+import { PAGES } from "../customers/public/paths.js";
+import { customerRoutes } from "../customers/routes.js";
 import { Refusal } from "../errors.js";
 import { exportRoutes } from "../exports/routes.js";
 import { fileRoutes } from "../files/routes.js";
@@ -28,6 +31,7 @@ import { teamRoutes } from "../team/routes.js";
 import { timeRoutes } from "../time/routes.js";
 import { workloadRoutes } from "../workload/routes.js";
 import { workshopRoutes } from "../workshops/routes.js";
+import { linkOrigin } from "./addresses.js";
 import { asRefusal } from "./failures.js";
 import { collectOpenApi, serveOpenApi } from "./openapi.js";
 import { createRouter, rateLimits, validatorCompiler } from "./router.js";
@@ -47,6 +51,7 @@ const SUBJECTS = {
 	Search: searchRoutes,
 	Workload: workloadRoutes,
 	Comments: commentRoutes,
+	Customers: customerRoutes,
 	Messages: messageRoutes,
 	Notices: noticeRoutes,
 	Time: timeRoutes,
@@ -84,7 +89,7 @@ export async function buildApp(services) {
 	app.decorateRequest("tokenHash", null);
 	app.decorateRequest("publicUrl", {
 		getter() {
-			return settings.PUBLIC_URL ?? `${this.protocol}://${this.host}`;
+			return linkOrigin(this, settings);
 		},
 	});
 
@@ -112,6 +117,7 @@ export async function buildApp(services) {
 			routes(createRouter(api, database, tag), services);
 		}
 	});
+	await app.register(customerPages, { prefix: PAGES, services });
 	await app.register(serveOpenApi);
 	await app.register(webApp);
 	return app;

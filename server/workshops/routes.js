@@ -57,7 +57,7 @@ export function workshopRoutes(route, services) {
 	route(
 		"PATCH /workshops/:id",
 		{
-			summary: "Change the name, time zone or calendar (admins)",
+			summary: "Change the name, phone, time zone or calendar (admins)",
 			body: inputs.workshopChangeInput,
 			gives: workshopShape,
 		},

@@ -5,6 +5,7 @@ import { memberShape } from "../team/shapes.js";
 export const workshopShape = named("Workshop", {
 	id,
 	name: text,
+	phone: text.describe("Shown to customers"),
 	time_zone: text,
 	zone_data: text.describe("The zone's offsets, in moment-timezone's packed form"),
 	calendar: object({

@@ -26,8 +26,8 @@ export async function createWorkshop(db, { id = randomUUID(), name, time_zone })
 	);
 }
 
-export async function changeWorkshop(db, id, { name, time_zone: zone, calendar }) {
-	const change = JSON.stringify({ name, time_zone: zone && requireZone(zone), calendar });
+export async function changeWorkshop(db, id, { time_zone: zone, ...rest }) {
+	const change = JSON.stringify({ ...rest, time_zone: zone && requireZone(zone) });
 	return withZoneData(await db.value(sql`select app.change_workshop(${id}, ${change})`));
 }
 

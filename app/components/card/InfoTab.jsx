@@ -1,9 +1,10 @@
 import { memo, useDeferredValue } from "react";
 import { useEntry } from "../../hooks/common/useEntry";
 import { histories } from "../../stores/cards";
+import CustomerNews from "../customer/CustomerNews";
+import CustomerStatus from "../customer/CustomerStatus";
 import { Page } from "../shell/Screen";
 import Loaded from "../ui/Loaded";
-import CustomerStatus from "./CustomerStatus";
 import Details, { MissingFiles } from "./Details";
 import History from "./History";
 import LastComment from "./LastComment";
@@ -28,6 +29,7 @@ export default function InfoTab({ card, entry, files, lastComment }) {
 				{() => (
 					<>
 						{isLive && <MissingFiles card={card} />}
+						<CustomerNews card={card} />
 						<WhatToMake card={card} files={files} />
 						{lastComment ? <LastComment comment={lastComment} /> : null}
 						{deferred ? <LowerPanels card={deferred} files={files} isLive={isLive} /> : null}

@@ -6,6 +6,7 @@ import { useEntry } from "../../hooks/common/useEntry";
 import { useIsWide } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { boardLists } from "../../stores/boards";
+import BackupBanner from "../backups/BackupBanner";
 import BoardTile from "../board/BoardTile";
 import MissingBoards from "../board/MissingBoards";
 import Today from "../home/Today";
@@ -66,6 +67,7 @@ function Home({ boards, cards, missing, newBoard }) {
 	return (
 		<Page>
 			<PlanBanner />
+			<BackupBanner />
 			<MissingBoards names={missing} />
 			{boards.length === 0 ? (
 				<NoBoards newBoard={newBoard} />

@@ -1,18 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { workshopChangeInput } from "../../../rules/inputs/workshops.js";
-import { useEntry } from "../../hooks/common/useEntry";
 import { useZoneChange } from "../../hooks/settings/useZoneChange";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
-import { formatInstant } from "../../locales/format";
-import { backups, changeWorkshop } from "../../stores/team";
+import { changeWorkshop } from "../../stores/team";
 import ZoneSelect from "../account/ZoneSelect";
+import LastBackup from "../backups/LastBackup";
 import { Panel } from "../ui/Layout";
-import ListRow from "../ui/ListRow";
+import AddPhone from "./AddPhone";
 import TextSetting from "./TextSetting";
 
 export default function WorkshopSettings() {
 	const { t } = useTranslation();
-	const { id, name, zone } = useWorkshop();
+	const { id, name, phone, zone } = useWorkshop();
 	const changeZone = useZoneChange();
 
 	return (
@@ -24,21 +23,16 @@ export default function WorkshopSettings() {
 				schema={workshopChangeInput}
 				onSave={(input) => changeWorkshop(id, input)}
 			/>
+			<TextSetting
+				label={t("Phone for customers")}
+				name="phone"
+				value={phone}
+				schema={workshopChangeInput}
+				onSave={(input) => changeWorkshop(id, input)}
+			/>
 			<ZoneSelect value={zone} onChange={changeZone} />
+			<AddPhone />
 			<LastBackup />
 		</Panel>
 	);
-}
-
-function LastBackup() {
-	const { t } = useTranslation();
-	const { id, zone } = useWorkshop();
-	const list = useEntry(backups, id).data?.items;
-	if (!list) return null;
-	const good = list.find(({ status }) => status === "ok");
-	const lines = [
-		good ? formatInstant(good.taken_at, zone) : t("None yet"),
-		list[0]?.status === "failed" && t("The latest try failed. It is repeated every day."),
-	];
-	return <ListRow title={t("Last good backup")} detail={lines.filter(Boolean).join("\n")} />;
 }

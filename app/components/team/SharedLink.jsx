@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { isOnThisComputer } from "../../../rules/addresses.js";
 import Banner from "../ui/Banner";
 import QrCode from "../ui/QrCode";
 import ShareButtons from "../ui/ShareButtons";
 import Text from "../ui/Text";
-
-const THIS_COMPUTER = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])[:/]/;
 
 /** A link for another device to open: as a QR code, as text, and to copy. */
 export default function SharedLink({ url, text, testID = "shared-link" }) {
@@ -13,7 +12,7 @@ export default function SharedLink({ url, text, testID = "shared-link" }) {
 	return (
 		<>
 			<Text>{text}</Text>
-			{THIS_COMPUTER.test(url) && (
+			{isOnThisComputer(url) && (
 				<Banner
 					text={t(
 						"This address works only on this computer. For a link that phones can open, use the app at its address on the shop's network.",

@@ -11,7 +11,8 @@ import { addressOf, thumbnailOf } from "../../stores/attachments";
 import { readForPrinting } from "../../stores/labels";
 import { setPreferences, usePreferences } from "../../stores/usePreferences";
 import { useAction } from "../common/useAction";
-import { useAccount, useWorkshop } from "../workshop/useWorkshop";
+import { useLinkOrigin } from "../workshop/useLinkOrigin";
+import { useWorkshop } from "../workshop/useWorkshop";
 
 export { LABEL_SHEETS, labelsOnSheet } from "../../services/print/labels";
 export { PAPERS } from "../../services/print/page";
@@ -80,10 +81,8 @@ export function usePrintMany(cards) {
 }
 
 function useLinkOf() {
-	const publicUrl = useAccount((me) => me.public_url);
-	const serverUrl = usePreferences((preferences) => preferences.serverUrl);
-
-	return (card) => labelLink(publicUrl ?? serverUrl, card.qr_token);
+	const origin = useLinkOrigin();
+	return (card) => labelLink(origin, card.qr_token);
 }
 
 // A field's picture comes first, then the earliest, as later ones tend to show progress.

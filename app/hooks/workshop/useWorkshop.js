@@ -56,6 +56,7 @@ function describeWorkshop(userId, workshop, zones, isOnStation) {
 	return {
 		id: workshop.id,
 		name: workshop.name,
+		phone: workshop.phone,
 		zone: workshop.time_zone,
 		calendar: calendarOf(workshop),
 		plan,

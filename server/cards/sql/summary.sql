@@ -46,6 +46,7 @@ begin
 				json_build_object('reason', c.rework_reason) end as rework,
 			(select coalesce(jsonb_object_agg(id, c."values" -> id::text), '{}')
 				from unnest(on_card) id where c."values" ? id::text) as shown_values,
+			case when is_open then c.approval end as approval,
 			signs.*
 		from app.card_signs(c.id) signs) summary);
 end $$;

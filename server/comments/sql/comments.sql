@@ -2,7 +2,7 @@ create function app.comment_json(m comments) returns json language sql stable
 return json_build_object(
 	'id', m.id, 'card_id', m.card_id, 'author_id', m.author_id, 'body', m.body,
 	'mentions', m.mentions, 'created_at', app.iso(m.created_at), 'edited_at', app.iso(m.edited_at),
-	'arrival', m.arrival);
+	'customer', m.customer, 'arrival', m.arrival);
 
 create function app.post_comment(
 	p_card uuid, p_id uuid, p_body text, handles text[], written_at timestamptz)
@@ -50,7 +50,7 @@ declare
 begin
 	select * into before from comments where id = p_id and card_id = p_card;
 	if not found then perform app.refuse('missing'); end if;
-	if before.author_id <> request.user_id() then perform app.refuse('not_yours'); end if;
+	if before.author_id is distinct from request.user_id() then perform app.refuse('not_yours'); end if;
 
 	update comments set
 		body = p_body, mentions = app.mentioned_ids(c.workshop_id, handles), edited_at = request.now()
@@ -68,6 +68,7 @@ declare
 	object_keys text[];
 begin
 	if c.id <> p_card then perform app.refuse('missing'); end if;
+	if m.customer is not null then perform app.refuse('not_yours'); end if;
 
 	object_keys := array(
 		select app.delete_attachment(c, a) from attachments a

@@ -50,6 +50,10 @@ export async function openBusyShop(server, options) {
 		imported: await owner.call(
 			...importing(board, "Title,Stage\nShelf,Nowhere", { skip_problems: true }),
 		),
+		customer: await owner.call(`POST /cards/${card.id}/approvals`, {
+			id: randomUUID(),
+			text: "Classified price",
+		}),
 		pending: await shop.invite(`${randomUUID()}@example.com`),
 		comment: await an.comment(card, "Classified remark for @ada"),
 		entry: await an.call(`POST /cards/${card.id}/time-logs`, {

@@ -32,7 +32,7 @@ begin
 	return (
 		select json_build_object(
 			'id', w.id, 'name', w.name, 'time_zone', w.time_zone, 'calendar', w.calendar,
-			'created_at', app.iso(w.created_at),
+			'phone', w.phone, 'created_at', app.iso(w.created_at),
 			'trial_ends_at', app.iso(w.trial_ends_at), 'pro_expires_at', app.iso(w.pro_expires_at),
 			'plan', plan -> 'plan', 'plan_status', plan,
 			'max_boards', plan -> 'boards' -> 'max', 'max_seats', plan -> 'seats' -> 'max',
@@ -66,6 +66,7 @@ begin
 
 	update workshops set
 		name = coalesce(change ->> 'name', name),
+		phone = coalesce(change ->> 'phone', phone),
 		time_zone = coalesce(change ->> 'time_zone', time_zone),
 		calendar = coalesce(change -> 'calendar', calendar)
 	where id = p_id;
