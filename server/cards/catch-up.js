@@ -2,12 +2,15 @@ import { sql } from "../database/sql.js";
 import { indexOldOrders } from "../search/indexing.js";
 import { numberRanges } from "./number-ranges.js";
 
+// Other workshops wait for a slice during a restore.
+const SLICE = 250;
+
 /**
  * Works out again all that is derived from a workshop's orders, after an upgrade or a restore.
  * Each step may run any number of times.
  */
 export async function catchUp(db, workshopId) {
-	for await (const { after, upTo } of numberRanges(db, workshopId)) {
+	for await (const { after, upTo } of numberRanges(db, workshopId, SLICE)) {
 		await db.json(sql`
 			select count(app.record_earlier_moves(id)) from cards
 			where workshop_id = ${workshopId} and number > ${after} and number <= ${upTo}`);

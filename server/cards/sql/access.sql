@@ -18,7 +18,8 @@ declare
 	readers uuid[] := app.card_readers(c);
 begin
 	-- A session may be confined to one of its user's workshops.
-	if (request.user_id() = any (readers) and c.workshop_id = any (request.workshop_ids())) is not true
+	if (request.user_id() = any (readers)) is not true
+		or c.workshop_id <> all (request.workshop_ids())
 	then
 		perform app.refuse('card_hidden');
 	end if;

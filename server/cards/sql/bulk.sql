@@ -1,4 +1,4 @@
--- One change to each of `seen`, which holds {id, version, steps?}. A refusal undoes only its own card.
+-- One change to each of `seen`, which are {id, version, steps?}. A refusal undoes only its card.
 create function app.change_cards(p_workshop uuid, p_batch uuid, change jsonb, seen jsonb)
 returns jsonb language plpgsql security definer as $$
 declare

@@ -6,7 +6,8 @@ begin
 end $$;
 
 -- Records nothing where the value is as it was.
-create function app.record_change(c cards, kind text, was jsonb, is_now jsonb, stage uuid default null)
+create function app.record_change(
+	c cards, kind text, was jsonb, is_now jsonb, stage uuid default null)
 returns void language plpgsql as $$
 begin
 	if was is not distinct from is_now then return; end if;

@@ -34,7 +34,8 @@ begin
 	return app.relocate(c, readers, m);
 end $$;
 
-create function app.is_backwards(p_from uuid, p_to uuid) returns boolean language plpgsql stable as $$
+create function app.is_backwards(p_from uuid, p_to uuid) returns boolean
+language plpgsql stable as $$
 begin
 	return coalesce(
 		(select position from stages where id = p_to) < (select position from stages where id = p_from),
@@ -125,7 +126,8 @@ declare
 	readers uuid[];
 begin
 	if not closes then perform app.require_stage(c.board_id, m.to_stage_id); end if;
-	perform app.stop_timer(t, were_readers) from time_logs t where card_id = c.id and ended_at is null;
+	perform app.stop_timer(t, were_readers) from time_logs t
+	where card_id = c.id and ended_at is null;
 
 	insert into stage_moves (
 		id, workshop_id, card_id, kind, from_stage_id, to_stage_id, from_holder_id, to_holder_id,

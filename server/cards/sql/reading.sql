@@ -21,7 +21,8 @@ begin
 		'holders_on_entry', (
 			select jsonb_object_agg(id, app.holder_on_entry(c.workshop_id, c.id, id))
 			from unnest(stage_ids) id),
-		'moves', array(select app.move_json(m) from stage_moves m where card_id = c.id order by arrival),
+		'moves', array(
+			select app.move_json(m) from stage_moves m where card_id = c.id order by arrival),
 		'reader_ids', app.card_readers(c),
 		'board', (select app.board_json(b) from boards b where id = c.board_id));
 end $$;

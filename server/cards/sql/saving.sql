@@ -39,7 +39,9 @@ begin
 
 	perform app.require_live_board(p_board);
 	perform app.require_stage(p_board, c.stage_id);
-	if not app.works_in_stage(c.workshop_id, c.stage_id) then perform app.refuse('stage_hidden'); end if;
+	if not app.works_in_stage(c.workshop_id, c.stage_id) then
+		perform app.refuse('stage_hidden');
+	end if;
 	perform app.require_writable_values(c, c."values");
 
 	perform app.save_step(c, null, step) from jsonb_array_elements(input -> 'schedule') step;
@@ -72,7 +74,8 @@ begin
 	returning * into c;
 
 	insert into stage_moves (id, workshop_id, card_id, kind, to_stage_id, to_holder_id, by_user_id)
-	values (gen_random_uuid(), c.workshop_id, c.id, 'create', c.stage_id, c.holder_id, request.user_id())
+	values (
+		gen_random_uuid(), c.workshop_id, c.id, 'create', c.stage_id, c.holder_id, request.user_id())
 	returning * into m;
 
 	perform app.record_move(m, null, false);
@@ -176,5 +179,6 @@ begin
 		array_remove(app.reminder_recipients(c)
 			|| case when wording = 'on_hold' then app.member_ids(c.workshop_id, 'admin') end,
 			request.user_id()),
-		'stage_change', jsonb_strip_nulls(jsonb_build_object('wording', wording, 'reason', c.hold_reason)));
+		'stage_change',
+		jsonb_strip_nulls(jsonb_build_object('wording', wording, 'reason', c.hold_reason)));
 end $$;

@@ -47,7 +47,8 @@ begin
 
 	if saved.card_id is null or wanted.holder_id is distinct from saved.holder_id then
 		perform app.require_members(c.workshop_id, array[wanted.holder_id]);
-		wanted.holder_named := case when wanted.holder_id is null then 0 else nextval('arrival_order') end;
+		wanted.holder_named :=
+			case when wanted.holder_id is null then 0 else nextval('arrival_order') end;
 	end if;
 
 	if saved.card_id is not null then

@@ -26,7 +26,8 @@ create function app.summarise(c cards) returns json language plpgsql as $$
 declare
 	is_open boolean := c.status = 'open';
 	ahead uuid[] := case when is_open then app.stages_ahead(c) else '{}' end;
-	on_card uuid[] := case when is_open and c."values" <> '{}' then app.fields_on_card(c.board_id) end;
+	on_card uuid[] :=
+		case when is_open and c."values" <> '{}' then app.fields_on_card(c.board_id) end;
 begin
 	return (select to_json(summary) from (
 		select

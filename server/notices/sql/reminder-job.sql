@@ -40,7 +40,8 @@ begin
 end $$;
 
 -- Setting the flag is the claim: of two servers, only the one that sets it writes the notice.
-create function app.send_due_reminder(p_card uuid, p_stage uuid, p_due timestamptz, kind notice_kind)
+create function app.send_due_reminder(
+	p_card uuid, p_stage uuid, p_due timestamptz, kind notice_kind)
 returns void language plpgsql security definer as $$
 declare
 	c cards := app.claim_for_reminding(p_card);
@@ -73,11 +74,13 @@ begin
 	where card_id = p_card and stage_id = p_stage;
 	update cards set due_since = request.now() where id = p_card and due_since > request.now();
 
-	perform app.withdraw_notices(p_card, jsonb_build_object('wording', 'late', 'due_at', app.iso(p_due)));
+	perform app.withdraw_notices(p_card,
+		jsonb_build_object('wording', 'late', 'due_at', app.iso(p_due)));
 end $$;
 
 -- Tells of a missed promise, or takes that back where the promise turns out to lie ahead.
-create function app.tell_of_promise(p_card uuid) returns void language plpgsql security definer as $$
+create function app.tell_of_promise(p_card uuid) returns void
+language plpgsql security definer as $$
 declare
 	c cards := app.claim_for_reminding(p_card);
 	missed constant jsonb := '{"wording": "promise_missed"}';
