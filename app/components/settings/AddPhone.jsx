@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { isOnThisComputer } from "../../../rules/addresses.js";
 import { useLinkOrigin } from "../../hooks/workshop/useLinkOrigin";
-import QrCode from "../ui/QrCode";
+import SharedLink from "../team/SharedLink";
 import Sheet from "../ui/Sheet";
 import Text from "../ui/Text";
 import SettingRow from "./SettingRow";
@@ -35,12 +35,9 @@ function Instructions() {
 	}
 
 	return (
-		<>
-			<Text>{t("Point the phone's camera at this code, open the link and sign in.")}</Text>
-			<QrCode value={`${address}/app/`} label={t("QR code of {{address}}", { address })} />
-			<Text bold centred selectable>
-				{address}
-			</Text>
-		</>
+		<SharedLink
+			url={`${address}/app/`}
+			text={t("Point the phone's camera at this code, open the link and sign in.")}
+		/>
 	);
 }
