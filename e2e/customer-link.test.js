@@ -11,7 +11,9 @@ const CLIPBOARD = { permissions: ["clipboard-read", "clipboard-write"] };
 const clipboardOf = (user) => user.page.evaluate(() => navigator.clipboard.readText());
 
 const picture = () =>
-	sharp({ create: { width: 900, height: 500, channels: 3, background: "teal" } }).png().toBuffer();
+	sharp({ create: { width: 900, height: 500, channels: 3, background: "teal" } })
+		.png()
+		.toBuffer();
 
 async function customerOn(url, options) {
 	const customer = await open(null, "", { size: "phone", ...options });
@@ -22,7 +24,10 @@ async function customerOn(url, options) {
 story("a customer on a phone approves a proof, and the shop's open screen follows", async () => {
 	const { owner, addCard } = await openShop(server);
 	const card = await addCard({ title: "Flyers RUSH - slow payer" });
-	await owner.call(`POST /cards/${card.id}/attachments`, fileForm("proof.png", await picture(), "image/png"));
+	await owner.call(
+		`POST /cards/${card.id}/attachments`,
+		fileForm("proof.png", await picture(), "image/png"),
+	);
 
 	const office = await open(owner, `cards/${card.id}`, CLIPBOARD);
 	await office.isLive();
@@ -62,7 +67,10 @@ story("sharing takes two presses, and a finish offers a ready message", async ()
 	await office.press("Share with customer");
 	await office.press("Copy message");
 	await office.sees("Copied");
-	assert.match(await clipboardOf(office), /^Test Works: your order #1 is at Cut.*\nPromised for .*2100.*\n.*\/c\//);
+	assert.match(
+		await clipboardOf(office),
+		/^Test Works: your order #1 is at Cut.*\nPromised for .*2100.*\n.*\/c\//,
+	);
 
 	await office.press("Title and files");
 	await office.type("Title for the customer", "Garden gate");

@@ -69,7 +69,11 @@ for (const [kind, host] of Object.entries(HOSTS)) {
 
 			const bytes = randomBytes(LIMITS.fileBytes);
 			await user.tab(/^Files/);
-			await user.pick(() => user.press("Pick a file"), { name: "big.bin", mimeType: "application/octet-stream", buffer: bytes });
+			await user.pick(() => user.press("Pick a file"), {
+				name: "big.bin",
+				mimeType: "application/octet-stream",
+				buffer: bytes,
+			});
 			const [{ url }] = await eventually(
 				async () => {
 					const files = await shop.owner.list(`/cards/${card.id}/attachments`);

@@ -49,12 +49,17 @@ export async function startCaddy(kind, host) {
 	};
 
 	await new Promise((resolve, reject) => {
-		child.stderr.on("data", (chunk) => /certificate obtained/.test((caddy.log += chunk)) && resolve());
+		child.stderr.on(
+			"data",
+			(chunk) => /certificate obtained/.test((caddy.log += chunk)) && resolve(),
+		);
 		exited.then(() => reject(new Error(`Caddy ended: ${caddy.log}`)));
 	});
 
 	const { DATA_DIR: _, ...settings } = parseEnv(await shipped(`${kind}.env`));
 	caddy.environment = { ...settings, PORT: String(serverPort), PUBLIC_URL: origin };
-	caddy.authority = await readFile(path.join(folder, ".local/share/caddy/pki/authorities/local/root.crt"));
+	caddy.authority = await readFile(
+		path.join(folder, ".local/share/caddy/pki/authorities/local/root.crt"),
+	);
 	return caddy;
 }
