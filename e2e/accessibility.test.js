@@ -11,13 +11,13 @@ const screensOf = ({ board, card, thread, an, pending }) => [
 	["boards", /open orders/],
 	[`boards/${board.id}`, /Due in/],
 	[`boards/${board.id}/edit`, "Custom fields", /^Default assignees/],
-	[`boards/${board.id}/new-order`, "Deadlines and holders", /^Cut deadline/],
+	[`boards/${board.id}/new-order`, "Stages and deadlines", /^Promised for/],
 	[`boards/${board.id}/finished`, "No finished orders"],
 	[`cards/${card.id}`, "History", "Change holder"],
 	[`cards/${card.id}?tab=thread`, "remark"],
 	[`cards/${card.id}?tab=files`, ".pdf"],
 	[`cards/${card.id}?tab=time`, "Total", "Add hours"],
-	[`cards/${card.id}/edit`, "Deadlines and holders"],
+	[`cards/${card.id}/edit`, "Stages and deadlines"],
 	[`cards/${card.id}/label`, "Print"],
 	["search", /Due in/],
 	["orders", /Müller/],
@@ -32,6 +32,8 @@ const screensOf = ({ board, card, thread, an, pending }) => [
 	["menu", "Settings"],
 	["my-hours", "No time logged"],
 	["unsent", "Everything has been sent"],
+	["report", /Promises kept/],
+	["new-worker", "4 to 8 digits"],
 	["plan", "Purchase history"],
 	["team", "Pending invites"],
 	[`team/${an.membership.id}`, "All stages"],
@@ -91,7 +93,7 @@ for (const [size, colorScheme, textSize] of [
 			for (const screen of [
 				["sign-in", "Password"],
 				["sign-up", "Your name"],
-				["reset/token", "New password"],
+				["reset/token", /was used or has expired/],
 			])
 				await inspect(visitor, screen);
 			assert.deepEqual(faults, []);

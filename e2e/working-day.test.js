@@ -69,7 +69,7 @@ story("a working day in a car repair shop, by the screens alone", async (t) => {
 
 	await owner.tab("Workload");
 	await owner.tab("Deadlines");
-	await owner.reads("order-2", /Clutch[^]*late/);
+	await owner.reads("order-2", /late[^]*Clutch/);
 	await owner.tab(/^Inbox/);
 	await owner.byId("notice-mention").click();
 	await owner.sees("the discs are scored too");

@@ -48,6 +48,8 @@ const SIGNED_IN = [
 	["NewWorker", "4 to 8 digits"],
 	["Import", "Choose a file", () => demo.board.id],
 	["Export", "Export to Excel"],
+	["Report", /Promises kept/],
+	["ReportOrders", /Done/],
 	["Workshops", "Keller Metalworks"],
 	["Settings", "Text size"],
 	["TwoFactor", "Set it up"],

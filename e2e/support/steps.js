@@ -29,6 +29,7 @@ export async function setDeadline(user, stage, day, hour) {
 
 	await user.press(new RegExp(`^${stage} deadline`));
 	await user.press(day);
+	if (hour < "08:00" || hour > "17:00") await user.press("Other hours");
 	if (hour) await user.press(hour);
 	await user.press(/^Set deadline/);
 }
