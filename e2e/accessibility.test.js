@@ -32,7 +32,7 @@ const screensOf = ({ board, card, thread, an, pending }) => [
 	["menu", "Settings"],
 	["my-hours", "No time logged"],
 	["unsent", "Everything has been sent"],
-	["report", /Promises kept/],
+	["report", /No order was finished/],
 	["new-worker", "4 to 8 digits"],
 	["plan", "Purchase history"],
 	["team", "Pending invites"],

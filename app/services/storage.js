@@ -4,6 +4,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 // Browsers allow about 5 million characters in all, and Android 6 MB.
 const CACHE_CHARACTERS = 2_500_000;
+// Raise this when replies change shape, so that no screen draws a copy that lacks what it reads.
+const COPY_FORMAT = 2;
 const WRITE_DELAY = 200;
 const TRIM_DELAY = 5_000;
 
@@ -48,7 +50,10 @@ const cacheShelf = shelf("cache");
 
 export const offlineCopies = {
 	keys: cacheShelf.keys,
-	read: (key) => cacheShelf.read(key).catch(() => null),
+	async read(key) {
+		const copy = await cacheShelf.read(key).catch(() => null);
+		return copy?.format === COPY_FORMAT ? copy : null;
+	},
 	/** A burst of changes is written once. */
 	write(key, entry) {
 		if (waiting.size === 0) setTimeout(flushCache, WRITE_DELAY);
@@ -67,7 +72,7 @@ export function flushCache() {
 	for (const [key, { savedAt, data }] of waiting) {
 		const fullKey = cacheShelf.prefix() + key;
 		// An entry that no longer fits must not leave its older self behind.
-		AsyncStorage.setItem(fullKey, JSON.stringify({ savedAt, data })).catch(() =>
+		AsyncStorage.setItem(fullKey, JSON.stringify({ savedAt, format: COPY_FORMAT, data })).catch(() =>
 			AsyncStorage.removeItem(fullKey),
 		);
 	}

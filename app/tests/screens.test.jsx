@@ -49,7 +49,7 @@ const SIGNED_IN = [
 	["Import", "Choose a file", () => demo.board.id],
 	["Export", "Export to Excel"],
 	["Report", /Promises kept/],
-	["ReportOrders", /Done/],
+	["ReportOrders", /Done/, null, () => "?group=finished&from=2020-01-01&to=2099-01-01"],
 	["Workshops", "Keller Metalworks"],
 	["Settings", "Text size"],
 	["TwoFactor", "Set it up"],

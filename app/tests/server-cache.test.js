@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { chooseAccount, flushCache, offlineCopies } from "../services/storage";
 import { createPagedCache, withItem } from "../stores/paged-cache";
 import { createServerCache, forget } from "../stores/server-cache";
@@ -72,6 +73,13 @@ test("after a restart with no connection, the kept copy shows as unconfirmed", a
 
 	expect(entry("a")).toMatchObject({ data: "kept", confirmed: false, error: OFFLINE });
 	cache.drop(() => true);
+});
+
+test("a copy that an earlier release kept is not shown", async () => {
+	chooseAccount("upgraded");
+	await AsyncStorage.setItem("upgraded/cache/things/a", '{"savedAt":1,"data":"old shape"}');
+
+	expect(await offlineCopies.read("things/a")).toBeNull();
 });
 
 test("a refusal takes the data off the screen and the device", async () => {
