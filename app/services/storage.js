@@ -72,8 +72,8 @@ export function flushCache() {
 	for (const [key, { savedAt, data }] of waiting) {
 		const fullKey = cacheShelf.prefix() + key;
 		// An entry that no longer fits must not leave its older self behind.
-		AsyncStorage.setItem(fullKey, JSON.stringify({ savedAt, format: COPY_FORMAT, data })).catch(() =>
-			AsyncStorage.removeItem(fullKey),
+		AsyncStorage.setItem(fullKey, JSON.stringify({ savedAt, format: COPY_FORMAT, data })).catch(
+			() => AsyncStorage.removeItem(fullKey),
 		);
 	}
 	waiting.clear();

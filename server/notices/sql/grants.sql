@@ -1,7 +1,11 @@
 grant execute on function
 	app.announce_notices_read,
+	app.arm_reminder,
 	app.mark_notices_read,
 	app.notice_json,
-	app.reminder_recipients,
+	app.own_coming_deadlines,
+	app.reminder_work,
+	app.send_due_reminder,
+	app.tell_of_promise,
 	app.unread_notices
 to pg_database_owner;
