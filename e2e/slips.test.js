@@ -63,8 +63,9 @@ story("quick changes to notifications are all saved on a slow connection", async
 	await user.page.route(`${server.url}/me`, (route) =>
 		setTimeout(400).then(() => route.continue()),
 	);
-	await user.tick("Mentions");
-	await user.tick("Private messages");
+	for (const name of ["Mentions", "Private messages"]) {
+		await user.page.getByRole("switch", { name }).click();
+	}
 	await eventually(async () =>
 		assert.deepEqual((await owner.call("GET /me")).user.muted_kinds, ["mention", "dm"]),
 	);
