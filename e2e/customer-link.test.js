@@ -37,7 +37,7 @@ story("a customer on a phone approves a proof, and the shop's open screen follow
 	await office.tick("Hold the order until they approve");
 	await office.press("Ask");
 	await office.reads("page-preview", /Please approve\s+500 flyers for 120[^]*proof.png/);
-	await office.sees(/opens only inside the workshop's network/);
+	await office.sees(/cannot open this link from outside/);
 	await office.press("Copy message");
 	await office.sees("Copied");
 	const [url] = /http\S+$/.exec(await clipboardOf(office));

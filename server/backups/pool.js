@@ -33,7 +33,7 @@ export async function tidyPool(archives, workshopId) {
 	for (const archive of (await archives.list(archivesPrefix(workshopId))).keys()) {
 		if (!archive.endsWith(".tar.gz")) continue;
 		const source = storedArchive(archives, `${archivesPrefix(workshopId)}/${archive}`);
-		for (const name of await readPooledNames(source)) needed.add(name);
+		for (const name of await readPooledNames(source).catch(noneIfDamaged)) needed.add(name);
 	}
 
 	let keptBytes = 0;
@@ -50,3 +50,6 @@ async function readPooledNames(source) {
 	}
 	return [];
 }
+
+// An archive that does not unpack cannot be restored, and so needs no files.
+const noneIfDamaged = (error) => (error.code?.startsWith("Z_") ? [] : Promise.reject(error));

@@ -3,7 +3,7 @@
 import { sql } from "../database/sql.js";
 import { TABLES } from "./tables.js";
 
-export const ORDERS_A_SLICE = 50;
+export const ORDERS_A_SLICE = 25;
 const ARRIVALS_A_PAGE = 5_000;
 
 /** The tables of which each slice holds some whole orders. */

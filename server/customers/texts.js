@@ -1,5 +1,6 @@
 const en = {
 	locale: "en-GB",
+	instant: "{{day}} at {{time}}",
 
 	order: "Order #{{number}}",
 	open: "Now at {{stage}}, step {{step}} of {{steps}}",
@@ -47,6 +48,7 @@ const en = {
 
 const vi = {
 	locale: "vi",
+	instant: "{{time}} {{day}}",
 
 	order: "Đơn hàng #{{number}}",
 	open: "Đang ở công đoạn {{stage}}, bước {{step}}/{{steps}}",

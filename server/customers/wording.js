@@ -6,13 +6,10 @@ import { inZone } from "../../rules/zones.js";
 import "../workshops/zones.js";
 import { TEXTS } from "./texts.js";
 
-const DAY = { weekday: "long", day: "numeric", month: "long", year: "numeric" };
-const TIME = { hour: "2-digit", minute: "2-digit" };
-
 /** What the customer's page says. `view` is what app.customer_view gives. */
 export function wordPage(view, language) {
 	const texts = TEXTS[language];
-	const dated = (instant) => formatInstant(instant, view.time_zone, texts.locale);
+	const dated = (instant) => formatInstant(instant, view.time_zone, texts);
 	const { note, question, promised_at: promisedAt } = view;
 	const answer = question?.answer;
 
@@ -81,9 +78,12 @@ const describeFile = ({ id, filename, mime }) => ({
 	is_picture: isPreviewable(mime),
 });
 
-// The workshop's own clock time is formatted as if it were UTC, so its zone data decides.
-const formatInstant = (instant, zone, locale) =>
-	inZone(instant, zone)
-		.utc(true)
+function formatInstant(instant, zone, texts) {
+	// The workshop's own clock time is formatted as if it were UTC, so its zone data decides.
+	const local = inZone(instant, zone).utc(true);
+	const day = local
 		.toDate()
-		.toLocaleString(locale, { ...DAY, ...TIME, timeZone: "UTC" });
+		.toLocaleDateString(texts.locale, { dateStyle: "full", timeZone: "UTC" });
+
+	return fillText(texts.instant, { day, time: local.format("HH:mm") });
+}

@@ -12,9 +12,12 @@ export default function CustomerNews({ card }) {
 	const customer = useCustomer(card);
 	if (!customer) return null;
 
+	// A hold's own line says that the order waits.
+	const isApprovalNews = card.approval && !(card.approval === "asked" && card.hold);
+
 	return (
 		<>
-			{card.approval ? (
+			{isApprovalNews ? (
 				<Approval state={card.approval} answer={customer.questions[0]?.answer} />
 			) : null}
 			{customer.link ? <Offer card={card} customer={customer} /> : null}

@@ -60,6 +60,7 @@ function LinkButtons({ card, hasLink, onOpen }) {
 	return (
 		<Row wrap>
 			<Button
+				grow
 				icon="share-outline"
 				label={t("Share with customer")}
 				isBusy={isBusy}
@@ -67,6 +68,7 @@ function LinkButtons({ card, hasLink, onOpen }) {
 			/>
 			{card.status === "open" && !card.board.archived && (
 				<Button
+					grow
 					icon="thumbs-up-outline"
 					label={t("Ask for approval")}
 					onPress={() => onOpen("ask")}

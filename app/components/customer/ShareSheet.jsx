@@ -65,7 +65,7 @@ function Sending({ card, customer, onChange, onClose }) {
 				<Banner
 					look="error"
 					text={t(
-						"This link opens only inside the workshop's network. For customers, whoever runs the server has to give it a public address (PUBLIC_URL).",
+						"A customer cannot open this link from outside. Ask whoever runs the server to give it a public address (PUBLIC_URL).",
 					)}
 				/>
 			)}

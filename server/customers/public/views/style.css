@@ -223,6 +223,9 @@ button {
 }
 
 @media print {
+	:root {
+		color-scheme: light;
+	}
 	body {
 		background: none;
 	}
