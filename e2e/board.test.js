@@ -29,13 +29,15 @@ story(
 		await owner.call(`POST /cards/${held.id}/hold`, { reason: "No steel" });
 		await addCard({ ...promisedIn(-HOUR), schedule: [dueIn(server, cut, 30)] });
 		await addCard({ rush: true });
+		await server.sql("update cards set at_risk = true where id = $1", held.id);
 
 		const user = await open(owner, "boards");
 		await user.reads("count-late", /^0/);
 		await user.reads("count-behind", /^1/);
+		await user.reads("count-risk", /^1/);
 		await user.press(/3 open orders/);
 		await user.lists("column-Cut", [3, 1, 2]);
-		await user.reads("card-1", /Quantity 12[^]*On hold: No steel[^]*Promised Fri/);
+		await user.reads("card-1", /Quantity 12[^]*At risk[^]*On hold: No steel[^]*Promised Fri/);
 		await user.reads("card-2", /Promise missed/);
 		await isColoured(user.card(2), "normal");
 
@@ -90,6 +92,9 @@ story("a card that is dragged to the edge scrolls a long board, which stays live
 	await user.card(1).and(user.page.locator("[aria-current=true]")).waitFor();
 	await add(board.stages[11]);
 	await user.lists("column-Galvanising 12", [1, 2]);
+	await user.type("Search this board", "#2");
+	await user.lists("column-Galvanising 12", [2]);
+	await user.byId("order-pane").waitFor();
 });
 
 story("the / key leads to search, but not from the middle of a scanned address", async () => {
@@ -110,4 +115,19 @@ story("the / key leads to search, but not from the middle of a scanned address",
 	await user.page.reload();
 	await user.lists(null, [2]);
 	assert.equal(await user.input("Find an order").inputValue(), "fence");
+});
+
+story("a column keeps its place through an order and Back, and through a reload", async () => {
+	const { owner, board, addCard } = await openShop(server);
+	for (let count = 0; count < 30; count++) await addCard();
+	const user = await open(owner, `boards/${board.id}`, { size: "phone" });
+	await user.card(1).hover();
+	await user.page.mouse.wheel(0, 1_200);
+	await user.isInView("#20");
+
+	await user.card(20).click();
+	await user.press("Back");
+	await user.isInView("#20");
+	await user.page.reload();
+	await user.isInView("#20");
 });

@@ -16,6 +16,7 @@ export const CONCERNS = {
 	late: (card, at) => hasPassed(card.due_at, at.now),
 	soon: (card, at) => deadlineState(card.due_at, at.now) === "soon",
 	behind: (card, at) => isBehind(card, at.now),
+	risk: (card, at) => Boolean(card.at_risk) && !hasMissedPromise(card, at.now),
 	today: (card, at) =>
 		[card.due_at, card.promised_at].some(
 			(instant) => instant && !hasPassed(instant, at.now) && toMillis(instant) < at.dayEnds,
@@ -27,7 +28,7 @@ export const CONCERNS = {
 };
 
 /** What an admin has to decide about today. */
-export const DECISIONS = ["late", "behind", "today", "unheld"];
+export const DECISIONS = ["late", "behind", "risk", "today", "unheld"];
 
 /** The concerns that a list with commas names, as in an address. */
 export const concernsIn = (list = "") =>

@@ -1,3 +1,4 @@
+import { STATES_WITH_FINISHED } from "../../rules/table.js";
 import { boardService } from "../services/boards";
 import { orderService } from "../services/orders";
 import { createPagedCache } from "./paged-cache";
@@ -21,11 +22,16 @@ export const weeksAhead = createServerCache({ fetch: orderService.weekAhead });
 
 const LISTS = [finishedCards, searches, tables];
 
-// A changed order may now belong in a list, or no longer, which only the server can tell.
-const lookAgain = throttled(
-	() => [...LISTS, weeksAhead].forEach((cache) => cache.invalidateAll()),
-	1_000,
-);
+// A changed order may now belong in a list, or no longer, which only the server can tell. A table
+// of years of finished orders costs too much to ask for at every move, and is only updated in place.
+const lookAgain = throttled(() => {
+	for (const cache of [finishedCards, searches, weeksAhead]) cache.invalidateAll();
+
+	for (const key of tables.keys()) {
+		const [, { state }] = JSON.parse(key);
+		if (!STATES_WITH_FINISHED.includes(state)) tables.invalidate(key);
+	}
+}, 1_000);
 
 export function placeInLists({ card_id: id, card }) {
 	if (card && card.status !== "open") finishedCards.invalidate(card.board_id);

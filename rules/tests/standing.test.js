@@ -21,6 +21,11 @@ test("a promise is not missed at its own instant, and a finished order is not be
 	assert.equal(isBehind(order({ status: "done", promised_at: JUST_PAST }), AT.now), false);
 });
 
+test("an order is at risk only until its promise is missed", () => {
+	assert.deepEqual(concernsOf({ at_risk: true, promised_at: "2027-03-12T12:00:00Z" }), ["risk"]);
+	assert.deepEqual(concernsOf({ at_risk: true, promised_at: JUST_PAST }), ["behind"]);
+});
+
 test("today ends at the workshop's midnight", () => {
 	assert.deepEqual(concernsOf({ due_at: "2027-03-10T23:59:59.999Z" }), ["soon", "today"]);
 	assert.deepEqual(concernsOf({ due_at: "2027-03-11T00:00:00.000Z" }), ["soon"]);

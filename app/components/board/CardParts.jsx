@@ -1,13 +1,15 @@
 // What a card on a board and a row in a list both say of an order.
 import { useTranslation } from "react-i18next";
 import { stageName } from "../../../rules/stages.js";
-import { DAY, toMillis } from "../../../rules/time.js";
+import { CONCERNS } from "../../../rules/standing.js";
 import { RADIUS, SPACE } from "../../constants/Theme";
+import { useConcernWords } from "../../hooks/board/useConcernWords";
 import { holdWords } from "../../hooks/card/holdReasons";
-import { useClock, useCountdown } from "../../hooks/common/useClock";
+import { useClock, useCountdown, useDaysUntil } from "../../hooks/common/useClock";
 import { themedStyles } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatDate, formatFieldValue, formatInstant } from "../../locales/format";
+import ApprovalPill from "../customer/ApprovalPill";
 import { describeCountdown, STATE_ICONS } from "../deadlines/DeadlinePill";
 import Avatar from "../ui/Avatar";
 import Icon from "../ui/Icon";
@@ -20,8 +22,7 @@ export const BAND_TONES = { soon: "onSoon", late: "onLate" };
 
 export const Title = ({ card, ...props }) => (
 	<Text bold {...props}>
-		<Text tone="muted">#{card.number} </Text>
-		{card.title}
+		<Text tone="muted">#{card.number}</Text> {card.title}
 	</Text>
 );
 
@@ -38,7 +39,7 @@ export function describeParticulars(card, board) {
 	return [card.customer, ...values, card.reference].filter(Boolean).join(" · ");
 }
 
-export function Sign({ icon, label, tone = "muted", bold }) {
+function Sign({ icon, label, tone = "muted", bold }) {
 	const styles = useStyles();
 
 	return (
@@ -75,7 +76,7 @@ export function Deadline({ card, board, state }) {
 function DueTime({ dueAt }) {
 	const { t } = useTranslation();
 	const { zone } = useWorkshop();
-	const isThisWeek = useClock((now) => toMillis(dueAt) - now < 6 * DAY);
+	const isThisWeek = useDaysUntil(dueAt, zone) < 7;
 	const form = isThisWeek ? t("ddd HH:mm") : t("D MMM HH:mm");
 
 	return <Sign icon={STATE_ICONS.normal} label={formatInstant(dueAt, zone, form)} />;
@@ -95,36 +96,31 @@ function Countdown({ dueAt }) {
 	);
 }
 
-export const hasNotes = (card) =>
-	card.status === "open" &&
-	Boolean(card.rush || card.hold || card.rework || card.timing_ids?.length);
-
-/** What is out of the ordinary about an open order. */
-export function Notes({ card }) {
+/** What is out of the ordinary about an open order, as signs. Most orders have none. */
+export function useNotes(card) {
 	const { t } = useTranslation();
 	const { nameOf } = useWorkshop();
-	if (!hasNotes(card)) return null;
+	const isAtRisk = useClock((now) => CONCERNS.risk(card, { now }));
+	if (card.status !== "open") return [];
 
 	const names = card.timing_ids?.map(nameOf).join(", ");
-	const rework = [t("Rework"), card.rework?.reason].filter(Boolean).join(": ");
 
-	return (
-		<>
-			{card.rush ? <Sign bold icon="flash" tone="brand" label={t("Rush")} /> : null}
-			{card.hold ? (
-				<Sign
-					bold
-					icon="hand-left"
-					tone="text"
-					label={t("On hold: {{reason}}", { reason: holdWords(t, card.hold.reason) })}
-				/>
-			) : null}
-			{card.rework ? <Sign bold icon="arrow-undo" tone="text" label={rework} /> : null}
-			{names ? (
-				<Sign icon="stopwatch" tone="good" label={t("{{names}} working", { names })} />
-			) : null}
-		</>
-	);
+	return [
+		card.rush && <Concern key="rush" name="rush" tone="brand" />,
+		isAtRisk && <Concern key="risk" name="risk" />,
+		card.hold && <Concern key="hold" name="hold" reason={holdWords(t, card.hold.reason)} />,
+		card.rework && <Concern key="rework" name="rework" reason={card.rework.reason} />,
+		card.approval && <ApprovalPill key="approval" approval={card.approval} />,
+		names && (
+			<Sign key="timer" icon="stopwatch" tone="good" label={t("{{names}} working", { names })} />
+		),
+	].filter(Boolean);
+}
+
+function Concern({ name, reason, tone = "text" }) {
+	const { icon, label } = useConcernWords()[name];
+
+	return <Sign bold icon={icon} tone={tone} label={reason ? `${label}: ${reason}` : label} />;
 }
 
 export function Contents({ card }) {

@@ -11,7 +11,7 @@ import { useScrollAtEdges } from "./Dragging";
 import StageStrip from "./StageStrip";
 
 const PEEK = 36;
-const NARROWEST = 220;
+const NARROWEST = { desk: 220, tablet: 280 };
 const WIDEST = 380;
 
 // The columns in view are drawn first, and this many on each side once those have been painted.
@@ -21,15 +21,14 @@ const FIRST_PAINT = 500;
 /** All columns side by side, or on a phone one at a time under a strip of their names. */
 export default function Columns({ columns, filterKey, ...props }) {
 	const { t } = useTranslation();
-	const { isWide, scale } = useTheme();
+	const { isWide, isDesk, scale } = useTheme();
 	const screen = useWindowDimensions().width;
 	const openId = useOpenCardId();
 	const reach = useReach();
 
+	const narrowest = NARROWEST[isDesk ? "desk" : "tablet"] * scale;
 	const share = (screen - 2 * SPACE.lg + SPACE.sm) / columns.length - SPACE.sm;
-	const width = isWide
-		? Math.floor(Math.min(WIDEST, Math.max(NARROWEST * scale, share)))
-		: screen - PEEK;
+	const width = isWide ? Math.floor(Math.min(WIDEST, Math.max(narrowest, share))) : screen - PEEK;
 	const step = isWide ? width + SPACE.sm : width;
 	const inView = Math.ceil(screen / step);
 

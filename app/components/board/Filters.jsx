@@ -9,7 +9,7 @@ import SearchBox from "../ui/SearchBox";
 import Text from "../ui/Text";
 
 const ALWAYS_OFFERED = ["late", "soon"];
-const OFFERED_IF_ANY = ["behind", "hold", "rush", "rework"];
+const OFFERED_IF_ANY = ["behind", "risk", "hold", "rush", "rework"];
 
 /** On a phone the search and the chips take no room until they are `unfolded`. */
 export default function Filters({ filters, counts, unfolded }) {

@@ -18,10 +18,9 @@ import {
 	Contents,
 	Deadline,
 	describeParticulars,
-	hasNotes,
 	Holder,
-	Notes,
 	Title,
+	useNotes,
 } from "./CardParts";
 
 export const USUAL_CARD_HEIGHT = 88;
@@ -32,6 +31,7 @@ export default memo(function OrderCard({ card, board, place, remark, isOpen }) {
 	const showOrder = useShowOrder();
 	const state = useDeadlineState(activeDeadline(card, board));
 	const particulars = [place, describeParticulars(card, board)].filter(Boolean).join(" · ");
+	const notes = useNotes(card);
 	const tone = BAND_TONES[state];
 
 	return (
@@ -51,9 +51,9 @@ export default memo(function OrderCard({ card, board, place, remark, isOpen }) {
 						{line}
 					</Text>
 				))}
-				{hasNotes(card) && (
+				{notes.length > 0 && (
 					<Row wrap style={styles.notes}>
-						<Notes card={card} />
+						{notes}
 					</Row>
 				)}
 				{card.later && !board.archived ? (

@@ -13,7 +13,7 @@ import { Row } from "../ui/Layout";
 import { View } from "../ui/primitives";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
-import { Contents, Deadline, describeParticulars, Holder, Notes, Title } from "./CardParts";
+import { Contents, Deadline, describeParticulars, Holder, Title, useNotes } from "./CardParts";
 
 export const USUAL_ROW_HEIGHT = 42;
 
@@ -24,6 +24,7 @@ export default memo(function OrderRow({ card, board, place, remark, isOpen, isBr
 	const showOrder = useShowOrder();
 	const { nameOf } = useWorkshop();
 	const state = useDeadlineState(activeDeadline(card, board));
+	const notes = useNotes(card);
 	const isLive = card.status === "open" && !board.archived;
 
 	return (
@@ -39,7 +40,7 @@ export default memo(function OrderRow({ card, board, place, remark, isOpen, isBr
 
 			<Row grow>
 				<Title card={card} lines={1} />
-				<Text size="small" tone="muted" lines={1} style={styles.yielding}>
+				<Text grow size="small" tone="muted" lines={1}>
 					{remark ?? describeParticulars(card, board)}
 				</Text>
 				<Contents card={card} />
@@ -47,7 +48,7 @@ export default memo(function OrderRow({ card, board, place, remark, isOpen, isBr
 
 			{!isBrief && (
 				<>
-					<Notes card={card} />
+					<Row style={styles.notes}>{notes}</Row>
 					{isLive && card.later ? (
 						<LaterStageLine
 							stage={stageName(board, card.later.stage_id)}
@@ -92,7 +93,7 @@ const useStyles = themedStyles(({ colors, scale, touch }) => ({
 	deadline: { alignSelf: "stretch", minWidth: 156 * scale, paddingHorizontal: SPACE.sm },
 	soonBand: { backgroundColor: colors.soonStrip },
 	lateBand: { backgroundColor: colors.lateStrip },
-	yielding: { flexShrink: 100 },
+	notes: { maxWidth: "24%" },
 	promise: { width: 128 * scale },
 	place: { width: 150 * scale, flexShrink: 0 },
 	holder: { width: 120 * scale },

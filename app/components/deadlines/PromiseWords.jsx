@@ -1,5 +1,5 @@
-import { dayOf, daysBetween, inZone } from "../../../rules/zones.js";
-import { useDeadlineState, useToday } from "../../hooks/common/useClock";
+import { inZone } from "../../../rules/zones.js";
+import { useDaysUntil, useDeadlineState } from "../../hooks/common/useClock";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { t } from "../../locales/i18n";
 import Icon from "../ui/Icon";
@@ -14,7 +14,7 @@ export default function PromiseWords({ card, tone }) {
 
 function Words({ promisedAt, tone }) {
 	const { zone } = useWorkshop();
-	const today = useToday(zone);
+	const daysAhead = useDaysUntil(promisedAt, zone);
 	const isMissed = useDeadlineState(promisedAt) === "late";
 
 	if (isMissed) {
@@ -29,13 +29,12 @@ function Words({ promisedAt, tone }) {
 	}
 	return (
 		<Text size="small" lines={1} tone={tone ?? "muted"}>
-			{describePromise(promisedAt, today, zone)}
+			{describePromise(promisedAt, daysAhead, zone)}
 		</Text>
 	);
 }
 
-function describePromise(promisedAt, today, zone) {
-	const daysAhead = daysBetween(today, dayOf(promisedAt, zone));
+function describePromise(promisedAt, daysAhead, zone) {
 	if (daysAhead === 0) return t("Promised today");
 
 	const day = inZone(promisedAt, zone).format(daysAhead < 7 ? "ddd" : t("D MMM"));

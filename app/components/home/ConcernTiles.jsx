@@ -8,7 +8,7 @@ import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
 const ALWAYS_SHOWN = ["late", "today"];
-const SHOWN = ["late", "behind", "today", "unheld", "hold"];
+const SHOWN = ["late", "behind", "risk", "today", "unheld", "hold"];
 
 /** A count for each concern, which opens its orders. */
 export default function ConcernTiles({ counts }) {

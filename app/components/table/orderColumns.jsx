@@ -2,11 +2,13 @@ import { activeDeadline } from "../../../rules/deadlines.js";
 import { fold } from "../../../rules/text.js";
 import { useDeadlineState } from "../../hooks/common/useClock";
 import { formatDate, formatFieldValue } from "../../locales/format";
-import { Deadline, describePlace, Notes } from "../board/CardParts";
+import { Deadline, describePlace, useNotes } from "../board/CardParts";
 import DeadlinePill from "../deadlines/DeadlinePill";
 import PromiseWords from "../deadlines/PromiseWords";
 import { Row } from "../ui/Layout";
 import Text from "../ui/Text";
+
+const BEFORE_NOTES = { flexShrink: 0, maxWidth: "100%" };
 
 /** The table's columns for the orders of `boards`. Each key is what the API sorts it by. */
 export function orderColumns({ t, boards, zone, nameOf, hasJobNumbers }) {
@@ -28,9 +30,9 @@ export function orderColumns({ t, boards, zone, nameOf, hasJobNumbers }) {
 		column("stage", t("Stage"), boards.length > 1 ? 160 : 100, (card) =>
 			describePlace(card, boardOf(card), boards.length > 1),
 		),
-		column("holder", t("Holder"), 110, (card) => nameOf(card.holder_id) ?? ""),
-		column("due", t("Deadline"), 170, (card) => <Due card={card} board={boardOf(card)} />),
-		column("promised", t("Promise"), 136, (card) =>
+		column("holder", t("Holder"), 120, (card) => nameOf(card.holder_id) ?? ""),
+		column("due", t("Deadline"), 160, (card) => <Due card={card} board={boardOf(card)} />),
+		column("promised", t("Promise"), 140, (card) =>
 			card.status === "open" ? (
 				<PromiseWords card={card} />
 			) : (
@@ -61,11 +63,11 @@ function fieldsByLabel(boards) {
 }
 
 const Titled = ({ card }) => (
-	<Row grow>
-		<Text bold lines={1}>
+	<Row grow style={{ overflow: "hidden" }}>
+		<Text bold lines={1} style={BEFORE_NOTES}>
 			{card.title}
 		</Text>
-		<Notes card={card} />
+		{useNotes(card)}
 	</Row>
 );
 

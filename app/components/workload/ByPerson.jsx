@@ -11,12 +11,13 @@ import LoadBar, { largestLoad } from "./LoadBar";
 export default function ByPerson({ cards, counts }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const { members, isAdmin, nameOf } = useWorkshop();
+	const { members, isAdmin, nameOf, person } = useWorkshop();
 	const timedBy = (id) => cards.find((card) => card.timing_ids?.includes(id));
 
 	// A member sees only some cards, so an empty bar would tell them something untrue.
+	const isWorker = (id) => person(id)?.role === "member";
 	const people = [...members.map((member) => member.user_id), null]
-		.filter((id) => counts.has(id) || timedBy(id) || (isAdmin && id))
+		.filter((id) => counts.has(id) || timedBy(id) || (isAdmin && isWorker(id)))
 		.sort((a, b) => (counts.get(b)?.all ?? 0) - (counts.get(a)?.all ?? 0));
 
 	return (

@@ -131,7 +131,7 @@ function Cell({ stage, day, load }) {
 
 const useStyles = themedStyles(({ colors, isWide, scale, touch }) => ({
 	grid: { alignItems: "flex-start" },
-	names: { width: (isWide ? 160 : 100) * scale },
+	names: { width: (isWide ? 160 : 88) * scale },
 	days: { flexGrow: 1, gap: SPACE.xs },
 	day: { flexGrow: 1, width: 52 * scale },
 	line: { height: Math.max(touch.other, 40) * scale, justifyContent: "center" },

@@ -8,6 +8,7 @@ export function useConcernWords() {
 		late: { label: t("Late"), icon: "warning", tone: "late" },
 		soon: { label: t("Due soon"), icon: "alarm", tone: "soon" },
 		behind: { label: t("Behind"), icon: "flag" },
+		risk: { label: t("At risk"), icon: "trending-down-outline" },
 		today: { label: t("Due today"), icon: "today-outline" },
 		unheld: { label: t("Held by nobody"), icon: "person-outline" },
 		hold: { label: t("On hold"), icon: "hand-left" },

@@ -7,7 +7,7 @@ import {
 	nextCrossing,
 } from "../../../rules/deadlines.js";
 import { toMillis } from "../../../rules/time.js";
-import { dayOf } from "../../../rules/zones.js";
+import { dayOf, daysBetween } from "../../../rules/zones.js";
 import { formatDistance } from "../../locales/format";
 import { serverNow, watchClock } from "../../services/clock";
 
@@ -23,6 +23,12 @@ export function useClock(read, nextChange = never) {
 }
 
 export const useToday = (zone) => useClock((now) => dayOf(now, zone));
+
+/** How many of the workshop's midnights lie between now and `instant`. */
+export function useDaysUntil(instant, zone) {
+	const today = useToday(zone);
+	return useMemo(() => daysBetween(today, dayOf(instant, zone)), [today, instant, zone]);
+}
 
 /** What `read(now)` gives, checked at the instants when `dueAt` changes colour. */
 function useAtCrossings(dueAt, read) {

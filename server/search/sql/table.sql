@@ -71,6 +71,7 @@ begin
 					when 'late' then c.due_at < request.now()
 					when 'behind' then request.now()
 						> least(c.promised_at, (c.summary::json #>> '{later, due_at}')::timestamptz)
+					when 'risk' then c.at_risk and c.promised_at >= request.now()
 					when 'hold' then c.hold_reason is not null
 					when 'rush' then c.rush
 					when 'rework' then c.rework_reason is not null
