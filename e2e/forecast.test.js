@@ -7,7 +7,10 @@ const { server, open, story } = useStage();
 async function openShopWithHours() {
 	server.setTime("2027-03-08T07:00:00Z");
 	const shop = await openShop(server);
-	const stages = shop.board.stages.map((stage, index) => ({ ...stage, usual_hours: [4, 12, 4][index] }));
+	const stages = shop.board.stages.map((stage, index) => ({
+		...stage,
+		usual_hours: [4, 12, 4][index],
+	}));
 	await shop.owner.editBoard(shop.board, { stages });
 
 	return shop;
@@ -16,7 +19,8 @@ async function openShopWithHours() {
 story("the form answers as a date is picked, and offers the safe date in one press", async () => {
 	const { owner, board } = await openShopWithHours();
 	const user = await open(owner, `boards/${board.id}/new-order`, { size: "phone" });
-	const pickMarch = (day) => user.page.getByRole("dialog").getByTestId(`react-native-paper-dates-day-2027-2-${day}`).click();
+	const pickMarch = (day) =>
+		user.page.getByRole("dialog").getByTestId(`react-native-paper-dates-day-2027-2-${day}`).click();
 
 	await user.sees("Likely Wed, safe by Thu");
 	await user.press(/^Promised for/);

@@ -167,39 +167,55 @@ story("the order forms close when their stage is taken away, or their user remov
 	await adding.input("Title").waitFor({ state: "hidden" });
 });
 
-story("a repeat keeps the route, is planned from its own promise, and brings the ticked drawings", async () => {
-	const { owner, board, weld, addCard } = await openShopWithHours();
-	const card = await addCard({ reference: "J-1", promised_at: "2027-03-09", skipped_stage_ids: [weld.id] });
-	for (const name of ["gate.pdf", "old.pdf"]) await owner.call(`POST /cards/${card.id}/attachments`, fileForm(name, "%PDF"));
+story(
+	"a repeat keeps the route, is planned from its own promise, and brings the ticked drawings",
+	async () => {
+		const { owner, board, weld, addCard } = await openShopWithHours();
+		const card = await addCard({
+			reference: "J-1",
+			promised_at: "2027-03-09",
+			skipped_stage_ids: [weld.id],
+		});
+		for (const name of ["gate.pdf", "old.pdf"])
+			await owner.call(`POST /cards/${card.id}/attachments`, fileForm(name, "%PDF"));
 
-	const user = await open(owner, `cards/${card.id}`);
-	await user.press("Repeat order");
-	await user.tick("old.pdf");
-	await user.press("Promised for: No promise");
-	await pickMarch(user, 12);
-	await user.press(/^Set promise/);
-	await user.press("Save order");
-	await user.card(2).waitFor();
+		const user = await open(owner, `cards/${card.id}`);
+		await user.press("Repeat order");
+		await user.tick("old.pdf");
+		await user.press("Promised for: No promise");
+		await pickMarch(user, 12);
+		await user.press(/^Set promise/);
+		await user.press("Save order");
+		await user.card(2).waitFor();
 
-	const repeat = (await owner.call(`GET /boards/${board.id}`)).cards.find(({ number }) => number === 2);
-	const files = await owner.list(`/cards/${repeat.id}/attachments`);
-	assert.deepEqual([repeat.title, repeat.reference], ["Gate", ""]);
-	assert.deepEqual(await deadlinesOf(owner, repeat), ["09T13:00", "12T16:00"]);
-	assert.deepEqual(files.map(({ filename }) => filename), ["gate.pdf"]);
-});
+		const repeat = (await owner.call(`GET /boards/${board.id}`)).cards.find(
+			({ number }) => number === 2,
+		);
+		const files = await owner.list(`/cards/${repeat.id}/attachments`);
+		assert.deepEqual([repeat.title, repeat.reference], ["Gate", ""]);
+		assert.deepEqual(await deadlinesOf(owner, repeat), ["09T13:00", "12T16:00"]);
+		assert.deepEqual(
+			files.map(({ filename }) => filename),
+			["gate.pdf"],
+		);
+	},
+);
 
-atBothSizes("saving an edit keeps the way back to the list that the order was opened from", async (openAt, size) => {
-	const { owner, board, cut, addCard } = await openShop(server);
-	await owner.move(await addCard(), cut, null);
-	const user = await openAt(owner, `boards/${board.id}/finished`);
+atBothSizes(
+	"saving an edit keeps the way back to the list that the order was opened from",
+	async (openAt, size) => {
+		const { owner, board, cut, addCard } = await openShop(server);
+		await owner.move(await addCard(), cut, null);
+		const user = await openAt(owner, `boards/${board.id}/finished`);
 
-	await user.text("Gate").click();
-	await user.press("Edit order");
-	await user.type("Title", "Garden gate");
-	await user.press("Save order");
-	await user.input("Title").waitFor({ state: "hidden" });
-	await user.press(size === "phone" ? "Back" : "Close");
+		await user.text("Gate").click();
+		await user.press("Edit order");
+		await user.type("Title", "Garden gate");
+		await user.press("Save order");
+		await user.input("Title").waitFor({ state: "hidden" });
+		await user.press(size === "phone" ? "Back" : "Close");
 
-	await user.page.waitForURL("**/finished");
-	await user.sees("Garden gate");
-});
+		await user.page.waitForURL("**/finished");
+		await user.sees("Garden gate");
+	},
+);

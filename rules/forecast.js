@@ -28,14 +28,19 @@ export function learn({ visits, now, calendar = null, usualHours = {} }) {
 	);
 	const staysByStage = staysIn(known, now, clock);
 	const stages = new Map();
+	const leftovers = [];
 
 	for (const id of new Set([...staysByStage.keys(), ...Object.keys(usualHours)])) {
 		const stays = staysByStage.get(id) ?? [];
 		const lengths = learnLengths(stays, usualHours[id] * HOUR, now);
-		if (lengths) stages.set(id, { lengths, ...learnStage(stays, lengths) });
+		if (!lengths) continue;
+
+		const { unexplained, ...stage } = learnStage(stays, lengths);
+		stages.set(id, { lengths, ...stage });
+		leftovers.push(unexplained);
 	}
 
-	return { now, clock, stages, paces: learnPaces([...stages.values()]) };
+	return { now, clock, stages, paces: learnPaces(leftovers.flat()) };
 }
 
 /**

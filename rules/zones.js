@@ -37,9 +37,3 @@ export const rangeOfDays = ({ from, to }, zone) => ({
 });
 
 export const daysBetween = (from, to) => moment.utc(to).diff(moment.utc(from), "days");
-
-/** The first Monday to Friday after `day`. */
-export function nextWorkingDay(day) {
-	const weekday = moment.utc(day).isoWeekday();
-	return addDays(day, weekday >= 5 ? 8 - weekday : 1);
-}

@@ -10,8 +10,8 @@ const MOST_SCORE = 2.7;
 
 /**
  * `slowness(queue, next)` is a stay's expected score, and `variance` what that leaves open. `queue`
- * is today's, `waiting` are the stays under way by when they began, and `leftovers` the finished
- * ones' unexplained scores.
+ * is today's, `waiting` are the stays under way by when they began, and `unexplained` the finished
+ * ones' scores that are left over.
  */
 export function learnStage(stays, lengths) {
 	const scored = withQueues(stays).map((stay) => ({ ...stay, score: scoreOf(stay, lengths) }));
@@ -32,7 +32,7 @@ export function learnStage(stays, lengths) {
 		variance: Math.max(0.1, 1 - explained / (scored.length + VARIANCE_DAMPING)),
 		queue: Math.log1p(waiting.length),
 		waiting: new Map(waiting.map((stay) => [stay.entered, stay])),
-		leftovers: finished.map(({ order, score, next }) => ({ order, score: score - byNext(next) })),
+		unexplained: finished.map(({ order, score, next }) => ({ order, score: score - byNext(next) })),
 	};
 }
 
@@ -85,8 +85,7 @@ function nextStageEffect(stays) {
  * `share` is how much of a stay's slowness goes with its order from stage to stage. `of(order)` is
  * what the order's stays so far say of its own.
  */
-export function learnPaces(stages) {
-	const leftovers = stages.flatMap((stage) => stage.leftovers);
+export function learnPaces(leftovers) {
 	const usual = mean(leftovers.map(({ score }) => score));
 	const variance = mean([...leftovers.map(({ score }) => (score - usual) ** 2), 1]);
 	const orders = scoresBy(

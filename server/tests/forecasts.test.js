@@ -109,3 +109,18 @@ test("a new order is assessed without waiting for the job, and its version stays
 	]);
 	assert.deepEqual([card.at_risk, card.version], [true, created.version]);
 });
+
+test("the report says how often the safe date of an order's first forecast held", async () => {
+	const { owner, path, cut, addCard } = await openShopWithHours();
+	const [early, late] = [await addCard(), await addCard()];
+	await assess();
+	await owner.move(early, cut, null);
+
+	server.setTime("2027-03-15T08:00:00Z");
+	await assess();
+	await owner.move(late, cut, null);
+	await owner.move(await addCard(), cut, null);
+
+	const report = await owner.call(`GET ${path}/report?from=2027-03-01&to=2027-03-31`);
+	assert.deepEqual([report.finished, report.forecast, report.safe_held], [3, 2, 1]);
+});

@@ -43,7 +43,7 @@ export default function NewCardScreen({ route }) {
 
 function NewCardForm({ board, ownStages, original }) {
 	const { t } = useTranslation();
-	const { form, plan, files, stageId, startIn } = useNewCard(board, ownStages, original);
+	const { form, plan, files, stageId } = useNewCard(board, ownStages, original);
 
 	const advise = (promisedAt, onPromise) => (
 		<PromiseAdvice board={board} route={plan.route} promisedAt={promisedAt} onPromise={onPromise} />
@@ -58,7 +58,7 @@ function NewCardForm({ board, ownStages, original }) {
 						label={t("Starts in")}
 						options={ownStages.map(({ id, name }) => ({ value: id, label: name }))}
 						value={stageId}
-						onChange={startIn}
+						onChange={(id) => form.set("stage_id", id)}
 					/>
 				)}
 			</Plan>

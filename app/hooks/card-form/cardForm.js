@@ -25,7 +25,7 @@ export function formValuesOf(board, card = {}) {
 		const step = stepOf(card, id);
 		const isHeldHere = card.status === "open" && card.stage_id === id;
 
-		values[`skip:${id}`] = card.skipped_stage_ids?.includes(id) ?? false;
+		values[`skip:${id}`] = id !== card.stage_id && Boolean(card.skipped_stage_ids?.includes(id));
 		values[`due:${id}`] = step?.due_at ?? null;
 		values[`holder:${id}`] = (isHeldHere ? card.holder_id : step?.holder_id) ?? null;
 	}

@@ -25,17 +25,23 @@ export function useNewCard(board, ownStages, original) {
 		stage_id: null,
 	}));
 
+	// The stage that an order starts in is on its route, whatever was ticked before.
+	const started = (values) => ({
+		...values,
+		[`skip:${startingStage(ownStages, values).id}`]: false,
+	});
+
 	const form = useForm({
 		initialValues,
-		read: (values) => readCardForm(board, formValuesOf(board), values),
+		read: (values) => readCardForm(board, formValuesOf(board), started(values)),
 		async onSubmit(input, { id, values }) {
-			const first = (firstTry.current ??= values);
+			const first = (firstTry.current ??= started(values));
 			const stageId = startingStage(ownStages, values).id;
 			const card = await createCard(board.id, { ...input, id, stage_id: stageId });
 
 			// The first try may be the one that made the card, with only its reply lost.
-			if (changedKeys(first, values).length > 0) {
-				await changeCard(card, readCardForm(board, first, values, card).value);
+			if (changedKeys(first, started(values)).length > 0) {
+				await changeCard(card, readCardForm(board, first, started(values), card).value);
 			}
 			await files.attachTo(card);
 
@@ -60,12 +66,7 @@ export function useNewCard(board, ownStages, original) {
 	const stageId = startingStage(ownStages, form.values).id;
 	const plan = usePlan({ board, stageId, values: form.values, plans: true });
 
-	function startIn(id) {
-		form.set(`skip:${id}`, false);
-		form.set("stage_id", id);
-	}
-
-	return { form, plan, files, stageId, startIn };
+	return { form, plan, files, stageId };
 }
 
 /** The same work by the same route and people. Its dates and job number are its own. */

@@ -45,10 +45,11 @@ export function useBoardEditor(board) {
 		if (archived && !(await confirm(archiveQuestion(t, board, form.isDirty)))) return null;
 
 		const wanted = { ...input, version: base.version, ...(archived && { archived }) };
-		const question = effectsQuestion(await boardService.preview(board.id, wanted));
+		const effects = await boardService.preview(board.id, wanted);
+		const question = effectsQuestion(effects);
 		if (question && !(await confirm(question))) return null;
 
-		return changeBoard(board.id, { ...wanted, clear_values: Boolean(question) });
+		return changeBoard(board.id, { ...wanted, clear_values: effects.fields.length > 0 });
 	}
 
 	async function catchUp(typed, resume) {

@@ -16,7 +16,10 @@ export function useForecastWords(forecast, board, promisedAt) {
 		const stages = forecast.unknown_stage_ids.map((id) => stageName(board, id)).join(", ");
 		return {
 			reason:
-				stages && t("No forecast yet: {{stages}} without usual hours or finished work", { stages }),
+				stages &&
+				t("No forecast yet. No order has been through {{stages}}, and no usual hours are set.", {
+					stages,
+				}),
 		};
 	}
 
