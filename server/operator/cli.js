@@ -131,11 +131,10 @@ async function serveDemo() {
 	const settings = readSettings({ PORT, HOST, PUBLIC_URL, TRUST_PROXY, DATA_DIR: folder });
 	const { seedDemo } = await import("../demo/seed.js");
 	try {
-		const signIns = await seedDemo(settings);
-		await announce(await serve(settings, discard));
-		console.log(
-			`\nAn invented workshop, deleted when you stop the server. Sign in as:\n${signIns}`,
-		);
+		const directionsTo = await seedDemo(settings);
+		const server = await serve(settings, discard);
+		await announce(server);
+		console.log(`\n${directionsTo(server.url)}`);
 	} catch (error) {
 		await discard();
 		throw error;
