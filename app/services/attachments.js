@@ -12,7 +12,13 @@ export const attachmentService = {
 	remove: (id) => http.delete(`/attachments/${id}`),
 	addressOf: (attachment) => apiSettings.serverUrl + pathOf(attachment),
 	thumbnailOf: (attachment) => `${attachmentService.addressOf(attachment)}&thumbnail=true`,
-	download: (attachment) => http.download(pathOf(attachment)),
+
+	/** Half a drawing must never pass for the whole. */
+	async download(attachment) {
+		const bytes = await http.download(pathOf(attachment));
+		if (bytes.length !== attachment.size_bytes) throw unreachable();
+		return bytes;
+	},
 
 	/** Sends the file that is kept under `query.id`. A slow upload goes on, and a stalled one fails. */
 	async upload(cardId, { mime, ...query }, { token }, onProgress) {

@@ -46,3 +46,10 @@ test("any other code is not recognised", async () => {
 	await scan("4006381333931");
 	expect(await screen.findByText("Code not recognised")).toBeOnTheScreen();
 });
+
+test("a permission that was given for one time only is asked for again", async () => {
+	phone.camera = { permission: "denied", canAskAgain: true, answer: "granted" };
+	openApp("scan");
+	await press("Allow the camera");
+	expect(await screen.findByTestId("camera")).toBeOnTheScreen();
+});

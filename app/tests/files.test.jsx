@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
+import { startActivityAsync } from "expo-intent-launcher";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { useOutbox } from "../stores/useOutbox";
 import { hideToast } from "../stores/useOverlays";
 import { openApp, press, signInAs } from "./support/app";
@@ -16,7 +18,7 @@ beforeAll(async () => {
 });
 beforeEach(async () => {
 	card = await shop.addCard({ title: "Gate <2 m>", customer: "Lee & Sons" });
-	[printAsync, shareAsync].forEach((native) => native.mockClear());
+	[printAsync, shareAsync, startActivityAsync].forEach((native) => native.mockClear());
 	hideToast();
 });
 
@@ -92,23 +94,62 @@ test("a file picked with no Wi-Fi goes up later, though the system emptied its c
 	expect(await arrived(1)).toEqual({ "drawing.pdf": "%PDF" });
 });
 
-test("a download reaches the share sheet under its own name", async () => {
-	await pick(["rev-B.pdf", "application/pdf", "%PDF"]);
+if (Platform.OS === "ios") {
+	test("a picture comes from Photos", async () => {
+		phone.photos = [{ fileName: "IMG_1.HEIC", mimeType: "image/heic", uri: fileOnPhone("3000x4000") }];
+		openApp(`cards/${card.id}?tab=files`);
+		await press("Pick a file");
+		expect(await arrived(1)).toEqual({ "IMG_1.jpg": "1536x2048 jpeg" });
+	});
+} else {
+	test("a PDF goes to a viewer, which may read it", async () => {
+		await pick(["rev-B.pdf", undefined, "%PDF"]);
+		await arrived(1);
+		await press(/^rev-B\.pdf/);
+
+		await waitFor(() => expect(startActivityAsync).toHaveBeenCalledTimes(1));
+		const [action, { type, flags }] = startActivityAsync.mock.calls[0];
+		expect([action, type, flags]).toEqual(["android.intent.action.VIEW", "application/pdf", 1]);
+		expect(shareAsync).not.toHaveBeenCalled();
+	});
+}
+
+test("a file that no viewer takes reaches the share sheet, under a name that Android accepts", async () => {
+	startActivityAsync.mockRejectedValueOnce(new Error("No Activity found to handle Intent"));
+	await pick(["gate[2]^b.dxf", "image/vnd.dxf", "LINE"]);
 	await arrived(1);
-	await press(/rev-B\.pdf/);
+	await press(/^gate\[2/);
+
 	const { file, mimeType } = await shared();
-	expect([file.name, await file.text(), mimeType]).toEqual([
-		"rev-B.pdf",
-		"%PDF",
-		"application/pdf",
-	]);
+	expect([file.name, await file.text(), mimeType]).toEqual(["gate-2--b.dxf", "LINE", "image/vnd.dxf"]);
 });
 
-test("a download loses the characters that Android refuses in a path", async () => {
-	await pick(["gate[2]^b.pdf", "application/pdf", "%PDF"]);
+test("a download that was cut off is not handed on", async () => {
+	await pick(["rev-B.pdf", "application/pdf", "%PDF and its pages"]);
 	await arrived(1);
-	await press(/gate\[2/);
-	expect((await shared()).file.name).toBe("gate-2--b.pdf");
+	const whole = globalThis.fetch;
+	const cutting = jest.spyOn(globalThis, "fetch").mockImplementation(async (url, options) => {
+		const response = await whole(url, options);
+		return Object.assign(response, url.includes("/files/") && { arrayBuffer: async () => new ArrayBuffer(4) });
+	});
+
+	await press(/^rev-B\.pdf/);
+	await screen.findByText(/^This needs a connection/);
+	cutting.mockRestore();
+
+	expect([shareAsync.mock.calls, startActivityAsync.mock.calls]).toEqual([[], []]);
+});
+
+test("a picture opens over the whole screen, and zooms", async () => {
+	await pick(["scan.png", "image/png", "5000x7000"]);
+	await arrived(1);
+	await press(/^scan\.png/);
+	const frame = await screen.findByRole("img", { name: "scan.png" });
+	fireEvent(frame, "layout", { nativeEvent: { layout: { width: 400, height: 700 } } });
+
+	await press("Zoom in");
+
+	expect(screen.getByTestId("zoomed")).toHaveStyle({ width: 640, left: -120 });
 });
 
 test("a label prints with its code, number and escaped text", async () => {

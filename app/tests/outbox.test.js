@@ -70,7 +70,7 @@ test("a comment and hours whose replies were lost are posted once", async () => 
 	]) {
 		phone.wifi = "losing replies";
 		await write();
-		await eventually(() => expect(queued()[0].failure).toMatchObject({ reason: "offline" }));
+		await eventually(() => expect(app.useOutbox.getState().tries[queued()[0].id].failure).toMatchObject({ reason: "offline" }));
 		phone.wifi = "on";
 		app.flushOutbox();
 		await emptied();
@@ -102,4 +102,20 @@ test("a refusal stays with its reason, holds nothing up, and can be tried again"
 	await app.retry(queued()[0]);
 	await emptied();
 	expect(await shop.owner.list(`/cards/${old.id}/comments`)).toMatchObject([{ body: "too late" }]);
+});
+
+test("what someone left on a shared device is sent as theirs", async () => {
+	const an = await shop.hire("An", { stages: [shop.cut] });
+	const id = randomUUID();
+	const left = { id, kind: "comment", target: card.id, label: "#1", input: { id, body: "Mine" }, place: 1 };
+	await phone.storage.setItem(`${an.id}/outbox/${id}`, JSON.stringify(left));
+	const send = (token) => app.sendOutboxOf({ userId: an.id, token });
+
+	phone.wifi = "off";
+	expect(await send(an.token)).toBe(1);
+	phone.wifi = "on";
+	expect([await send("ended"), await storedKeys()]).toEqual([0, [`${an.id}/outbox/${id}`]]);
+
+	expect([await send(an.token), await storedKeys()]).toEqual([0, []]);
+	expect(await shop.owner.list(`/cards/${card.id}/comments`)).toMatchObject([{ author_id: an.id }]);
 });

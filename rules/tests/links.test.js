@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { inviteToken, labelLink, labelToken, serverOrigin } from "../links.js";
+import { inviteToken, isNamed, labelLink, labelToken, serverOrigin } from "../links.js";
 
 const LABEL = "Ab3_Ab3-Ab3_Ab3-Ab3_Ab";
 const INVITE = "Zy9_Zy9-Zy9_Zy9-Zy9_Zy9-Zy9_Zy9-";
@@ -47,4 +47,11 @@ test("a server's address is HTTP on the shop's network and HTTPS elsewhere", () 
 		["ftp://shop.example", null],
 	])
 		assert.equal(serverOrigin(text), origin, text);
+});
+
+test("#12 is an order's number, 0012 a job number, and 12 either", () => {
+	const cards = [{ number: 12, reference: "WO-7" }, { number: 3, reference: "12" }, { number: 4, reference: "0012" }];
+	const named = (text) => cards.filter((card) => isNamed(card, text)).map(({ number }) => number);
+
+	assert.deepEqual(["#12", " 12 ", "0012", "wo-7", "７"].map(named), [[12], [12, 3], [4], [12], []]);
 });

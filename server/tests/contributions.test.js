@@ -131,6 +131,7 @@ test("a comment takes its files with it, and a file its field's value or its wor
 
 	await owner.call(`DELETE ${at}/comments/${comment.id}`);
 	for (const { id } of [alone, drawing]) await owner.call(`DELETE /attachments/${id}`);
+	await owner.call(`DELETE ${at}/comments/${alone.comment_id}`);
 
 	const after = await owner.call(`GET ${at}`);
 	assert.deepEqual([after.values, after.has_files, after.has_comments], [{}, false, false]);

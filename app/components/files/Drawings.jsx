@@ -24,7 +24,7 @@ export default function Drawings({ files = [], isSmall }) {
 				</Row>
 			)}
 			{others.map((file) => (
-				<FileRow key={file.id} file={file} />
+				<FileRow isBrief={isSmall} key={file.id} file={file} />
 			))}
 		</Stack>
 	);

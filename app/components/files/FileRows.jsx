@@ -42,15 +42,12 @@ export function FileCard({ file, isReadOnly }) {
 	);
 }
 
-export function FileRow({ file }) {
+/** One that `isBrief` leaves out who added it and when. */
+export function FileRow({ file, isBrief }) {
 	const styles = useStyles();
 	const { zone, nameOf } = useWorkshop();
 	const { open, close, isViewing, isBusy } = useOpenFile(file);
-	const facts = [
-		formatSize(file.size_bytes),
-		nameOf(file.uploaded_by),
-		formatInstant(file.created_at, zone),
-	];
+	const origin = isBrief ? [] : [nameOf(file.uploaded_by), formatInstant(file.created_at, zone)];
 
 	return (
 		<>
@@ -59,7 +56,7 @@ export function FileRow({ file }) {
 				<Stack gap="none" style={styles.words}>
 					<Text bold>{file.filename}</Text>
 					<Text size="small" tone="muted">
-						{facts.join(" · ")}
+						{[formatSize(file.size_bytes), ...origin].join(" · ")}
 					</Text>
 				</Stack>
 			</Touchable>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useEntry } from "../../hooks/common/useEntry";
 import { useAttach, useUploads } from "../../hooks/files/useFileActions";
 import { hasLiveCamera, snap } from "../../hooks/labels/useCamera";
+import { useIsDesk } from "../../hooks/theme/useTheme";
 import { attachments } from "../../stores/attachments";
 import PhotoSheet from "../camera/PhotoSheet";
 import { Page } from "../shell/Screen";
@@ -10,11 +11,13 @@ import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import { Row, Stack } from "../ui/Layout";
 import Loaded from "../ui/Loaded";
+import Text from "../ui/Text";
 import { FileCard, UploadRow } from "./FileRows";
 
 export default function FilesTab({ card }) {
 	const { t } = useTranslation();
 	const entry = useEntry(attachments, card.id);
+	const isDesk = useIsDesk();
 	const uploads = useUploads(card);
 	const { attach, pickAndAttach, isBusy } = useAttach(card);
 	const [isCameraOpen, setIsCameraOpen] = useState(false);
@@ -22,17 +25,19 @@ export default function FilesTab({ card }) {
 	const attachPhoto = (photo) => attach([photo]);
 	const takePhoto = () => (hasLiveCamera ? setIsCameraOpen(true) : snap(attachPhoto));
 
+	const camera = { icon: "camera", label: t("Take a photo"), onPress: takePhoto };
+	const picker = { icon: "attach", label: t("Pick a file"), onPress: () => pickAndAttach() };
+	const [first, second] = isDesk ? [picker, camera] : [camera, picker];
+
 	const buttons = (
 		<Row wrap>
-			<Button
-				grow
-				kind="main"
-				icon="camera"
-				label={t("Take a photo")}
-				isBusy={isBusy}
-				onPress={takePhoto}
-			/>
-			<Button grow icon="attach" label={t("Pick a file")} onPress={() => pickAndAttach()} />
+			<Button grow={!isDesk} kind="main" isBusy={isBusy} {...first} />
+			<Button grow={!isDesk} {...second} />
+			{isDesk && (
+				<Text size="small" tone="muted">
+					{t("Or drop or paste files here")}
+				</Text>
+			)}
 		</Row>
 	);
 	return (

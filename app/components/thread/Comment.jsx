@@ -26,7 +26,7 @@ export default function Comment({ comment, files, uploads, isReadOnly, onEdit })
 	});
 	const edit = { label: t("Edit comment"), icon: "create-outline", onPress: onEdit };
 	const menu = removal && !queued && !isReadOnly && (
-		<Menu label={t("Change this comment")} items={[authorId === me.user_id && edit, removal]} />
+		<Menu tone="muted" label={t("Change this comment")} items={[authorId === me.user_id && edit, removal]} />
 	);
 
 	return (

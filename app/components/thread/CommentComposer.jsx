@@ -17,11 +17,9 @@ export default function CommentComposer({ card }) {
 	const input = useRef(null);
 	const draftFiles = useDraftFiles(card);
 	const { pickForComment } = useAttach(card);
-	const composer = useComposer({
-		kind: "comment",
+	const composer = useComposer({ kind: "comment",
 		target: card.id,
 		label: `#${card.number}`,
-		draftFiles,
 	});
 	const { suggested, outsiders, isUnfinished, ...mentions } = useMentions(card, composer);
 

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { LIMITS } from "../../../rules/limits.js";
 import { describeProblem } from "../../locales/format";
 import { newId } from "../../services/device/ids";
@@ -5,7 +6,7 @@ import { compressPhoto } from "../../services/device/photos";
 import { pickFiles } from "../../services/device/picking";
 import { saveFile } from "../../services/device/sharing";
 import { discardFile, keepFile, readKeptFile } from "../../services/device/uploads";
-import { enqueue } from "../../stores/useOutbox";
+import { enqueue, useOutbox } from "../../stores/useOutbox";
 import { showProblem } from "../../stores/useOverlays";
 import { useAction } from "../common/useAction";
 import { useQueued } from "../thread/useQueued";
@@ -17,12 +18,19 @@ export const useDraftFiles = (card) =>
 	useQueued(["upload"], card.id).filter((item) => item.isDraft);
 
 export function useAttach(card) {
-	const [attach, isBusy] = useAction((files, options) => attachFiles(card, files, options));
+	const [batches, setBatches] = useState(0);
+
+	async function attach(files, options) {
+		setBatches((count) => count + 1);
+		await attachFiles(card, files, options).catch(showProblem);
+		setBatches((count) => count - 1);
+	}
+
 	const pick = (multiple, options) =>
 		pickFiles({ multiple }).then((files) => attach(files, options), showProblem);
 
 	return {
-		isBusy,
+		isBusy: batches > 0,
 		attach,
 		/** `field` is the `{ field_id }` that the one picked file is for. */
 		pickAndAttach: (field) => pick(!field, field),
@@ -30,8 +38,23 @@ export function useAttach(card) {
 	};
 }
 
+// Photos are made smaller one at a time, as each takes much of a phone's memory.
+let preparing = Promise.resolve();
+
 /** Queues picked files and photos, and gives how many. Those that the server would refuse are named. */
-export async function attachFiles(card, files, { isDraft, ...field } = {}) {
+export function attachFiles(card, files, options) {
+	const queueing = preparing.then(() => queueFiles(card, files, options));
+	preparing = Promise.allSettled([queueing]);
+	return queueing;
+}
+
+/** The files that wait for a comment on the card, including one that was picked a moment ago. */
+export async function draftFilesOf(cardId) {
+	await preparing;
+	return useOutbox.getState().items.filter(({ target, isDraft }) => isDraft && target === cardId);
+}
+
+async function queueFiles(card, files, { isDraft, ...field } = {}) {
 	const problems = [];
 
 	for (const file of files) {
@@ -64,5 +87,3 @@ export const useSaveUnsent = ({ id, input }) =>
 		if (bytes) await saveFile(input.filename, bytes, input.mime);
 		else showProblem({ reason: "file_lost" });
 	});
-
-export const attachFile = (card, file) => attachFiles(card, [file]);

@@ -7,23 +7,25 @@ import { serverNow } from "../../services/clock";
 import { newId } from "../../services/device/ids";
 import { enqueue } from "../../stores/useOutbox";
 import { useAction } from "../common/useAction";
+import { draftFilesOf } from "../files/useFileActions";
 import { useDraft } from "./useDraft";
 
 /**
- * Writes a comment or message into the outbox, with the `draftFiles` that wait there for it.
+ * Writes a comment or message into the outbox, with the files that wait there for it.
  * The text is cleared only once it is safe on the device.
  */
-export function useComposer({ kind, target, label, draftFiles = [] }) {
+export function useComposer({ kind, target, label }) {
 	const [text, setText] = useDraft(target);
 	const [problem, setProblem] = useState(null);
 
-	async function sendFiles(ties) {
-		for (const { input } of draftFiles)
+	async function sendFiles(files, ties) {
+		for (const { input } of files)
 			await enqueue("upload", target, label, { ...input, ...ties });
 	}
 
 	const [send] = useAction(async () => {
-		if (!text.trim() && draftFiles.length > 0) return sendFiles({ as_comment: true });
+		const files = await draftFilesOf(target);
+		if (!text.trim() && files.length > 0) return sendFiles(files, { as_comment: true });
 
 		const { value, problems } = check(messageBody, { body: text });
 		if (problems) return setProblem(problems[0]);
@@ -31,7 +33,7 @@ export function useComposer({ kind, target, label, draftFiles = [] }) {
 		const id = newId();
 		await enqueue(kind, target, label, { id, ...value, created_at: toIso(serverNow()) });
 		setText("");
-		return sendFiles({ comment_id: id });
+		return sendFiles(files, { comment_id: id });
 	}, setProblem);
 
 	function change(next) {

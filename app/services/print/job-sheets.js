@@ -84,12 +84,15 @@ const styleFor = ({ height }) => `
 	dt, small, thead { font-size: 8.5pt; color: #444 }
 	dd { font-size: 12pt; font-weight: bold }
 	p { font-size: 11.5pt; white-space: pre-wrap }
-	section { display: flex; align-items: flex-start; gap: 3mm }
+	section { display: flex; align-items: flex-start; gap: 3mm; padding-right: 0.5mm }
 	table { flex: 1; border-collapse: collapse; text-align: left }
-	table:not(:only-child) { font-size: 8.5pt }
 	th, td { padding: 1mm 2mm; border: 0.2mm solid #444; overflow-wrap: break-word }
 	tbody tr { height: 2.5em }
+	.due { white-space: nowrap }
 	.by { width: 27% }
 	.on { width: 17% }
-	figure { position: relative; flex: 1; min-height: 30mm }
+	table:not(:only-child) { font-size: 7.5pt }
+	table:not(:only-child) :is(th, td) { padding: 0.5mm 1mm }
+	table:not(:only-child) :is(.by, .on) { width: 15% }
+	figure { position: relative; flex: 1; min-height: 25mm }
 	img { position: absolute; width: 100%; height: 100%; object-fit: contain; object-position: top }`;

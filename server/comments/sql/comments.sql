@@ -64,7 +64,7 @@ create function app.remove_comment(p_card uuid, p_id uuid) returns json
 language plpgsql security definer as $$
 declare
 	m comments := (select comments from comments where id = p_id and card_id = p_card);
-	c cards := app.lock_card_for_removal('comment', p_id, m.card_id, m.author_id);
+	c cards := app.lock_card_for_removal(p_id, m.card_id, m.author_id);
 	object_keys text[];
 begin
 	if c.id <> p_card then perform app.refuse('missing'); end if;

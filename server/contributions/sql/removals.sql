@@ -14,11 +14,11 @@ begin
 end $$;
 
 -- The same for a removal, where a second try finds only the trace of the first.
-create function app.lock_card_for_removal(p_what text, p_id uuid, p_card uuid, p_author uuid)
+create function app.lock_card_for_removal(p_id uuid, p_card uuid, p_author uuid)
 returns cards language plpgsql as $$
 begin
 	if p_card is null then
-		select card_id, author_id into p_card, p_author from removals where id = p_id and what = p_what;
+		select card_id, author_id into p_card, p_author from removals where id = p_id;
 	end if;
 
 	return app.lock_card_for_author(p_card, p_author);

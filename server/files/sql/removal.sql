@@ -3,7 +3,7 @@ create function app.remove_attachment(p_id uuid) returns json
 language plpgsql security definer as $$
 declare
 	a attachments := (select attachments from attachments where id = p_id);
-	c cards := app.lock_card_for_removal('file', p_id, a.card_id, a.uploaded_by);
+	c cards := app.lock_card_for_removal(p_id, a.card_id, a.uploaded_by);
 begin
 	select * into a from attachments where id = p_id;
 	if not found then return '[]'; end if;

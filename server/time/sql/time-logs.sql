@@ -63,7 +63,7 @@ end $$;
 create function app.remove_time(p_id uuid) returns void language plpgsql security definer as $$
 declare
 	t time_logs := (select time_logs from time_logs where id = p_id);
-	c cards := app.lock_card_for_removal('time', p_id, t.card_id, t.user_id);
+	c cards := app.lock_card_for_removal(p_id, t.card_id, t.user_id);
 begin
 	select * into t from time_logs where id = p_id;
 	if not found then return; end if;
