@@ -180,29 +180,32 @@ story("a session that the server ends keeps what is unsent for the next sign-in"
 	);
 });
 
-story("an order that was never opened takes a comment and hours offline, though it then moves on", async () => {
-	const { owner, board, cut, weld, addCard, hire } = await openShop(server);
-	const [card, an] = [await addCard(), await hire("An", { stages: [cut] })];
-	const user = await open(an, `boards/${board.id}`, { size: "phone" });
-	await user.page.route(`${server.url}/cards/**`, (route) => route.abort());
-	await user.card(1).click();
-	await user.reads("standing", /Cut/);
+story(
+	"an order that was never opened takes a comment and hours offline, though it then moves on",
+	async () => {
+		const { owner, board, cut, weld, addCard, hire } = await openShop(server);
+		const [card, an] = [await addCard(), await hire("An", { stages: [cut] })];
+		const user = await open(an, `boards/${board.id}`, { size: "phone" });
+		await user.page.route(`${server.url}/cards/**`, (route) => route.abort());
+		await user.card(1).click();
+		await user.reads("standing", /Cut/);
 
-	await user.tab("Thread");
-	await comment(user, "Cut to size");
-	await user.tab("Time");
-	await user.press("Add hours");
-	await user.type("Hours", "1");
-	await user.press("Save");
-	await user.sees("Pending");
-	await owner.move(card, cut, weld);
-	await user.page.unrouteAll();
-	await user.page.reload();
+		await user.tab("Thread");
+		await comment(user, "Cut to size");
+		await user.tab("Time");
+		await user.press("Add hours");
+		await user.type("Hours", "1");
+		await user.press("Save");
+		await user.sees("Pending");
+		await owner.move(card, cut, weld);
+		await user.page.unrouteAll();
+		await user.page.reload();
 
-	await eventually(async () => assert.doesNotMatch(await user.stored(), /outbox|Gate/));
-	assert.equal((await owner.list(`/cards/${card.id}/comments`))[0].body, "Cut to size");
-	assert.equal((await owner.list(`/cards/${card.id}/time-logs`))[0].minutes, 60);
-});
+		await eventually(async () => assert.doesNotMatch(await user.stored(), /outbox|Gate/));
+		assert.equal((await owner.list(`/cards/${card.id}/comments`))[0].body, "Cut to size");
+		assert.equal((await owner.list(`/cards/${card.id}/time-logs`))[0].minutes, 60);
+	},
+);
 
 story("an outbox that 1.0.0 wrote is sent whole", async () => {
 	const { owner, cut, path, addCard, hire } = await openShop(server);
@@ -232,12 +235,17 @@ story("an outbox that 1.0.0 wrote is sent whole", async () => {
 	await eventually(async () => assert.doesNotMatch(await user.stored(), /outbox/));
 
 	const [[said], [plan], entries, [message]] = await Promise.all([
-		...["comments", "attachments", "time-logs"].map((list) => owner.list(`/cards/${card.id}/${list}`)),
+		...["comments", "attachments", "time-logs"].map((list) =>
+			owner.list(`/cards/${card.id}/${list}`),
+		),
 		an.list(`/threads/${thread.id}/messages`),
 	]);
 	assert.deepEqual(
 		[said.body, plan.comment_id, await (await fetch(plan.url)).text(), message.body],
 		["See the plan", said.id, "%PDF", "Lunch?"],
 	);
-	assert.deepEqual(entries.map(({ minutes }) => minutes), [90, 1]);
+	assert.deepEqual(
+		entries.map(({ minutes }) => minutes),
+		[90, 1],
+	);
 });

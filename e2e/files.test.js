@@ -9,7 +9,8 @@ import { file, photo } from "./support/files.js";
 const { server, open, story, atBothSizes } = useStage();
 
 const sizeOf = (image) => image.evaluate((node) => [node.naturalWidth, node.naturalHeight]);
-const hasSize = (image, size) => eventually(async () => assert.deepEqual(await sizeOf(image), size));
+const hasSize = (image, size) =>
+	eventually(async () => assert.deepEqual(await sizeOf(image), size));
 
 async function shopWithCard() {
 	const shop = await openShop(server);
@@ -17,7 +18,12 @@ async function shopWithCard() {
 	const names = async () =>
 		(await shop.owner.list(`/cards/${card.id}/attachments`)).map(({ filename }) => filename).sort();
 
-	return { ...shop, card, names, hasFiles: (wanted) => eventually(async () => assert.deepEqual(await names(), wanted)) };
+	return {
+		...shop,
+		card,
+		names,
+		hasFiles: (wanted) => eventually(async () => assert.deepEqual(await names(), wanted)),
+	};
 }
 
 atBothSizes(
@@ -75,32 +81,39 @@ story("a PDF opens over the whole screen, turns its pages and zooms", async () =
 
 	const fingers = await user.context.newCDPSession(user.page);
 	const touch = (type, ...xs) =>
-		fingers.send("Input.dispatchTouchEvent", { type, touchPoints: xs.map((x, id) => ({ x, y: 400, id })) });
+		fingers.send("Input.dispatchTouchEvent", {
+			type,
+			touchPoints: xs.map((x, id) => ({ x, y: 400, id })),
+		});
 	await touch("touchStart", 150, 210);
-	for (let apart = 10; apart <= 120; apart += 10) await touch("touchMove", 150 - apart, 210 + apart);
+	for (let apart = 10; apart <= 120; apart += 10)
+		await touch("touchMove", 150 - apart, 210 + apart);
 	await touch("touchEnd");
 	await eventually(async () => assert.ok((await zoom()) > 3));
 });
 
-story("a comment's file is checked when picked, outlasts a reload, and can go without words", async () => {
-	const { owner, card, hasFiles } = await shopWithCard();
-	const user = await open(owner, `cards/${card.id}?tab=thread`, { size: "phone" });
-	const pick = (picked) => user.pick(() => user.press("Attach a file"), picked);
+story(
+	"a comment's file is checked when picked, outlasts a reload, and can go without words",
+	async () => {
+		const { owner, card, hasFiles } = await shopWithCard();
+		const user = await open(owner, `cards/${card.id}?tab=thread`, { size: "phone" });
+		const pick = (picked) => user.pick(() => user.press("Attach a file"), picked);
 
-	await pick(file("big.zip", Buffer.alloc(26_214_401)));
-	await user.sees("big.zip: A file can be at most 25 MB");
-	await pick(await photo("weld.jpg", 400, 300));
-	await user.sees("weld.jpg");
-	await user.tab("Time");
-	await user.tab(/^Thread/);
-	await user.page.reload();
-	await user.sees("weld.jpg");
-	await hasFiles([]);
+		await pick(file("big.zip", Buffer.alloc(26_214_401)));
+		await user.sees("big.zip: A file can be at most 25 MB");
+		await pick(await photo("weld.jpg", 400, 300));
+		await user.sees("weld.jpg");
+		await user.tab("Time");
+		await user.tab(/^Thread/);
+		await user.page.reload();
+		await user.sees("weld.jpg");
+		await hasFiles([]);
 
-	await user.press("Send");
-	await user.byId("bubble").getByRole("button", { name: "weld.jpg" }).waitFor();
-	await hasFiles(["weld.jpg"]);
-});
+		await user.press("Send");
+		await user.byId("bubble").getByRole("button", { name: "weld.jpg" }).waitFor();
+		await hasFiles(["weld.jpg"]);
+	},
+);
 
 story("two tabs share a failed upload, which goes once and with its comment", async () => {
 	const { owner, card, hasFiles } = await shopWithCard();
@@ -148,7 +161,14 @@ story("files are dropped or pasted onto an order, and pasted cells stay text", a
 				data.items.add(new File(["LINE"], filename));
 				if (cells) for (const format of ["text/plain", "text/html"]) data.setData(format, cells);
 				const Kind = kind === "paste" ? ClipboardEvent : DragEvent;
-				node.dispatchEvent(new Kind(kind, { bubbles: true, cancelable: true, clipboardData: data, dataTransfer: data }));
+				node.dispatchEvent(
+					new Kind(kind, {
+						bubbles: true,
+						cancelable: true,
+						clipboardData: data,
+						dataTransfer: data,
+					}),
+				);
 			},
 			[type, name, text],
 		);

@@ -115,58 +115,81 @@ story("Start after a Stop that has not got through starts a new timer", async ()
 	await user.byId("timer-bar").waitFor();
 	assert.doesNotMatch(await user.stored(), /outbox/);
 	const entries = await owner.list(`/cards/${card.id}/time-logs`);
-	assert.deepEqual(entries.map((entry) => entry.ended_at === null), [true, false]);
+	assert.deepEqual(
+		entries.map((entry) => entry.ended_at === null),
+		[true, false],
+	);
 });
 
-story("yesterday's hours are added from My hours after handing on, with no connection", async () => {
-	server.setTime(MORNING);
-	const { owner, cut, weld, addCard, hire } = await openShop(server);
-	const [card, an] = [await addCard(), await hire("An", { stages: [cut] })];
-	await an.move(card, cut, weld);
-	const user = await open(an, "my-hours", { size: "phone" });
-	await eventually(async () => assert.match(await user.stored(), /handedOn/));
-	await user.page.route(/\/(my-time-logs|handed-on|time-logs)/, (route) => route.abort());
-	await user.page.reload();
+story(
+	"yesterday's hours are added from My hours after handing on, with no connection",
+	async () => {
+		server.setTime(MORNING);
+		const { owner, cut, weld, addCard, hire } = await openShop(server);
+		const [card, an] = [await addCard(), await hire("An", { stages: [cut] })];
+		await an.move(card, cut, weld);
+		const user = await open(an, "my-hours", { size: "phone" });
+		await eventually(async () => assert.match(await user.stored(), /handedOn/));
+		await user.page.route(/\/(my-time-logs|handed-on|time-logs)/, (route) => route.abort());
+		await user.page.reload();
 
-	await user.press("Add hours");
-	await user.press(/^#1\s*Cut/);
-	await user.type("Hours", "2");
-	await user.press(/^Day/);
-	await user.press(/^10$|\b10 Mar/);
-	await user.press("Save");
-	await user.sees("2:00 · #1");
+		await user.press("Add hours");
+		await user.press(/^#1\s*Cut/);
+		await user.type("Hours", "2");
+		await user.press(/^Day/);
+		await user.press(/^10$|\b10 Mar/);
+		await user.press("Save");
+		await user.sees("2:00 · #1");
 
-	await user.page.unrouteAll();
-	await user.reads("time-entry", /^2:00 · #1 · Cut\s+An · Mon 10 Mar/);
-	assert.equal((await owner.list(`/cards/${card.id}/time-logs`))[0].stage_id, cut.id);
-});
+		await user.page.unrouteAll();
+		await user.reads("time-entry", /^2:00 · #1 · Cut\s+An · Mon 10 Mar/);
+		assert.equal((await owner.list(`/cards/${card.id}/time-logs`))[0].stage_id, cut.id);
+	},
+);
 
-story("Enter sends a complete @name as it is, and ends a composed letter without sending", async () => {
-	const { owner, cut, addCard, hire } = await openShop(server);
-	await hire("Anna", { stages: [cut] });
-	const [an, card] = [await hire("An", { stages: [cut] }), await addCard()];
-	const user = await open(owner, `cards/${card.id}?tab=thread`);
-	const composer = user.input("Write a comment");
+story(
+	"Enter sends a complete @name as it is, and ends a composed letter without sending",
+	async () => {
+		const { owner, cut, addCard, hire } = await openShop(server);
+		await hire("Anna", { stages: [cut] });
+		const [an, card] = [await hire("An", { stages: [cut] }), await addCard()];
+		const user = await open(owner, `cards/${card.id}?tab=thread`);
+		const composer = user.input("Write a comment");
 
-	await composer.fill("See www.example.com/a_(b), not plate.zip @an");
-	await composer.dispatchEvent("keydown", { key: "Enter", keyCode: 229 });
-	await composer.fill(`${await composer.inputValue()}n`);
-	await composer.press("Enter");
-	await composer.pressSequentially("@an\n");
+		await composer.fill("See www.example.com/a_(b), not plate.zip @an");
+		await composer.dispatchEvent("keydown", { key: "Enter", keyCode: 229 });
+		await composer.fill(`${await composer.inputValue()}n`);
+		await composer.press("Enter");
+		await composer.pressSequentially("@an\n");
 
-	await user.reads("bubble", /^See www.example.com\/a_\(b\), not plate.zip @anna @an\n/);
-	const links = await user.byId("bubble").getByRole("link").evaluateAll((nodes) => nodes.map(({ href }) => href));
-	assert.deepEqual(links, ["https://www.example.com/a_(b)"]);
+		await user.reads("bubble", /^See www.example.com\/a_\(b\), not plate.zip @anna @an\n/);
+		const links = await user
+			.byId("bubble")
+			.getByRole("link")
+			.evaluateAll((nodes) => nodes.map(({ href }) => href));
+		assert.deepEqual(links, ["https://www.example.com/a_(b)"]);
 
-	const mentions = async () => (await an.list("/notices")).filter(({ kind }) => kind === "mention");
-	await eventually(async () => assert.deepEqual((await mentions()).map(({ read }) => read), [false]));
-	const reader = await open(an, `cards/${card.id}?tab=thread`, { size: "phone" });
-	await reader.isLive();
-	await owner.comment(card, "And today, @an");
-	await eventually(async () => assert.deepEqual((await mentions()).map(({ read }) => read), [true, true]));
-	assert.equal(await reader.page.getByText("mentioned you").count(), 0);
+		const mentions = async () =>
+			(await an.list("/notices")).filter(({ kind }) => kind === "mention");
+		await eventually(async () =>
+			assert.deepEqual(
+				(await mentions()).map(({ read }) => read),
+				[false],
+			),
+		);
+		const reader = await open(an, `cards/${card.id}?tab=thread`, { size: "phone" });
+		await reader.isLive();
+		await owner.comment(card, "And today, @an");
+		await eventually(async () =>
+			assert.deepEqual(
+				(await mentions()).map(({ read }) => read),
+				[true, true],
+			),
+		);
+		assert.equal(await reader.page.getByText("mentioned you").count(), 0);
 
-	await fromMenu(user, "Change this comment", "Remove");
-	await user.press("Remove");
-	await reader.seesNo("plate.zip");
-});
+		await fromMenu(user, "Change this comment", "Remove");
+		await user.press("Remove");
+		await reader.seesNo("plate.zip");
+	},
+);

@@ -96,7 +96,9 @@ test("a file picked with no Wi-Fi goes up later, though the system emptied its c
 
 if (Platform.OS === "ios") {
 	test("a picture comes from Photos", async () => {
-		phone.photos = [{ fileName: "IMG_1.HEIC", mimeType: "image/heic", uri: fileOnPhone("3000x4000") }];
+		phone.photos = [
+			{ fileName: "IMG_1.HEIC", mimeType: "image/heic", uri: fileOnPhone("3000x4000") },
+		];
 		openApp(`cards/${card.id}?tab=files`);
 		await press("Pick a file");
 		expect(await arrived(1)).toEqual({ "IMG_1.jpg": "1536x2048 jpeg" });
@@ -121,7 +123,11 @@ test("a file that no viewer takes reaches the share sheet, under a name that And
 	await press(/^gate\[2/);
 
 	const { file, mimeType } = await shared();
-	expect([file.name, await file.text(), mimeType]).toEqual(["gate-2--b.dxf", "LINE", "image/vnd.dxf"]);
+	expect([file.name, await file.text(), mimeType]).toEqual([
+		"gate-2--b.dxf",
+		"LINE",
+		"image/vnd.dxf",
+	]);
 });
 
 test("a download that was cut off is not handed on", async () => {
@@ -130,7 +136,10 @@ test("a download that was cut off is not handed on", async () => {
 	const whole = globalThis.fetch;
 	const cutting = jest.spyOn(globalThis, "fetch").mockImplementation(async (url, options) => {
 		const response = await whole(url, options);
-		return Object.assign(response, url.includes("/files/") && { arrayBuffer: async () => new ArrayBuffer(4) });
+		return Object.assign(
+			response,
+			url.includes("/files/") && { arrayBuffer: async () => new ArrayBuffer(4) },
+		);
 	});
 
 	await press(/^rev-B\.pdf/);

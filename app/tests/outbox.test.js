@@ -70,7 +70,11 @@ test("a comment and hours whose replies were lost are posted once", async () => 
 	]) {
 		phone.wifi = "losing replies";
 		await write();
-		await eventually(() => expect(app.useOutbox.getState().tries[queued()[0].id].failure).toMatchObject({ reason: "offline" }));
+		await eventually(() =>
+			expect(app.useOutbox.getState().tries[queued()[0].id].failure).toMatchObject({
+				reason: "offline",
+			}),
+		);
 		phone.wifi = "on";
 		app.flushOutbox();
 		await emptied();
@@ -107,7 +111,14 @@ test("a refusal stays with its reason, holds nothing up, and can be tried again"
 test("what someone left on a shared device is sent as theirs", async () => {
 	const an = await shop.hire("An", { stages: [shop.cut] });
 	const id = randomUUID();
-	const left = { id, kind: "comment", target: card.id, label: "#1", input: { id, body: "Mine" }, place: 1 };
+	const left = {
+		id,
+		kind: "comment",
+		target: card.id,
+		label: "#1",
+		input: { id, body: "Mine" },
+		place: 1,
+	};
 	await phone.storage.setItem(`${an.id}/outbox/${id}`, JSON.stringify(left));
 	const send = (token) => app.sendOutboxOf({ userId: an.id, token });
 

@@ -37,7 +37,10 @@ async function readPage(pdf, number) {
 	return {
 		png,
 		millimetres: page.view.slice(2).map((points) => Math.round((points / 72) * 25.4)),
-		text: (await page.getTextContent()).items.map(({ str }) => str).join(" ").replace(/\s+/g, " "),
+		text: (await page.getTextContent()).items
+			.map(({ str }) => str)
+			.join(" ")
+			.replace(/\s+/g, " "),
 		codes: codes.map(({ text }) => text).sort(),
 	};
 }

@@ -50,8 +50,18 @@ test("a server's address is HTTP on the shop's network and HTTPS elsewhere", () 
 });
 
 test("#12 is an order's number, 0012 a job number, and 12 either", () => {
-	const cards = [{ number: 12, reference: "WO-7" }, { number: 3, reference: "12" }, { number: 4, reference: "0012" }];
+	const cards = [
+		{ number: 12, reference: "WO-7" },
+		{ number: 3, reference: "12" },
+		{ number: 4, reference: "0012" },
+	];
 	const named = (text) => cards.filter((card) => isNamed(card, text)).map(({ number }) => number);
 
-	assert.deepEqual(["#12", " 12 ", "0012", "wo-7", "７"].map(named), [[12], [12, 3], [4], [12], []]);
+	assert.deepEqual(["#12", " 12 ", "0012", "wo-7", "７"].map(named), [
+		[12],
+		[12, 3],
+		[4],
+		[12],
+		[],
+	]);
 });

@@ -11,7 +11,8 @@ test("a number or job number finds those of its orders that the user may see", a
 	await addCard({ reference: "WO-7" });
 	await addCard({ reference: "1", stage_id: weld.id });
 	const lookup = (name) => `${path}/lookup?${new URLSearchParams({ name })}`;
-	const found = async (person, name) => (await person.list(lookup(name))).map(({ number }) => number);
+	const found = async (person, name) =>
+		(await person.list(lookup(name))).map(({ number }) => number);
 
 	assert.deepEqual(await found(owner, "1"), [1, 2]);
 	for (const name of ["1", "#1", " wo-7 "]) assert.deepEqual(await found(an, name), [1]);

@@ -15,6 +15,7 @@ import { ChipChoice } from "../ui/Chip";
 import Select from "../ui/Select";
 import Sheet from "../ui/Sheet";
 import Text from "../ui/Text";
+import AddressWarning from "./AddressWarning";
 
 /** Asks how to print `cards`, as a board lists them, and prints them all in one dialog. */
 export default function PrintSheet({ cards, format: wanted, onClose }) {
@@ -73,6 +74,7 @@ export default function PrintSheet({ cards, format: wanted, onClose }) {
 				/>
 			)}
 			{format === "labels" && <LabelSheetChoice paper={paper} first={first} onChange={setFirst} />}
+			<AddressWarning />
 			<Banner look="error" text={problem && describeProblem(problem)} />
 		</Sheet>
 	);

@@ -7,14 +7,20 @@ import Loaded from "../ui/Loaded";
 /** Where a label's link leads when a phone's own camera or a hand scanner reads it. */
 export default function CodeScreen({ navigation, route }) {
 	const { t } = useTranslation();
-	const { token } = route.params;
+
+	return (
+		<Screen title={t("Order")}>
+			<Finding key={route.params.token} token={route.params.token} navigation={navigation} />
+		</Screen>
+	);
+}
+
+function Finding({ token, navigation }) {
 	const [error, setError] = useState(null);
+
 	useEffect(() => {
 		if (!error) findByCode(token).then((id) => navigation.replace("Card", { id }), setError);
 	}, [navigation, token, error]);
-	return (
-		<Screen title={t("Order")}>
-			<Loaded entry={{ error, reload: () => setError(null) }} />
-		</Screen>
-	);
+
+	return <Loaded entry={{ error, reload: () => setError(null) }} />;
 }

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCard } from "../../hooks/card/useCardData";
 import { useLabel } from "../../hooks/labels/usePrinting";
+import AddressWarning from "../labels/AddressWarning";
 import PrintSheet from "../labels/PrintSheet";
 import Screen, { Page } from "../shell/Screen";
 import Button from "../ui/Button";
@@ -40,6 +41,7 @@ function Label({ card }) {
 	);
 	return (
 		<Page footer={buttons}>
+			<AddressWarning />
 			<Panel>
 				<QrCode value={link} label={t("QR code of order #{{number}}", { number: card.number })} />
 				<Text centred bold size="display">

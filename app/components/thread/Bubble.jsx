@@ -6,18 +6,22 @@ import { Row, Stack } from "../ui/Layout";
 import Text from "../ui/Text";
 import QueuedState from "./QueuedState";
 
-/** A comment or a private message. One that still waits in the outbox has its item as `queued`. */
-export default function Bubble({ authorId, at, note, queued, action, children }) {
+/**
+ * A comment or a private message, under its author's name or a `heading`. One that still waits in
+ * the outbox has its item as `queued`.
+ */
+export default function Bubble({ authorId, heading, at, note, queued, action, children }) {
 	const styles = useStyles();
 	const { me, zone, nameOf } = useWorkshop();
 	const isOwn = authorId === me.user_id;
+
 	return (
 		<Row gap="none" testID="bubble" style={isOwn && styles.ownLine}>
 			{isOwn && action}
 			<Stack gap="xs" style={[styles.bubble, isOwn && styles.own]}>
 				{!isOwn && (
 					<Text bold size="small" tone="muted">
-						{nameOf(authorId)}
+						{heading ?? nameOf(authorId)}
 					</Text>
 				)}
 				{children}

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { messageBody } from "../../../rules/inputs/contributions.js";
+import { useAnswerWords } from "../../hooks/customer/useAnswerWords";
 import { useForm } from "../../hooks/forms/useForm";
 import { useRemoval } from "../../hooks/thread/useRemoval";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
@@ -16,7 +17,8 @@ import CommentText from "./CommentText";
 export default function Comment({ comment, files, uploads, isReadOnly, onEdit }) {
 	const { t } = useTranslation();
 	const { me } = useWorkshop();
-	const { queued } = comment;
+	const describeAnswer = useAnswerWords();
+	const { queued, customer } = comment;
 	const authorId = queued ? me.user_id : comment.author_id;
 
 	const removal = useRemoval({
@@ -25,13 +27,18 @@ export default function Comment({ comment, files, uploads, isReadOnly, onEdit })
 		remove: () => removeComment(comment),
 	});
 	const edit = { label: t("Edit comment"), icon: "create-outline", onPress: onEdit };
-	const menu = removal && !queued && !isReadOnly && (
-		<Menu tone="muted" label={t("Change this comment")} items={[authorId === me.user_id && edit, removal]} />
+	const menu = removal && !queued && !customer && !isReadOnly && (
+		<Menu
+			tone="muted"
+			label={t("Change this comment")}
+			items={[authorId === me.user_id && edit, removal]}
+		/>
 	);
 
 	return (
 		<Bubble
 			authorId={authorId}
+			heading={customer && describeAnswer(customer)}
 			at={comment.created_at}
 			note={comment.edited_at && t("edited")}
 			queued={queued?.kind === "comment" && queued}

@@ -17,10 +17,7 @@ export default function CommentComposer({ card }) {
 	const input = useRef(null);
 	const draftFiles = useDraftFiles(card);
 	const { pickForComment } = useAttach(card);
-	const composer = useComposer({ kind: "comment",
-		target: card.id,
-		label: `#${card.number}`,
-	});
+	const composer = useComposer({ kind: "comment", target: card.id, label: `#${card.number}` });
 	const { suggested, outsiders, isUnfinished, ...mentions } = useMentions(card, composer);
 
 	function complete(person) {

@@ -19,8 +19,7 @@ export function useComposer({ kind, target, label }) {
 	const [problem, setProblem] = useState(null);
 
 	async function sendFiles(files, ties) {
-		for (const { input } of files)
-			await enqueue("upload", target, label, { ...input, ...ties });
+		for (const { input } of files) await enqueue("upload", target, label, { ...input, ...ties });
 	}
 
 	const [send] = useAction(async () => {
