@@ -22,6 +22,7 @@ export function profileRoutes(route, { settings }) {
 				public_url: text.nullable(),
 				network_url: text.nullable().describe("Where other devices reach the server, if they can"),
 				sandbox_billing: flag,
+				takes_new_workshops: flag,
 			}),
 		},
 		({ db, tokenHash, socket }) =>
@@ -37,6 +38,7 @@ export function profileRoutes(route, { settings }) {
 					public_url: settings.PUBLIC_URL ?? null,
 					network_url: outsideOrigin(settings, socket.localPort),
 					sandbox_billing: settings.SANDBOX_BILLING,
+					takes_new_workshops: settings.NEW_WORKSHOPS,
 				};
 			}),
 	);

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { assessAllOrders } from "../forecasts/assess.js";
 import { openBusyShop } from "./support/busy-shop.js";
 import { client } from "./support/client.js";
 import { callText, goodCall, ROUTES } from "./support/route-table.js";
@@ -46,6 +47,22 @@ test("a display shows its boards' open orders, and no phone, field, comment or l
 		[["Brook Farm", "Olga Owner", ["Olga Owner"]]],
 	);
 	assert.equal((await shop.plan()).seats.used, 1);
+});
+
+test("a display marks the orders that are at risk", async () => {
+	server.setTime("2027-03-08T07:00:00Z");
+	const shop = await openShop(server);
+	const stages = shop.board.stages.map((stage) => ({ ...stage, usual_hours: 8 }));
+	await shop.owner.editBoard(shop.board, { stages });
+	for (const day of ["2027-03-08", "2027-04-30"]) await shop.addCard({ promised_at: day });
+	await assessAllOrders(server.services);
+
+	const [{ orders }] = (await (await addDisplay(shop)).call("GET /display")).boards;
+
+	assert.deepEqual(
+		orders.filter((order) => order.at_risk).map(({ number }) => number),
+		[1],
+	);
 });
 
 test("a display names its own workshop's boards, drops an archived one, and can be revoked", async () => {

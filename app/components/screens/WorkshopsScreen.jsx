@@ -4,13 +4,14 @@ import { workshopInput } from "../../../rules/inputs/workshops.js";
 import { inviteToken } from "../../../rules/links.js";
 import { useForm } from "../../hooks/forms/useForm";
 import { useAccount, useWorkshop } from "../../hooks/workshop/useWorkshop";
-import { describeRole } from "../../locales/format";
+import { describeProblem, describeRole } from "../../locales/format";
 import { toTab } from "../../navigation/targets";
 import { selectWorkshop } from "../../stores/account";
 import { createWorkshop } from "../../stores/team";
 import RemovalNotices from "../account/RemovalNotices";
 import ZoneSelect from "../account/ZoneSelect";
 import Screen, { Page } from "../shell/Screen";
+import Banner from "../ui/Banner";
 import Button, { IconButton } from "../ui/Button";
 import Field, { VERBATIM } from "../ui/Field";
 import FormFooter from "../ui/FormFooter";
@@ -22,7 +23,7 @@ export default function WorkshopsScreen({ navigation }) {
 	const { t } = useTranslation();
 	const current = useWorkshop();
 	const { user, workshops } = useAccount((me) => me);
-	const [isCreating, setIsCreating] = useState(!current);
+
 	// A first workshop opens by itself, with a navigator of its own.
 	const showBoards = () => current && navigation.navigate(...toTab("BoardsTab"));
 	const settings = !current && (
@@ -58,15 +59,22 @@ export default function WorkshopsScreen({ navigation }) {
 						))}
 					</Stack>
 				) : null}
-				{isCreating ? (
-					<NewWorkshop onCreated={showBoards} />
-				) : (
-					<Button icon="add" label={t("New workshop")} onPress={() => setIsCreating(true)} />
-				)}
+				<Creation isOpenAtFirst={!current} onCreated={showBoards} />
 				<PastedInvite onToken={(token) => navigation.navigate("Invite", { token })} />
 			</Page>
 		</Screen>
 	);
+}
+
+function Creation({ isOpenAtFirst, onCreated }) {
+	const { t } = useTranslation();
+	const isRefused = useAccount((me) => me.takes_new_workshops === false);
+	const [isOpen, setIsOpen] = useState(isOpenAtFirst);
+
+	if (!isOpen)
+		return <Button icon="add" label={t("New workshop")} onPress={() => setIsOpen(true)} />;
+	if (isRefused) return <Banner text={describeProblem({ reason: "no_new_workshops" })} />;
+	return <NewWorkshop onCreated={onCreated} />;
 }
 
 function NewWorkshop({ onCreated }) {
