@@ -4,10 +4,14 @@ import { HOUR, toMillis } from "./time.js";
 import { addDays, dayOf } from "./zones.js";
 
 /** What the report needs to know of a finished order. */
-export const measureOrder = ({ id, closed_at, first_promised_at: promise, history }, zone) => ({
+export const measureOrder = (
+	{ id, closed_at, first_promised_at: promise, kept_safe_date, history },
+	zone,
+) => ({
 	id,
 	week: mondayOf(dayOf(closed_at, zone)),
 	isPromised: promise !== null,
+	keptSafeDate: kept_safe_date ?? null,
 	lateBy: promise === null ? 0 : Math.max(0, toMillis(closed_at) - toMillis(promise)),
 	...timeSpent(history),
 });
@@ -24,6 +28,8 @@ export const GROUPS = {
 	on_time: { has: (order) => order.isPromised && order.lateBy === 0 },
 	missed: { has: (order) => order.lateBy > 0, span: (order) => order.lateBy },
 	held: { has: (order) => order.onHold > 0, span: (order) => order.onHold },
+	forecast: { has: (order) => order.keptSafeDate !== null },
+	safe_held: { has: (order) => order.keptSafeDate === true },
 	reworked: {
 		has: ({ sentBackTo }, stageId) =>
 			stageId ? sentBackTo.includes(stageId) : sentBackTo.length > 0,
@@ -39,6 +45,8 @@ export function summarise(orders, stageIds) {
 		...promiseCounts(orders),
 		reworked: membersOf("reworked", orders).length,
 		held: membersOf("held", orders).length,
+		forecast: membersOf("forecast", orders).length,
+		safe_held: membersOf("safe_held", orders).length,
 		median_held_hours: medianHours("held", orders),
 		weeks: weeksOf(orders),
 		stages: stageIds.map((id) => ({

@@ -14,6 +14,8 @@ export const reportShape = named("Report", {
 	...promises,
 	reworked: count.describe("Of the finished, those that were moved backwards"),
 	held: count,
+	forecast: count.describe("Of the finished, those that had a forecast"),
+	safe_held: count.describe("Of those, the ones finished by their first forecast's safe date"),
 	median_held_hours: hours.nullable(),
 	weeks: array(object({ monday: z.iso.date(), ...promises })),
 	stages: array(

@@ -4,6 +4,7 @@ import { toMillis } from "../../../rules/time.js";
 import { useDeadlineState } from "../../hooks/common/useClock";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant } from "../../locales/format";
+import ForecastLine from "../forecast/ForecastLine";
 import Icon from "../ui/Icon";
 import { Panel, Row, Stack } from "../ui/Layout";
 import Pill from "../ui/Pill";
@@ -19,6 +20,7 @@ export default function Timetable({ card, history, isLive }) {
 		<Panel title={t("Stages")}>
 			<StageLine card={card} history={history} isLive={isLive} />
 			{card.promised_at ? <PromiseLine card={card} /> : null}
+			{isLive && <ForecastLine card={card} />}
 			{isLive && (
 				<Stack gap="sm">
 					<PaceActions card={card} />

@@ -12,6 +12,7 @@ export const groupTitles = (t) => ({
 	missed: t("Promises missed"),
 	reworked: t("Reworked"),
 	held: t("Were on hold"),
+	safe_held: t("Done by the forecast's safe date"),
 	stage: t("Time in the stage"),
 	person: t("Hours worked"),
 });
@@ -27,6 +28,12 @@ export default function Totals({ report, onOpen }) {
 		on_time: t("{{kept}} of {{promised}}", { kept, promised }),
 		missed: promised - kept,
 		reworked,
+		...(report.forecast > 0 && {
+			safe_held: t("{{kept}} of {{promised}}", {
+				kept: report.safe_held,
+				promised: report.forecast,
+			}),
+		}),
 	};
 
 	return (

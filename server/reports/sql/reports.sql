@@ -11,6 +11,7 @@ begin
 		select json_build_object(
 			'id', id, 'place', json_build_array(closed_at, number),
 			'closed_at', app.iso(closed_at), 'first_promised_at', app.iso(first_promised_at),
+			'kept_safe_date', closed_at <= first_safe_at,
 			'history', array(
 				select json_build_object('kind', kind, 'at', at, 'details', details) from card_events
 				where card_id = c.id and (kind = 'hold' or details ? 'move_id') order by arrival desc))
