@@ -53,7 +53,11 @@ const PhaseNavigator = memo(function PhaseNavigator({ phase, unread, followsAnot
 	const [start] = useState(() =>
 		followsAnother ? stateFor(phase, awaitedLink() ?? pickerIfNeeded()) : undefined,
 	);
-	const linking = useMemo(() => linkingFor(phase), [phase]);
+	// A phone would give the link that opened the app again, to whoever signs in next.
+	const linking = useMemo(
+		() => ({ ...linkingFor(phase), ...(start && { getInitialURL: () => null }) }),
+		[phase, start],
+	);
 	const theme = useMemo(
 		() => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }),
 		[dark, colors],
