@@ -76,7 +76,7 @@ Total;;;;1.570,50 €;;;\r
 const PASTED = `Mã đơn\tKhách hàng\tSĐT\tSản phẩm\tPrice\tNgày giao\tCông đoạn\tGhi chú
 0091\tØdegård Marine\t020 555 0142\tCổng lùa\t$1,480.50\tTue, 4 May 2027\tweld\t"Two leaves, black
 Ring first"
-0092\tThe "Mill" 工場\t+84 90 555 0100\tLadder\t90\t5/21/2027 5:00 PM`.normalize("NFD");
+0092\tThe "Mill" 工場\t+84 90 555 0100\tLadder\t9.00E+01\t5/21/2027 5:00 PM`.normalize("NFD");
 
 for (const [name, bytes] of Object.entries({
 	"semicolons, decimal commas, a title, blank rows and a total": GERMAN_EXCEL,
