@@ -1,13 +1,16 @@
 import { exportRangeInput, orderExportInput } from "../../rules/inputs/exports.js";
 import { rangeOfDays } from "../../rules/zones.js";
+import { tableInput } from "../../rules/inputs/table.js";
 import { sql } from "../database/sql.js";
 import * as shapes from "../http/shapes.js";
+import { indexBeforeSearch } from "../search/indexing.js";
+import { findOrderIds } from "../search/table.js";
 import { hoursSheet } from "./hours.js";
 import { ordersCreated, ordersSheet } from "./orders.js";
 import { sendWorkbook } from "./send.js";
 import { timeSheets } from "./time.js";
 
-export function exportRoutes(route, { now, log }) {
+export function exportRoutes(route, { database, now, log }) {
 	route(
 		"GET /boards/:id/exports/orders",
 		{
@@ -55,6 +58,26 @@ export function exportRoutes(route, { now, log }) {
 			return sendWorkbook({ reply, log }, workshop, name, async () => [
 				await hoursSheet(db, board, rangeOf(query, workshop)),
 			]);
+		},
+	);
+
+	route(
+		"GET /workshops/:id/exports/orders",
+		{
+			summary: "The orders that the table shows for these filters, in its order (admins)",
+			query: tableInput,
+			gives: shapes.file,
+		},
+		async ({ db, params, query }, reply) => {
+			const { workshop, boards } = await readWorkshop(db, params.id);
+			const shown = boards.filter(({ id }) => id === (query.board_id ?? id));
+
+			return sendWorkbook({ reply, log }, workshop, [workshop.name, "orders"], async () => {
+				if (query.q || query.customer) await indexBeforeSearch(database, db, workshop.id);
+				const { ids } = await findOrderIds(db, workshop.id, query);
+
+				return [ordersSheet(db, { workshop, boards: shown, now: now() }, ids)];
+			});
 		},
 	);
 

@@ -3,13 +3,14 @@ import { importQuery } from "../../rules/inputs/imports.js";
 import { sql } from "../database/sql.js";
 import { Refusal } from "../errors.js";
 import { count, list, object } from "../http/shapes.js";
+import { indexAllWorkshops } from "../search/indexing.js";
 import { createTurns } from "../turns.js";
 import { previewImport } from "./preview.js";
 import { receiveFile } from "./read-file.js";
 import { importShape, outcomeShape } from "./shapes.js";
 import { storeImport, undoImport } from "./store.js";
 
-export function importRoutes(route, { database, now }) {
+export function importRoutes(route, { database, now, log }) {
 	// A workshop's imports take turns, so that their number adds nothing to the server's memory.
 	const inTurn = createTurns();
 
@@ -28,8 +29,15 @@ export function importRoutes(route, { database, now }) {
 			return inTurn(workshop.id, async () => {
 				const bytes = await receiveFile(request);
 				const setting = { ...(await readSetting()), now: now() };
+				const outcome = await runImport({ db, database }, setting, bytes, query);
 
-				return runImport({ db, database }, setting, bytes, query);
+				// So that the next search need not wait for it.
+				if (outcome.created > 0) {
+					indexAllWorkshops({ database }).catch((error) =>
+						log.warn({ err: error }, "Indexing failed"),
+					);
+				}
+				return outcome;
 			});
 		},
 	);

@@ -161,6 +161,28 @@ test("orders: the open ones are counted and listed, with promise, hold, Behind a
 	);
 });
 
+test("orders: what the table shows comes in its order, and boards share like columns", async () => {
+	const fields = [{ label: "Size", type: "number" }];
+	const { path, owner, board, addBoard } = await openShop(server, { fields });
+	const repairs = await addBoard({ name: "Repairs", fields });
+	const add = ({ id, fields: [size] }, title, customer, value) =>
+		owner.call(`POST /boards/${id}/cards`, { title, customer, values: { [size.id]: value } });
+	await add(board, "Pump", "Mill", 1);
+	await add(repairs, "Gate", "Mill", 2);
+	await add(repairs, "Door", "Farm", 3);
+
+	const file = await owner.call(
+		`GET ${path}/exports/orders?customer=mill&sort=title&direction=asc`,
+	);
+	assert.deepEqual(
+		byHeading(await readRows(file)).map((order) => [order.Title, order.Board, order.Size]),
+		[
+			["Gate", "Repairs", 2],
+			["Pump", "Orders", 1],
+		],
+	);
+});
+
 test("time: every entry of every board, by person and day, and by order, across a clock change", async () => {
 	server.setTime("2026-04-01T08:00:00Z");
 	const { path, owner, cut, addCard, addBoard, hire } = await openShop(server);

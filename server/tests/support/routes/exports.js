@@ -7,5 +7,6 @@ export const ROUTES = {
 	},
 	"GET /boards/:id/exports/orders": onBoard(ADMINS),
 	"GET /boards/:id/exports/orders/count": onBoard(ADMINS),
+	"GET /workshops/:id/exports/orders": inWorkshop(ADMINS),
 	"GET /workshops/:id/exports/time": inWorkshop(ADMINS),
 };
