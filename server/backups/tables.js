@@ -72,6 +72,7 @@ export const TABLES = [
 /** Tables that belong to one server and not to a workshop, or that are worked out again. */
 export const LEFT_OUT = [
 	"backups",
+	"board_stamps",
 	"card_texts",
 	"closed_workshops",
 	"deleted_workshops",

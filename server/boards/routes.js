@@ -4,11 +4,12 @@ import { text } from "../../rules/inputs/basics.js";
 import { boardChangeInput, boardInput } from "../../rules/inputs/boards.js";
 import { LIMITS } from "../../rules/limits.js";
 import { findCustomers } from "../cards/customers.js";
-import { relayed, sql } from "../database/sql.js";
+import { sql } from "../database/sql.js";
 import { wholeList } from "../http/lists.js";
 import * as shapes from "../http/shapes.js";
 import { indexBeforeSearch } from "../search/indexing.js";
 import { changeBoard, previewChange } from "./change-board.js";
+import { createBoardReader } from "./kept-boards.js";
 import { listBoards } from "./list-boards.js";
 import { effectsShape, layoutShape } from "./shapes.js";
 import { boardShape, summaryShape } from "../cards/shapes.js";
@@ -51,7 +52,7 @@ export function boardRoutes(route, { database, now }) {
 	route(
 		"GET /boards/:id",
 		{ summary: "A board with its visible open cards", gives: boardShape },
-		({ db, params }) => db.json(relayed(sql`select app.read_board(${params.id})`)),
+		createBoardReader(),
 	);
 
 	route(

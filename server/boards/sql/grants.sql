@@ -1,6 +1,7 @@
 grant execute on function
 	app.board_json,
 	app.board_layout,
+	app.board_revision,
 	app.board_to_change,
 	app.boards_to_sweep,
 	app.change_board,
@@ -9,6 +10,7 @@ grant execute on function
 	app.next_slice,
 	app.open_card_summaries,
 	app.read_board,
+	app.read_board_since,
 	app.stage_effects,
 	app.stage_order,
 	app.sweep_slice,
