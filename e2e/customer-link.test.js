@@ -55,7 +55,7 @@ story("a customer on a phone approves a proof, and the shop's open screen follow
 	await office.sees("Cara Customer, the customer, approved: <b>Lovely</b>");
 	await office.reads("card-1", /Customer approved/);
 	await office.reads("bubble", /Cara Customer[^]*<b>Lovely<\/b>/);
-	await office.seesNo(/Waiting for the customer/);
+	await office.seesNo("Lift hold");
 });
 
 story("sharing takes two presses, and a finish offers a ready message", async () => {

@@ -24,7 +24,8 @@ create function app.surplus_backups(p_workshop uuid, kept jsonb) returns json
 language plpgsql stable as $$
 declare
 	previous timestamptz := (
-		select taken_at from backups where workshop_id = p_workshop order by arrival desc offset 1 limit 1);
+		select taken_at from backups where workshop_id = p_workshop
+		order by arrival desc offset 1 limit 1);
 begin
 	-- After so long a gap the clock may be wrong, so the next backup does the dropping.
 	if previous < request.now() - interval '30 days' then return '[]'; end if;
@@ -32,7 +33,8 @@ begin
 	return to_json(array(
 		select b from (
 			select b, sort, row_number() over (
-				partition by sort order by taken_at > request.now() + interval '1 hour', arrival desc) as place
+				partition by sort
+				order by taken_at > request.now() + interval '1 hour', arrival desc) as place
 			from backups b, lateral (select case
 				when object_key is null then 'failed'
 				when missing_files > 0 then 'lacking_files'
@@ -56,8 +58,10 @@ begin
 	return json_build_object(
 		'last_card_number', w.last_card_number,
 		'layout', md5(concat(
-			array(select id from stages where board_id = any (board_ids) and deleted_at is not null order by id),
-			array(select (id, sweep) from boards where id = any (board_ids) and sweep is not null order by id),
+			array(select id from stages
+				where board_id = any (board_ids) and deleted_at is not null order by id),
+			array(select (id, sweep) from boards
+				where id = any (board_ids) and sweep is not null order by id),
 			array(select (id, type, options) from field_defs where board_id = any (board_ids) order by id),
 			array(select id from memberships where workshop_id = w.id and not active order by id))),
 		'description', json_build_object(

@@ -40,10 +40,12 @@ end $$;
 -- Workers with no address belonged to this workshop alone.
 create function app.forget_workshop(p_workshop uuid) returns void language plpgsql as $$
 declare
-	team json := (select present -> 'memberships' from deleted_workshops where workshop_id = p_workshop);
+	team json := (
+		select present -> 'memberships' from deleted_workshops where workshop_id = p_workshop);
 begin
 	delete from users
-	where email is null and id in (select user_id from json_populate_recordset(null::memberships, team))
+	where email is null
+		and id in (select user_id from json_populate_recordset(null::memberships, team))
 		and not exists (select from memberships where user_id = users.id);
 	delete from backups where workshop_id = p_workshop;
 	delete from restored_copies where id = p_workshop;

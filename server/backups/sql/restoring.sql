@@ -11,7 +11,8 @@ end $$;
 create function app.sign_in_fingerprint(p_user uuid) returns text language plpgsql stable as $$
 begin
 	return (
-		select md5(concat_ws(' ', u.email, c.password_hash, c.totp_secret, c.totp_enabled, c.recovery_hashes))
+		select md5(
+			concat_ws(' ', u.email, c.password_hash, c.totp_secret, c.totp_enabled, c.recovery_hashes))
 		from users u left join credentials c on c.user_id = u.id where u.id = p_user);
 end $$;
 

@@ -65,7 +65,8 @@ begin
 			and id <> all (app.ids_in(change -> 'hide_file_ids')));
 	if not shown <@ link.file_ids then perform app.refuse('missing'); end if;
 	if cardinality(link.file_ids) > app.customer_files() then
-		perform app.refuse('too_many_customer_files', jsonb_build_object('maximum', app.customer_files()));
+		perform app.refuse('too_many_customer_files',
+			jsonb_build_object('maximum', app.customer_files()));
 	end if;
 
 	if change ? 'told' then
@@ -125,11 +126,17 @@ begin
 	select * into link from customer_links where card_id = new.id;
 	if not found then return null; end if;
 
+	-- An order that is finished a second time is news again.
+	if new.status = 'open' then
+		update customer_links set told_status = 'open' where card_id = new.id;
+	end if;
+
 	news := app.untold_news(new, link);
 	perform app.withdraw_notices(new.id, '{"is_offer": true}');
 	if news is not null then
-		perform app.notify_about_card(new, app.card_readers(new), app.member_ids(new.workshop_id, 'admin'),
-			'customer', jsonb_build_object('wording', 'tell_of_' || news, 'is_offer', true));
+		perform app.notify_about_card(new, app.card_readers(new),
+			app.member_ids(new.workshop_id, 'admin'), 'customer',
+			jsonb_build_object('wording', 'tell_of_' || news, 'is_offer', true));
 	end if;
 	return null;
 end $$;

@@ -21,7 +21,8 @@ begin
 	return (select app.customer_view(c, link) from cards c where id = link.card_id);
 end $$;
 
-create function app.read_customer_file(p_id uuid) returns json language plpgsql security definer as $$
+create function app.read_customer_file(p_id uuid) returns json
+language plpgsql security definer as $$
 declare
 	link customer_links := app.held_link(app.require_actor('link'));
 	c cards := (select cards from cards where id = link.card_id);
@@ -37,7 +38,8 @@ begin
 		'mime', file.mime, 'size_bytes', file.size_bytes);
 end $$;
 
-create function app.answer_question(p_id uuid, p_outcome approval_outcome, p_name text, p_message text)
+create function app.answer_question(
+	p_id uuid, p_outcome approval_outcome, p_name text, p_message text)
 returns void language plpgsql security definer as $$
 declare
 	hash text := app.require_actor('link');
@@ -49,7 +51,9 @@ begin
 	-- Again under the lock, as a revocation may have come first.
 	perform app.held_link(hash);
 
-	if (a.id, a.outcome, a.answered_by, a.message) = (p_id, p_outcome, p_name, p_message) then return; end if;
+	if (a.id, a.outcome, a.answered_by, a.message) = (p_id, p_outcome, p_name, p_message) then
+		return;
+	end if;
 	if a.id is distinct from p_id or a.outcome is not null or not app.is_shown_question(c, a) then
 		perform app.refuse('question_closed');
 	end if;

@@ -8,7 +8,8 @@ return array(select (file ->> 'id')::uuid from jsonb_array_elements(a.files) fil
 
 create function app.answer_json(a approvals) returns json language sql stable
 return case when a.outcome is not null then json_build_object(
-	'outcome', a.outcome, 'name', a.answered_by, 'message', a.message, 'at', app.iso(a.answered_at)) end;
+	'outcome', a.outcome, 'name', a.answered_by, 'message', a.message,
+	'at', app.iso(a.answered_at)) end;
 
 create function app.question_json(a approvals, is_admin boolean) returns json language sql stable
 return json_build_object(
@@ -55,14 +56,17 @@ begin
 
 	perform app.withdraw_waiting_question(c.id, keeps_hold => (input ->> 'hold')::boolean);
 	-- A hold that has another cause is left alone, and outlasts the answer.
-	if (input ->> 'hold')::boolean and (c.hold_reason is null or c.hold_reason = earlier.hold_reason) then
+	if (input ->> 'hold')::boolean
+		and (c.hold_reason is null or c.hold_reason = earlier.hold_reason)
+	then
 		hold := input ->> 'hold_reason';
 		perform app.hold_card(c.id, hold);
 	end if;
 
 	perform app.ensure_link(c, p_token, p_hash);
 	insert into approvals (id, workshop_id, card_id, text, files, hold_reason, asked_by)
-	values ((input ->> 'id')::uuid, c.workshop_id, c.id, input ->> 'text', files, hold, request.user_id());
+	values ((input ->> 'id')::uuid, c.workshop_id, c.id, input ->> 'text', files, hold,
+		request.user_id());
 
 	perform app.announce_customer(c.id);
 	return app.read_customer(c.id);
@@ -100,7 +104,8 @@ declare
 	c cards;
 	wanted cards;
 begin
-	select * into c from cards where id = a.card_id and status = 'open' and hold_reason = a.hold_reason;
+	select * into c from cards
+	where id = a.card_id and status = 'open' and hold_reason = a.hold_reason;
 	if not found then return; end if;
 
 	wanted := c;

@@ -8,7 +8,8 @@ alter table backups
 	add arrival bigint not null default nextval('arrival_order');
 
 update backups set arrival = ranked.place - ranked.count
-from (select id, row_number() over (order by taken_at) as place, count(*) over () from backups) ranked
+from (
+	select id, row_number() over (order by taken_at) as place, count(*) over () from backups) ranked
 where ranked.id = backups.id;
 
 -- A workshop that is being restored or erased, and what finishes that if it is cut short: opening
@@ -43,7 +44,8 @@ create table storage_use (
 
 insert into storage_use (workshop_id, file_bytes)
 select workshop_id, sum(size_bytes)
-from (select distinct workshop_id, object_key, size_bytes from attachments) files group by workshop_id;
+from (select distinct workshop_id, object_key, size_bytes from attachments) files
+group by workshop_id;
 
 -- With no policy, no request reads them.
 alter table closed_workshops enable row level security;

@@ -3,6 +3,7 @@ import { existsSync } from "node:fs";
 import { readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { test } from "node:test";
+import qrCode from "qrcode";
 import { client, PASSWORD } from "../support/client.js";
 import { freePort } from "../support/cluster.js";
 import { emptyInstallation } from "../support/databases.js";
@@ -146,4 +147,21 @@ test("without its database a data folder does not start, and its newest backup r
 		email: shop.owner.email,
 		password: PASSWORD,
 	});
+});
+
+test("the start prints the address for phones with its QR code, or what would let them in", async (t) => {
+	const { environment } = await embeddedInstallation(t);
+	const outputWith = async (settings) => {
+		const server = await spawnServer({ ...environment, ...settings });
+		await server.close();
+		return server.output;
+	};
+
+	assert.match(await outputWith({}), /Only this computer can open it. HOST=0.0.0.0/);
+
+	const output = await outputWith({ PUBLIC_URL: "http://192.168.1.20:3000" });
+	assert.match(output, /On a phone, open http:\/\/192.168.1.20:3000 /);
+	assert.ok(
+		output.includes(await qrCode.toString("http://192.168.1.20:3000/app/", { type: "utf8" })),
+	);
 });
