@@ -52,8 +52,15 @@ export async function storeImport(
 
 async function addCards(db, id, cards) {
 	for (let start = 0; start < cards.length; start += ORDERS_A_SLICE) {
-		const slice = JSON.stringify(cards.slice(start, start + ORDERS_A_SLICE));
-		await db.json(sql`select app.import_cards(${id}, ${slice})`);
+		const slice = cards.slice(start, start + ORDERS_A_SLICE);
+		const orders = slice.map(({ schedule: _schedule, ...order }) => order);
+		const steps = slice.flatMap((card) =>
+			card.schedule.map((step) => ({ ...step, card_id: card.id })),
+		);
+
+		await db.json(
+			sql`select app.import_cards(${id}, ${JSON.stringify(orders)}, ${JSON.stringify(steps)})`,
+		);
 	}
 	return db.value(sql`select app.finish_import(${id})`);
 }

@@ -45,42 +45,57 @@ begin
 	perform app.require_writable_values(c, c."values");
 
 	perform app.save_step(c, null, step) from jsonb_array_elements(input -> 'schedule') step;
-	c := app.insert_card(app.with_promise(c, given.promised_at));
+	c.holder_id := app.holder_on_entry(c.workshop_id, c.id, c.stage_id);
+	c := (app.insert_cards(array[app.with_promise(c, given.promised_at)]))[1];
 
 	perform app.tell_of_arrival(c, app.announce_card('card.created', c, '{}'),
 		app.people_at_stage(c), '{"wording": "new_order"}');
 	return app.card_json(c);
 end $$;
 
--- Numbers and stores a new order whose schedule is saved already, and opens its history.
-create function app.insert_card(c cards) returns cards language plpgsql as $$
+-- Numbers and stores one workshop's new orders, whose schedules are saved already, and opens their
+-- history. It takes many at once for the sake of imports.
+create function app.insert_cards(given cards[]) returns cards[] language plpgsql as $$
 declare
-	m stage_moves;
+	number_before int;
+	stored cards[];
+	moves stage_moves[];
 begin
-	update workshops set last_card_number = last_card_number + 1 where id = c.workshop_id
-	returning last_card_number into c.number;
+	update workshops set last_card_number = last_card_number + cardinality(given)
+	where id = given[1].workshop_id
+	returning last_card_number - cardinality(given) into number_before;
 
-	insert into cards (
-		id, workshop_id, board_id, number, qr_token, title, "values", stage_id, holder_id,
-		customer, customer_phone, customer_note, reference, description, skipped_stage_ids, rush,
-		promised_at, first_promised_at, promise_corrector_id, promise_correctable_until)
-	values (
-		c.id, c.workshop_id, c.board_id, c.number, c.qr_token, c.title, jsonb_strip_nulls(c."values"),
-		c.stage_id, app.holder_on_entry(c.workshop_id, c.id, c.stage_id),
-		coalesce(c.customer, ''), coalesce(c.customer_phone, ''), coalesce(c.customer_note, ''),
-		coalesce(c.reference, ''), coalesce(c.description, ''),
-		coalesce(c.skipped_stage_ids, '{}'), coalesce(c.rush, false),
-		c.promised_at, c.first_promised_at, c.promise_corrector_id, c.promise_correctable_until)
-	returning * into c;
+	with inserted as (
+		insert into cards (
+			id, workshop_id, board_id, number, qr_token, title, "values", stage_id, holder_id,
+			customer, customer_phone, customer_note, reference, description, skipped_stage_ids, rush,
+			hold_reason, held_since, promised_at, first_promised_at, promise_corrector_id,
+			promise_correctable_until, missed_promise_told)
+		select
+			id, workshop_id, board_id, number_before + ordinality, qr_token, title,
+			jsonb_strip_nulls("values"), stage_id, holder_id,
+			coalesce(customer, ''), coalesce(customer_phone, ''), coalesce(customer_note, ''),
+			coalesce(reference, ''), coalesce(description, ''),
+			coalesce(skipped_stage_ids, '{}'), coalesce(rush, false),
+			hold_reason, held_since, promised_at, first_promised_at, promise_corrector_id,
+			promise_correctable_until, coalesce(missed_promise_told, false)
+		from unnest(given) with ordinality
+		returning cards),
+	moved as (
+		insert into stage_moves (id, workshop_id, card_id, kind, to_stage_id, to_holder_id, by_user_id)
+		select gen_random_uuid(), workshop_id, id, 'create', stage_id, holder_id, request.user_id()
+		from inserted, lateral (select (inserted.cards).*) c
+		returning stage_moves)
+	select array(select inserted.cards from inserted), array(select moved.stage_moves from moved)
+	into stored, moves;
 
-	insert into stage_moves (id, workshop_id, card_id, kind, to_stage_id, to_holder_id, by_user_id)
-	values (
-		gen_random_uuid(), c.workshop_id, c.id, 'create', c.stage_id, c.holder_id, request.user_id())
-	returning * into m;
+	perform app.record_move(m, null, false) from unnest(moves) m;
+	perform app.record_change(c, 'promise', null, to_jsonb(app.iso(promised_at)))
+	from unnest(stored) c where promised_at is not null;
+	perform app.record_change(c, 'hold', null, to_jsonb(hold_reason))
+	from unnest(stored) c where hold_reason is not null;
 
-	perform app.record_move(m, null, false);
-	perform app.record_change(c, 'promise', null, to_jsonb(app.iso(c.promised_at)));
-	return c;
+	return stored;
 end $$;
 
 create function app.change_card(p_id uuid, input jsonb) returns jsonb

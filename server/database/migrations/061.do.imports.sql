@@ -26,5 +26,3 @@ grant select on imports to pg_database_owner;
 
 create policy readers on imports for select
 using (coalesce(workshop_id = any ((select request.admin_workshop_ids())::uuid[]), false));
-
-create index job_numbers on cards (board_id, lower(reference)) where reference <> '';

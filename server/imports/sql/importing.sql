@@ -15,13 +15,14 @@ end $$;
 
 create function app.known_references(p_board uuid, wanted text[]) returns json
 language plpgsql security definer as $$
+declare
+	workshop uuid := app.require_role((select workshop_id from boards where id = p_board), 'admin');
 begin
-	perform app.require_role((select workshop_id from boards where id = p_board), 'admin');
-
 	return to_json(array(
 		select given from unnest(wanted) given
 		where (select true from cards
-			where board_id = p_board and reference <> '' and lower(reference) = lower(given) limit 1)));
+			where workshop_id = workshop and reference <> '' and lower(reference) = lower(given)
+				and (board_id = p_board) is true limit 1)));
 end $$;
 
 -- For a request that is sent again. Null where there has been no such import.
@@ -80,49 +81,61 @@ begin
 	return i;
 end $$;
 
-create function app.import_cards(p_id uuid, orders jsonb) returns void
+create function app.import_cards(p_id uuid, orders jsonb, steps jsonb) returns void
 language plpgsql security definer as $$
 declare
 	i imports := app.continue_import(p_id);
-	given jsonb;
+	given cards[];
 	c cards;
 begin
 	perform app.join_batch(p_id);
 
-	for given in select * from jsonb_array_elements(orders) loop
-		c := jsonb_populate_record(null::cards, given - 'promised_at');
-		c.workshop_id := i.workshop_id;
-		c.board_id := i.board_id;
+	insert into stage_deadlines (workshop_id, card_id, stage_id, due_at, filled)
+	select i.workshop_id, card_id, stage_id, due_at, filled
+	from jsonb_populate_recordset(null::stage_deadlines, steps);
 
-		insert into stage_deadlines (workshop_id, card_id, stage_id, due_at, filled)
-		select c.workshop_id, c.id, stage_id, due_at, filled
-		from jsonb_to_recordset(given -> 'schedule')
-			as step (stage_id uuid, due_at timestamptz, filled boolean);
-
-		if c.holder_id is not null then
-			insert into stage_deadlines (workshop_id, card_id, stage_id, holder_id)
-			values (c.workshop_id, c.id, c.stage_id, c.holder_id)
-			on conflict (card_id, stage_id) do update set holder_id = excluded.holder_id;
-		end if;
-
-		c := app.insert_card(app.with_promise(c, (given ->> 'promised_at')::timestamptz));
-
-		-- A promise that had passed before the import is no news.
-		if c.promised_at < request.now() or given ->> 'hold_reason' is not null then
-			update cards set
-				missed_promise_told = coalesce(promised_at < request.now(), false),
-				hold_reason = given ->> 'hold_reason',
-				held_since = case when given ->> 'hold_reason' is not null then request.now() end
-			where id = c.id returning * into c;
-
-			perform app.record_change(c, 'hold', null, to_jsonb(c.hold_reason));
-		end if;
-
-		perform app.tell_of_arrival(
-			c, app.card_readers(c), app.people_at_stage(c), '{"wording": "new_order"}');
+	for c in select * from jsonb_populate_recordset(null::cards, orders) loop
+		given := given || app.as_imported(c, i);
 	end loop;
 
-	update imports set created = created + jsonb_array_length(orders) where id = p_id;
+	perform app.require_members(i.workshop_id, array(select distinct holder_id from unnest(given)));
+	perform app.tell_of_imported(app.insert_cards(given), i);
+
+	update imports set created = created + cardinality(given) where id = p_id;
+end $$;
+
+create function app.as_imported(c cards, i imports) returns cards language plpgsql as $$
+declare
+	promise timestamptz := c.promised_at;
+begin
+	c.workshop_id := i.workshop_id;
+	c.board_id := i.board_id;
+	c.held_since := case when c.hold_reason is not null then request.now() end;
+	if c.holder_id is null then
+		c.holder_id := app.holder_on_entry(c.workshop_id, c.id, c.stage_id);
+	end if;
+
+	c.promised_at := null;
+	c := app.with_promise(c, promise);
+	-- A promise that had passed before the import is no news.
+	c.missed_promise_told := promise < request.now();
+	return c;
+end $$;
+
+-- Each person ends up with one notice. Where they have the order's reminder, that stands for it.
+create function app.tell_of_imported(stored cards[], i imports) returns void
+language plpgsql as $$
+begin
+	insert into notices (workshop_id, user_id, kind, card_id, text, details)
+	select i.workshop_id, person, 'stage_change', c.id, '', jsonb_build_object(
+		'wording', 'new_order', 'number', c.number, 'stage', s.name, 'batch_id', i.id)
+	from unnest(stored) c join stages s on s.id = c.stage_id,
+		lateral (
+			select c.holder_id union select user_id from stage_assignees where stage_id = s.id
+			except select unnest(i.by_user_id || case
+				when c.due_at <= request.now() + app.final_reminder_lead() then app.remind_if_close(c) end)
+		) people (person)
+	where person is not null;
 end $$;
 
 create function app.finish_import(p_id uuid) returns int language plpgsql security definer as $$

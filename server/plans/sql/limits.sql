@@ -18,8 +18,15 @@ begin
 	return new;
 end $$;
 
-create trigger limit_new before insert on cards
-for each row execute function app.hold_limit('card');
+-- Cards count towards no limit, so one check serves all that a statement adds.
+create function app.hold_card_limit() returns trigger language plpgsql as $$
+begin
+	perform app.require_room(workshop_id, 'card') from (select distinct workshop_id from added) shops;
+	return null;
+end $$;
+
+create trigger limit_new after insert on cards referencing new table as added
+for each statement execute function app.hold_card_limit();
 
 create trigger limit_new before insert on boards
 for each row execute function app.hold_limit('board');
