@@ -183,6 +183,6 @@ story("files are dropped or pasted onto an order, and pasted cells stay text", a
 	await send(composer, "paste", "sketch.dxf");
 	await user.sees("sketch.dxf");
 	await comment(user, "Like this");
-	await user.reads("bubble", /Like this\s+sketch.dxf/);
+	await user.reads("bubble", /Like this[^]*sketch.dxf/);
 	await hasFiles(["dropped.dxf", "pasted.dxf", "sketch.dxf"]);
 });

@@ -26,6 +26,7 @@ atBothSizes(
 		await user.sees("Over 12 h");
 		await user.go("boards");
 		await openMenu(user, "My hours");
+		await user.reads("time-entry", /^13:00/);
 		await fromMenu(user, "Change this entry", "Correct the time");
 		await user.type("Hours", "1:30");
 		await user.press("Save");

@@ -6,8 +6,8 @@ import { Refusal } from "../errors.js";
 export const THUMBNAIL_TYPE = "image/webp";
 
 const EDGE = 640;
-// A 600 dpi scan of an A3 sheet fits.
-const MOST_PIXELS = 80_000_000;
+// A 400 dpi scan of an A3 sheet fits, and so does a 50 megapixel photo.
+const MOST_PIXELS = 52_000_000;
 
 // One at a time, as a large scan takes much memory to shrink.
 const shrinking = new Mutex();

@@ -6,6 +6,7 @@ import { test } from "node:test";
 import { gzipSync } from "node:zlib";
 import sharp from "sharp";
 import { MINUTE } from "../../rules/time.js";
+import { catchUp } from "../cards/catch-up.js";
 import { fileForm } from "./support/client.js";
 import { eventually } from "./support/eventually.js";
 import { useServer } from "./support/server.js";
@@ -186,6 +187,26 @@ test("the files of a field for admins only reach a member by no route or event",
 		},
 	);
 	assert.equal((await owner.list(`/cards/${card.id}/attachments`)).length, 2);
+});
+
+test("a file of 1.0.0 follows its field, and only a plain field's files outlive it for members", async () => {
+	const { id, owner, board, card, cut, upload, hire } = await shopWithCard({
+		fields: ["Quote", "Drawing"].map((label) => ({ label, type: "file" })),
+	});
+	const [quote, drawing] = board.fields;
+	const an = await hire("An", { stages: [cut] });
+	const seen = async (person) =>
+		(await person.list(`/cards/${card.id}/attachments`)).map(({ filename }) => filename).sort();
+	for (const field of board.fields)
+		await owner.call(`${upload}?field_id=${field.id}`, fileForm(field.label, "a"));
+
+	await server.sql("update attachments set field_id = null where card_id = $1", card.id);
+	await catchUp(server.services.database.operator, id);
+	await owner.editBoard(board, { fields: [{ ...quote, admins_only: true }, drawing] });
+	assert.deepEqual(await seen(an), ["Drawing"]);
+
+	await server.sql("delete from field_defs where board_id = $1", board.id);
+	assert.deepEqual([await seen(an), await seen(owner)], [["Drawing"], ["Drawing", "Quote"]]);
 });
 
 test("a copy fills the same field, is made once, and outlasts its original", async () => {

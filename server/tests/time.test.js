@@ -23,6 +23,7 @@ async function shopWithTimer() {
 for (const [name, end] of Object.entries({
 	stopping: ({ an, card }) => an.call(`DELETE /cards/${card.id}/timer`),
 	"a colleague's move": ({ owner, card, cut, weld }) => owner.move(card, cut, weld),
+	"a hold": ({ owner, card }) => owner.call(`POST /cards/${card.id}/hold`, { reason: "No steel" }),
 	cancelling: ({ owner, card }) => owner.call(`POST /cards/${card.id}/cancel`),
 	archiving: ({ owner, board }) => owner.editBoard(board, { archived: true }),
 	"losing access": ({ owner, an }) =>

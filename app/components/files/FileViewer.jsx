@@ -4,10 +4,12 @@ import { ActivityIndicator, Modal } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { isPreviewable } from "../../../rules/files.js";
 import { SPACE } from "../../constants/Theme";
+import { useIsInView } from "../../hooks/common/useIsInView";
 import { usePdfPage, usePicture, useSaveFile } from "../../hooks/files/useOpenFile";
 import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
 import { describeProblem } from "../../locales/format";
 import { addressOf } from "../../stores/attachments";
+import Banner from "../ui/Banner";
 import Button, { IconButton } from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import { layout, Row, Stack } from "../ui/Layout";
@@ -19,7 +21,9 @@ export default function FileViewer({ file, onClose }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { top, right, bottom, left } = useSafeAreaInsets();
-	const [save, isSaving] = useSaveFile(file);
+	const [problem, setProblem] = useState(null);
+	const [save, isSaving] = useSaveFile(file, setProblem);
+	if (!useIsInView()) return null;
 
 	const clearOfBars = {
 		paddingTop: top,
@@ -49,6 +53,7 @@ export default function FileViewer({ file, onClose }) {
 						onPress={save}
 					/>
 				</Row>
+				<Banner look="error" text={problem && describeProblem(problem)} />
 				{isPreviewable(file.mime) ? <Picture file={file} /> : <Pdf file={file} />}
 			</Stack>
 		</Modal>
@@ -75,9 +80,9 @@ function Pdf({ file }) {
 		<ZoomablePicture label={file.filename} picture={{ source: uri ? { uri } : undefined }}>
 			{pageCount > 1 && (
 				<>
-					<IconButton icon="chevron-back" label={t("Previous page")} onPress={() => turn(-1)} />
+					<IconButton isRepeatable icon="chevron-back" label={t("Previous page")} onPress={() => turn(-1)} />
 					<Text role="status">{t("Page {{page}} of {{pageCount}}", { page, pageCount })}</Text>
-					<IconButton icon="chevron-forward" label={t("Next page")} onPress={() => turn(1)} />
+					<IconButton isRepeatable icon="chevron-forward" label={t("Next page")} onPress={() => turn(1)} />
 				</>
 			)}
 		</ZoomablePicture>

@@ -21,8 +21,8 @@ export function useOpenFile(file) {
 	};
 }
 
-export const useSaveFile = (file) =>
-	useAction(async () => saveFile(file.filename, await downloadFile(file), file.mime));
+export const useSaveFile = (file, onFailure) =>
+	useAction(async () => saveFile(file.filename, await downloadFile(file), file.mime), onFailure);
 
 /** An image's props for `uri`, and whether it `hasFailed`. Most likely its link is old, and is renewed. */
 export function usePicture(file, uri) {
@@ -38,6 +38,7 @@ export function usePicture(file, uri) {
 
 /** One page of a PDF as a picture: `{ uri, pageCount }` once it is drawn, or `{ error }`. */
 export function usePdfPage(file, pageNumber) {
+	// The list gives the file a new link from time to time, which is no reason to read it again.
 	const [opened] = useState(file);
 	const [{ pdf, error }, setReading] = useState({});
 	const [drawn, setDrawn] = useState({});
@@ -48,7 +49,7 @@ export function usePdfPage(file, pageNumber) {
 			(read) => setReading({ pdf: read }),
 			(failure) => setReading({ error: failure }),
 		);
-		return () => void reading.then((read) => read.close(), Boolean);
+		return () => void reading.then((read) => read.close(), () => {});
 	}, [opened]);
 
 	useEffect(() => {

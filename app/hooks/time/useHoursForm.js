@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { readHours } from "../../../rules/numbers.js";
 import { toIso } from "../../../rules/time.js";
 import { dayOf, daysBetween, inZone } from "../../../rules/zones.js";
@@ -13,11 +14,11 @@ import { useWorkshop } from "../workshop/useWorkshop";
 export function useHoursForm({ entry, card, onSaved }) {
 	const { zone } = useWorkshop();
 	const endedAt = () => entry?.ended_at ?? serverNow();
-	const initialValues = {
+	const [initialValues] = useState({
 		hours: entry ? formatMinutes(entry.minutes) : "",
 		stage_id: (entry ?? card).stage_id,
 		day: dayOf(endedAt(), zone),
-	};
+	});
 
 	function read({ hours, stage_id: stageId, day }) {
 		const { value: minutes, reason } = readHours(hours);

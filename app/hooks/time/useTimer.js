@@ -36,10 +36,9 @@ export function useRunningTimer() {
 
 // A stop that is still queued goes first, or the server would take its timer for the new one.
 async function start(card, input) {
-	const stops = useOutbox
-		.getState()
-		.items.filter(({ kind, target }) => kind === "stop" && target === card.id);
-	for (const stop of stops) {
+	const isItsStop = ({ kind, target, refusal }) => kind === "stop" && target === card.id && !refusal;
+
+	for (const stop of useOutbox.getState().items.filter(isItsStop)) {
 		await endTimer(stop.target, stop.input);
 		await discard(stop);
 	}
