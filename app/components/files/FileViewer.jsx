@@ -80,9 +80,19 @@ function Pdf({ file }) {
 		<ZoomablePicture label={file.filename} picture={{ source: uri ? { uri } : undefined }}>
 			{pageCount > 1 && (
 				<>
-					<IconButton isRepeatable icon="chevron-back" label={t("Previous page")} onPress={() => turn(-1)} />
+					<IconButton
+						isRepeatable
+						icon="chevron-back"
+						label={t("Previous page")}
+						onPress={() => turn(-1)}
+					/>
 					<Text role="status">{t("Page {{page}} of {{pageCount}}", { page, pageCount })}</Text>
-					<IconButton isRepeatable icon="chevron-forward" label={t("Next page")} onPress={() => turn(1)} />
+					<IconButton
+						isRepeatable
+						icon="chevron-forward"
+						label={t("Next page")}
+						onPress={() => turn(1)}
+					/>
 				</>
 			)}
 		</ZoomablePicture>

@@ -59,12 +59,18 @@ export default function ZoomablePicture({ label, picture, children }) {
 
 			<Row gap="xs" style={styles.buttons}>
 				{children}
-				<IconButton isRepeatable
+				<IconButton
+					isRepeatable
 					icon="remove-circle-outline"
 					label={t("Zoom out")}
 					onPress={() => zoomBy(1 / STEP)}
 				/>
-				<IconButton isRepeatable icon="add-circle-outline" label={t("Zoom in")} onPress={() => zoomBy(STEP)} />
+				<IconButton
+					isRepeatable
+					icon="add-circle-outline"
+					label={t("Zoom in")}
+					onPress={() => zoomBy(STEP)}
+				/>
 			</Row>
 		</GestureHandlerRootView>
 	);

@@ -49,7 +49,11 @@ export function usePdfPage(file, pageNumber) {
 			(read) => setReading({ pdf: read }),
 			(failure) => setReading({ error: failure }),
 		);
-		return () => void reading.then((read) => read.close(), () => {});
+		return () =>
+			void reading.then(
+				(read) => read.close(),
+				() => {},
+			);
 	}, [opened]);
 
 	useEffect(() => {

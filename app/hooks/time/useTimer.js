@@ -36,7 +36,8 @@ export function useRunningTimer() {
 
 // A stop that is still queued goes first, or the server would take its timer for the new one.
 async function start(card, input) {
-	const isItsStop = ({ kind, target, refusal }) => kind === "stop" && target === card.id && !refusal;
+	const isItsStop = ({ kind, target, refusal }) =>
+		kind === "stop" && target === card.id && !refusal;
 
 	for (const stop of useOutbox.getState().items.filter(isItsStop)) {
 		await endTimer(stop.target, stop.input);

@@ -50,7 +50,9 @@ declare
 begin
 	select * into before from comments where id = p_id and card_id = p_card;
 	if not found then perform app.refuse('missing'); end if;
-	if before.author_id is distinct from request.user_id() then perform app.refuse('not_yours'); end if;
+	if before.author_id is distinct from request.user_id() then
+		perform app.refuse('not_yours');
+	end if;
 
 	update comments set
 		body = p_body, mentions = app.mentioned_ids(c.workshop_id, handles), edited_at = request.now()
