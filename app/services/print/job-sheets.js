@@ -1,3 +1,4 @@
+import { routeOf } from "../../../rules/stages.js";
 import { formatFieldValue, formatInstant } from "../../locales/format";
 import { t } from "../../locales/i18n";
 import { markup, printable, PAPERS, qrCode } from "./page";
@@ -29,7 +30,7 @@ async function sheet({ card, link, picture }, { name, zone }) {
 		</header>
 		<dl>${factsOf(card, zone).map(([label, value]) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>
 		${card.description && markup`<p>${card.description}</p>`}
-		<section>${halvesOf(routeOf(card)).map((stages) => routeTable(card, stages, zone))}</section>
+		<section>${halvesOf(routeOf(card.board.stages, card)).map((stages) => routeTable(card, stages, zone))}</section>
 		${picture && markup`<figure><img src="${picture}"></figure>`}
 	</div>`;
 }
@@ -48,9 +49,6 @@ function factsOf(card, zone) {
 		...fields.map((field) => [field.label, formatFieldValue(field, card.values[field.id])]),
 	].filter(([, value]) => value);
 }
-
-const routeOf = (card) =>
-	card.board.stages.filter(({ id }) => !card.skipped_stage_ids.includes(id));
 
 function halvesOf(route) {
 	const half = Math.ceil(route.length / 2);
