@@ -61,6 +61,14 @@ async function assertFirstShop(server) {
 	assert.deepEqual(titles(await owner.list(`${path}/search?q=muller`)), ["Railing"]);
 	assert.deepEqual(titles((await bao.call(`GET /boards/${boardId}`)).cards), ["Railing"]);
 
+	const history = await owner.list(`/cards/${cards[1].id}/history`);
+	const { moves } = await owner.call(`GET /cards/${cards[1].id}`);
+	assert.ok(moves.length > 1);
+	assert.deepEqual(
+		history.map(({ kind, at, details }) => [kind, at, details.to_stage_id]).reverse(),
+		moves.map(({ kind, at, to_stage_id: stageId }) => [kind, at, stageId]),
+	);
+
 	const gate = `/cards/${cards[0].id}`;
 	const bodies = (list) => list.map(({ body }) => body);
 	assert.equal((await an.call(`GET ${gate}`)).values[fields[0].id], 2.5);
