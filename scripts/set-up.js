@@ -43,9 +43,12 @@ function reclaimGlobalFolder() {
 	return folder;
 }
 
-// The swap lost whichever dependencies npm had unpacked by then. The package's own files follow.
+// The swap lost whichever dependencies npm had unpacked by then. The package's own files follow,
+// and bring the bundled ones.
 function refill(folder) {
-	const { dependencies } = readPackage();
+	const { dependencies, bundleDependencies } = readPackage();
+	for (const name of bundleDependencies) delete dependencies[name];
+
 	fs.rmSync(path.join(folder, "node_modules"), { recursive: true, force: true });
 	fs.writeFileSync(path.join(folder, "package.json"), JSON.stringify({ dependencies }));
 	run("Installing the server's packages", `npm install --no-package-lock ${QUIETLY}`, folder);

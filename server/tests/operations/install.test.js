@@ -2,13 +2,14 @@
 import assert from "node:assert/strict";
 import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdir, mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
+import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import { after, before, describe, test } from "node:test";
 import { fileURLToPath, pathToFileURL } from "node:url";
 import { promisify } from "node:util";
 import { client } from "../support/client.js";
+import { importing } from "../support/imports.js";
 import { openShop } from "../support/shop.js";
 
 const ROOT = fileURLToPath(new URL("../../..", import.meta.url));
@@ -65,8 +66,29 @@ async function assertWholeApp(server) {
 	const card = await addCard();
 	assert.equal((await owner.move(card, cut, weld)).to_stage_id, weld.id);
 	const workbook = await owner.call(`GET /boards/${board.id}/exports/orders`);
-	assert.equal(String(workbook.subarray(0, 2)), "PK");
+	assert.equal((await owner.call(...importing(board, workbook))).created, 1);
 }
+
+const readJson = async (...names) => JSON.parse(await readFile(path.join(...names), "utf8"));
+
+async function assertTestedVersions(installed) {
+	const { packages } = await readJson(ROOT, "package-lock.json");
+	const { bundleDependencies } = await readJson(ROOT, "package.json");
+
+	for (const name of [...bundleDependencies, "@aws-sdk/core"]) {
+		const { version } = await readJson(installed, "node_modules", name, "package.json");
+		assert.equal(version, packages[`node_modules/${name}`].version, name);
+	}
+}
+
+// One with a binary for each platform cannot be bundled, as the tarball would hold only the packer's.
+test("every dependency is bundled, or else pinned", async () => {
+	const { dependencies, bundleDependencies } = await readJson(ROOT, "package.json");
+	const floating = Object.entries(dependencies).filter(
+		([name, version]) => !bundleDependencies.includes(name) && !/^\d+\.\d+\.\d+$/.test(version),
+	);
+	assert.deepEqual(floating, []);
+});
 
 describe("installing", { skip, concurrency: true }, () => {
 	let scratch;
@@ -92,13 +114,18 @@ describe("installing", { skip, concurrency: true }, () => {
 			(await run(place("clone"), "npm", "pack", "--json", "--foreground-scripts=false")).stdout,
 		);
 		assert.deepEqual(
-			files.filter((file) => /^(app|bench|e2e|node_modules)\/|\/tests\//.test(file.path)),
+			files.filter((file) => /^(app|bench|e2e|(server|rules)\/tests)\//.test(file.path)),
 			[],
 		);
 		await mkdir(place("user"));
 		await writeFile(place("user", "package.json"), "{}");
 		await run(place("user"), "npm", "install", place("clone", filename));
-		const packages = await readdir(place("user", "node_modules"));
+		const installed = place("user", "node_modules", "workshop-tracker");
+		await assertTestedVersions(installed);
+		const packages = [
+			...(await readdir(place("user", "node_modules"))),
+			...(await readdir(path.join(installed, "node_modules"))),
+		];
 		assert.deepEqual(
 			packages.filter((name) => /^(@?expo|react|metro|vite|jest|eslint)/.test(name)),
 			[],
@@ -110,6 +137,7 @@ describe("installing", { skip, concurrency: true }, () => {
 	test("a git URL installs as a global command", async () => {
 		const url = `git+${pathToFileURL(place("origin"))}`;
 		await run(scratch, "npm", "install", "--global", "--prefix", place("global"), url);
+		await assertTestedVersions(place("global", "lib", "node_modules", "workshop-tracker"));
 		await serving(place("global"), ["bin/workshop-tracker"], assertWholeApp);
 	});
 });
