@@ -4,8 +4,10 @@ import { existsSync, readFileSync } from "node:fs";
 import { test } from "node:test";
 import { setTimeout } from "node:timers/promises";
 import { inspect } from "node:util";
-import { fileForm, moveInput } from "../support/client.js";
+import { DAY, toIso } from "../../../rules/time.js";
+import { client, fileForm, moveInput } from "../support/client.js";
 import { emptyInstallation } from "../support/databases.js";
+import { importing } from "../support/imports.js";
 import { spawnServer } from "../support/process.js";
 import { openShop } from "../support/shop.js";
 
@@ -28,6 +30,7 @@ async function workARound(server, shop, person, ask) {
 	const created = await ask("create", `POST /boards/${shop.board.id}/cards`, {
 		id: randomUUID(),
 		title: `Gate ${randomInt(1_000)}`,
+		promised_at: toIso(Date.now() + randomInt(1, 9) * DAY),
 		schedule: [{ stage_id: shop.cut.id, due_at: new Date(Date.now() + 3_600_000).toISOString() }],
 	});
 	await ask("boards", `GET ${shop.path}/boards`);
@@ -41,7 +44,12 @@ async function workARound(server, shop, person, ask) {
 	await ask("comment", `POST ${path}/comments`, { id: randomUUID(), body: "Over to you, @olga" });
 	const file = await ask("upload", `POST ${path}/attachments`, fileForm("a", randomBytes(20_000)));
 	await ask("download", `GET ${file.url.slice(server.url.length)}`);
+	await ask("remove", `DELETE /attachments/${file.id}`);
 	await ask("stop", `DELETE ${path}/timer`);
+	await ask("hold", `POST ${path}/hold`, { reason: "No steel" });
+	await ask("history", `GET ${path}/history`);
+	await ask("lift", `DELETE ${path}/hold`);
+	await ask("forecast", `GET ${path}/forecast`);
 	await ask("search", `GET ${shop.path}/search?q=gate+${randomInt(100)}`);
 	await ask("inbox", "GET /notices");
 
@@ -55,6 +63,42 @@ async function workARound(server, shop, person, ask) {
 	return events.length;
 }
 
+/** An admin's round. `askAs(token)` asks as a station, a display or a customer. */
+async function runTheOffice(shop, ask, askAs) {
+	const { path, board, importBoard, worker } = shop;
+	const { cards } = await ask("board", `GET /boards/${board.id}`);
+
+	const { id } = await ask(
+		"import",
+		...importing(importBoard, `Part,Due${"\nDoor,2040-01-02".repeat(20)}`),
+	);
+	await ask("export", `GET ${path}/exports/orders`);
+	await ask("undo import", `DELETE /imports/${id}`);
+	await ask("bulk", `POST ${path}/bulk-changes`, {
+		id: randomUUID(),
+		change: { kind: "holder", holder_id: shop.owner.id },
+		cards: cards.slice(0, 20),
+	});
+	for (const read of ["orders", "report", "week-ahead", "exports/time"]) {
+		await ask(read, `GET ${path}/${read}`);
+	}
+
+	const { url } = await ask("link", `POST /cards/${pick(cards).id}/customer-link`, {});
+	if (url) await askAs()("customer", `GET ${new URL(url).pathname}`);
+
+	const display = await ask("display", `POST ${path}/displays`, {
+		name: "Hall",
+		board_ids: [board.id],
+	});
+	await askAs(display.token)("wall", "GET /display");
+	await ask("revoke", `DELETE /displays/${display.id}`);
+
+	const station = await ask("station", `POST ${path}/stations`, { name: "Saw" });
+	const session = await askAs(station.token)("pin", "POST /station/sign-in", worker);
+	await askAs(session.token)("board", `GET /boards/${board.id}`);
+	await ask("revoke", `DELETE /stations/${station.id}`);
+}
+
 test(`${CLIENTS} clients doing mixed work for ${SECONDS} s meet no server error`, async (t) => {
 	const { environment, remove } = await emptyInstallation();
 	const server = await spawnServer(environment);
@@ -65,6 +109,10 @@ test(`${CLIENTS} clients doing mixed work for ${SECONDS} s meet no server error`
 		people.push(await shop.hire(`Worker ${people.length}`, { stages: shop.board.stages }));
 	}
 	for (let n = 0; n < 200; n++) await shop.addCard();
+
+	shop.importBoard = await shop.addBoard();
+	shop.worker = { user_id: people[1].id, pin: "4826" };
+	await people[1].call(`PUT /members/${people[1].membership.id}/pin`, shop.worker);
 
 	const answers = {};
 	let events = 0;
@@ -82,18 +130,25 @@ test(`${CLIENTS} clients doing mixed work for ${SECONDS} s meet no server error`
 	const memory = [];
 	const sampling = WATCHES_MEMORY && setInterval(() => memory.push(residentMib(server.pid)), 1_000);
 	const end = Date.now() + SECONDS * 1_000;
-	await Promise.all(
-		people.map(async (person) => {
-			do {
+	async function repeat(round) {
+		do await round();
+		while (Date.now() < end);
+	}
+
+	await Promise.all([
+		repeat(() => runTheOffice(shop, asker(shop.owner), (token) => asker(client(server, token)))),
+		...people.map((person) =>
+			repeat(async () => {
 				const heard = await workARound(server, shop, person, asker(person));
 				events += heard;
-			} while (Date.now() < end);
-		}),
-	).finally(() => clearInterval(sampling));
+			}),
+		),
+	]).finally(() => clearInterval(sampling));
 
 	t.diagnostic(`${events} live events, and answers: ${JSON.stringify(answers)}`);
 	assert.ok(events > 0);
-	for (const kind of ["timer", "comment", "move"]) assert.ok(answers[`${kind} 200`] > 0, kind);
+	for (const kind of ["timer", "comment", "move", "hold", "import", "bulk", "wall", "pin"])
+		assert.ok(answers[`${kind} 200`] > 0, kind);
 	if (!WATCHES_MEMORY) return;
 
 	const tenth = Math.floor(memory.length / 10);
