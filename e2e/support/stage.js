@@ -8,8 +8,8 @@ import { personAt } from "./page.js";
 const SCREENSHOTS = process.env.TEST_SCREENSHOTS;
 
 /** A server and a browser for one test file. Any page error, or request to another host, fails the test. */
-export function useStage() {
-	const server = useServer();
+export function useStage(serverOptions) {
+	const server = useServer(serverOptions);
 	let browser;
 	let contexts = [];
 	let faults = [];

@@ -1,34 +1,20 @@
 // What earlier releases stored has to open for good. Mend the server, and never a fixture.
 import assert from "node:assert/strict";
-import { cp, readFile, writeFile } from "node:fs/promises";
+import { cp, writeFile } from "node:fs/promises";
 import { test } from "node:test";
-import { fileURLToPath } from "node:url";
 import { start } from "../../database/embedded.js";
 import { migrate } from "../../database/migrate.js";
 import { connect } from "../../database/postgres.js";
-import { client, PASSWORD } from "../support/client.js";
-import { emptyInstallation, onCluster } from "../support/databases.js";
+import { emptyInstallation } from "../support/databases.js";
 import { runCommand } from "../support/process.js";
+import { fixture, releasedInstallation, signIn } from "../support/releases.js";
 import { startTestServer } from "../support/server.js";
-
-const fixture = (name) => fileURLToPath(new URL(`../fixtures/${name}`, import.meta.url));
-
-async function loadDump({ DATABASE_URL, DATA_DIR }, dump) {
-	if (DATABASE_URL) return onCluster(dump, DATABASE_URL);
-	const driver = await start(DATA_DIR, console);
-	await driver.withScripts((runScript) => runScript(dump)).finally(() => driver.close());
-}
 
 async function serve(t, options) {
 	const server = await startTestServer(options);
 	t.after(() => server.close());
 	server.setTime("2027-01-05T09:00:00Z");
 	return server;
-}
-
-async function signIn(server, name) {
-	const input = { email: `${name}@example.com`, password: PASSWORD };
-	return client(server, (await client(server).call("POST /auth/login", input)).token);
 }
 
 /** Reads the shop of 1.0.0 back, works on in it, and gives the gate's attachment. */
@@ -89,8 +75,7 @@ async function assertFirstShop(server) {
 }
 
 test("a database of 1.0.0 opens", async (t) => {
-	const installation = await emptyInstallation();
-	await loadDump(installation.environment, await readFile(fixture("1.0.0/database.sql"), "utf8"));
+	const installation = await releasedInstallation("1.0.0");
 	// A dump has no files, which the weekly backup would report.
 	await assertFirstShop(await serve(t, { installation, environment: { LOG_LEVEL: "silent" } }));
 });
@@ -108,8 +93,7 @@ test("a backup of 1.0.0 restores, with its files", async (t) => {
 });
 
 test("an ordinary migration runs on a database of 1.0.0", async (t) => {
-	const { environment, remove } = await emptyInstallation();
-	await loadDump(environment, await readFile(fixture("1.0.0/database.sql"), "utf8"));
+	const { environment, remove } = await releasedInstallation("1.0.0");
 
 	const migrations = `${environment.DATA_DIR}/migrations`;
 	await cp(new URL("../../database/migrations", import.meta.url), migrations, { recursive: true });
@@ -133,11 +117,9 @@ test("an ordinary migration runs on a database of 1.0.0", async (t) => {
 });
 
 test("summaries are derived again when the routines have changed", async (t) => {
-	const installation = await emptyInstallation();
-	const dump = await readFile(fixture("1.0.0/database.sql"), "utf8");
-	await loadDump(
-		installation.environment,
-		`${dump}; alter table public.cards disable trigger derive; update public.cards set summary = '{}'`,
+	const installation = await releasedInstallation(
+		"1.0.0",
+		"alter table public.cards disable trigger derive; update public.cards set summary = '{}'",
 	);
 	await assertFirstShop(await serve(t, { installation, environment: { LOG_LEVEL: "silent" } }));
 });
