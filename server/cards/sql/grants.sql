@@ -20,14 +20,6 @@ grant execute on function
 	app.works_in_stage
 to pg_database_owner;
 
-grant execute on function
-	app.arm_reminder,
-	app.own_coming_deadlines,
-	app.reminder_work,
-	app.send_due_reminder,
-	app.tell_of_promise
-to pg_database_owner;
-
 -- Some of a card's values are for admins only, which a row policy cannot express. So requests may
 -- select every column but that one, and app.visible_card gives the values that the user may read.
 do $$
