@@ -3,7 +3,6 @@ import { HOUR } from "../../../rules/time.js";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant } from "../../locales/format";
 import DeadlinePicker from "../deadlines/DeadlinePicker";
-import Banner from "../ui/Banner";
 import Labelled from "../ui/Labelled";
 import Text from "../ui/Text";
 
@@ -12,6 +11,7 @@ export default function PromiseField({ form, plan, isFixed, advise }) {
 	const { t } = useTranslation();
 	const { zone } = useWorkshop();
 	const promise = form.field("promised_at");
+	const hours = Math.ceil(plan.shortfall / HOUR);
 
 	if (isFixed) {
 		return (
@@ -28,17 +28,10 @@ export default function PromiseField({ form, plan, isFixed, advise }) {
 				placeholder={t("No promise")}
 				action={t("Set promise")}
 				advise={advise}
+hint={hours > 0 && t("That is {{hours}} h of working time less than these stages usually take.", { hours })}
 				{...promise}
 			/>
 			{advise?.(promise.value, promise.onChange)}
-			{plan.shortfall > 0 && (
-				<Banner
-					icon="hourglass-outline"
-					text={t("That is {{hours}} h of working time less than these stages usually take.", {
-						hours: Math.ceil(plan.shortfall / HOUR),
-					})}
-				/>
-			)}
 		</>
 	);
 }

@@ -21,7 +21,6 @@ import { Row } from "../ui/Layout";
 import { View } from "../ui/primitives";
 import { PickerButton } from "../ui/Select";
 import Sheet from "../ui/Sheet";
-import Text from "../ui/Text";
 
 /**
  * A day and an hour on the workshop's clock. An empty one starts from the deadline `after`.
@@ -133,16 +132,11 @@ function Hours({ value, onChange }) {
 	].sort();
 
 	return (
-		<>
-			<Text size="small" tone="muted" bold>
-				{t("Hour in {{zone}}", { zone: zone.replaceAll("_", " ") })}
-			</Text>
-			<Row wrap gap="xs">
+		<Row wrap gap="xs" role="group" aria-label={t("Hour in {{zone}}", { zone: zone.replaceAll("_", " ") })}>
 				{times.map((time) => (
 					<Chip
 						key={time}
-						label={time.replace(":00", "")}
-						name={time}
+						label={time}
 						isOn={time === value}
 						style={styles.hour}
 						onPress={() => onChange(time)}
@@ -152,7 +146,6 @@ function Hours({ value, onChange }) {
 					<Button kind="quiet" label={t("Other hours")} onPress={() => setShowsAll(true)} />
 				)}
 			</Row>
-		</>
 	);
 }
 

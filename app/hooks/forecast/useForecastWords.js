@@ -23,16 +23,14 @@ export function useForecastWords(forecast, board, promisedAt) {
 		};
 	}
 
-	// The hour matters only on a day when it decides something.
+	// The hour is said only where it is what misses the promise.
 	function say(instant) {
 		const day = dayOf(instant, zone);
-		const hour = inZone(instant, zone).format("HH:mm");
-		if (day === today) return t("today {{hour}}", { hour });
+		const format = daysBetween(today, day) < 7 ? "ddd" : t("ddd D MMM");
+		const words = day === today ? t("today") : inZone(instant, zone).format(format);
 
-		const words = inZone(instant, zone).format(
-			daysBetween(today, day) < 7 ? "ddd" : t("ddd D MMM"),
-		);
-		return promisedAt && day === dayOf(promisedAt, zone) ? `${words} ${hour}` : words;
+		const isLaterThatDay = promisedAt && instant > promisedAt && day === dayOf(promisedAt, zone);
+		return isLaterThatDay ? `${words} ${inZone(instant, zone).format("HH:mm")}` : words;
 	}
 
 	return {
