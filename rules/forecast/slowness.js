@@ -14,39 +14,51 @@ const MOST_SCORE = 2.7;
  * ones' scores that are left over.
  */
 export function learnStage(stays, lengths) {
-	const scored = withQueues(stays).map((stay) => ({ ...stay, score: scoreOf(stay, lengths) }));
+	const queues = queuesJoinedBy(stays);
+	const scored = stays.map((stay, index) => ({
+		stay,
+		queue: queues[index],
+		score: scoreOf(stay, lengths),
+	}));
 	const byQueue = queueEffect(scored);
 
 	const finished = scored
-		.filter(({ isOver }) => isOver)
-		.map((stay) => ({ ...stay, score: stay.score - byQueue(stay.queue) }));
+		.filter(({ stay }) => stay.isOver)
+		.map(({ stay: { order, next }, queue, score }) => ({
+			order,
+			next,
+			score: score - byQueue(queue),
+		}));
 	const byNext = nextStageEffect(finished);
 
-	const waiting = scored.filter(({ isOver }) => !isOver);
+	const slowness = (queue, next) => byQueue(queue) + byNext(next);
 	const explained = sum(
-		scored.map(({ queue, next, isOver }) => (byQueue(queue) + (isOver ? byNext(next) : 0)) ** 2),
+		scored.map(({ stay, queue }) => slowness(queue, stay.isOver && stay.next) ** 2),
 	);
+	const waiting = scored.filter(({ stay }) => !stay.isOver);
 
 	return {
-		slowness: (queue, next) => byQueue(queue) + byNext(next),
-		variance: Math.max(0.1, 1 - explained / (scored.length + VARIANCE_DAMPING)),
+		slowness,
+		variance: Math.max(0.1, 1 - explained / (stays.length + VARIANCE_DAMPING)),
 		queue: Math.log1p(waiting.length),
-		waiting: new Map(waiting.map((stay) => [stay.entered, stay])),
-		unexplained: finished.map(({ order, score, next }) => ({ order, score: score - byNext(next) })),
+		waiting: new Map(
+			waiting.map(({ stay, queue }) => [stay.entered, { order: stay.order, queue }]),
+		),
+		unexplained: finished.map(({ order, next, score }) => ({ order, score: score - byNext(next) })),
 	};
 }
 
-/** Each stay with the logarithm of how many orders were there before it. */
-function withQueues(stays) {
-	const departures = stays
-		.filter(({ isOver }) => isOver)
-		.map(({ left }) => left)
-		.sort((a, b) => a - b);
+/** For each stay, the logarithm of how many orders were there before it. */
+function queuesJoinedBy(stays) {
+	const departures = Float64Array.from(
+		stays.filter(({ isOver }) => isOver),
+		({ left }) => left,
+	).sort();
 	let gone = 0;
 
-	return stays.map((stay, index) => {
-		while (departures[gone] <= stay.entered) gone += 1;
-		return { ...stay, queue: Math.log1p(Math.max(0, index - gone)) };
+	return stays.map(({ entered }, index) => {
+		while (departures[gone] <= entered) gone += 1;
+		return Math.log1p(Math.max(0, index - gone));
 	});
 }
 

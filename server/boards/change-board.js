@@ -34,7 +34,7 @@ export async function previewChange(database, db, boardId, change) {
 	};
 }
 
-/** The board, for an admin who has its latest version, once its last change has reached every order. */
+/** The board, for an admin with its latest version, once its last change has reached all orders. */
 async function settledBoard(database, db, boardId, version) {
 	const board = await db.value(sql`select app.board_to_change(${boardId}, ${version})`);
 	await sweepBoard(database, boardId);

@@ -4,7 +4,7 @@
 import { convert } from "../../rules/conversions.js";
 import { sql } from "../database/sql.js";
 
-/** The job, for sweeps that no request is seeing through: a purge, or one that a restart cut short. */
+/** The job, for sweeps that no request sees through: a purge, or one cut short by a restart. */
 export async function finishSweeps({ database }) {
 	for (const boardId of await database.job.value(sql`select app.boards_to_sweep()`)) {
 		await sweepBoard(database, boardId);

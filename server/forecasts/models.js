@@ -5,8 +5,8 @@ import { visitsOf } from "../../rules/forecast/visits.js";
 import { MINUTE } from "../../rules/time.js";
 import { sql } from "../database/sql.js";
 
-// Of the open orders, and again of the finished ones.
-const MOST_ORDERS = 2_000;
+// Of the open orders, and again of the finished ones. Learning holds the thread while it lasts.
+const MOST_VISITS = 10_000;
 // Other requests get their turn between slices.
 const ORDERS_A_SLICE = 100;
 // The job learns every five minutes, so a request rarely finds a model this old.
@@ -14,7 +14,7 @@ const MODEL_LIFETIME = 6 * MINUTE;
 
 const lessons = new LRUCache({ max: 100 });
 
-/** The board's `{ model, calendar }`, learnt now unless a recent one has the same hours and calendar. */
+/** The board's `{ model, calendar }`, learnt now unless a recent one has the same basis. */
 export async function modelOf(services, boardId, { isRenewed = false } = {}) {
 	const now = services.now();
 	const basis = await services.database.job.value(sql`select app.forecast_basis(${boardId})`);
@@ -36,7 +36,7 @@ export async function modelOf(services, boardId, { isRenewed = false } = {}) {
 async function learnBoard({ database }, boardId, basis, now) {
 	const calendar = calendarOf(basis);
 	const ids = await database.job.value(
-		sql`select app.orders_to_learn_from(${boardId}, ${MOST_ORDERS})`,
+		sql`select app.orders_to_learn_from(${boardId}, ${MOST_VISITS})`,
 	);
 
 	const visits = [];

@@ -28,7 +28,10 @@ export default function PromiseField({ form, plan, isFixed, advise }) {
 				placeholder={t("No promise")}
 				action={t("Set promise")}
 				advise={advise}
-hint={hours > 0 && t("That is {{hours}} h of working time less than these stages usually take.", { hours })}
+				hint={
+					hours > 0 &&
+					t("That is {{hours}} h of working time less than these stages usually take.", { hours })
+				}
 				{...promise}
 			/>
 			{advise?.(promise.value, promise.onChange)}

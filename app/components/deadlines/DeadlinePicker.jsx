@@ -132,20 +132,25 @@ function Hours({ value, onChange }) {
 	].sort();
 
 	return (
-		<Row wrap gap="xs" role="group" aria-label={t("Hour in {{zone}}", { zone: zone.replaceAll("_", " ") })}>
-				{times.map((time) => (
-					<Chip
-						key={time}
-						label={time}
-						isOn={time === value}
-						style={styles.hour}
-						onPress={() => onChange(time)}
-					/>
-				))}
-				{!showsAll && (
-					<Button kind="quiet" label={t("Other hours")} onPress={() => setShowsAll(true)} />
-				)}
-			</Row>
+		<Row
+			wrap
+			gap="xs"
+			role="group"
+			aria-label={t("Hour in {{zone}}", { zone: zone.replaceAll("_", " ") })}
+		>
+			{times.map((time) => (
+				<Chip
+					key={time}
+					label={time}
+					isOn={time === value}
+					style={styles.hour}
+					onPress={() => onChange(time)}
+				/>
+			))}
+			{!showsAll && (
+				<Button kind="quiet" label={t("Other hours")} onPress={() => setShowsAll(true)} />
+			)}
+		</Row>
 	);
 }
 

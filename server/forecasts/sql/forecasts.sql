@@ -6,7 +6,8 @@ begin
 	return to_json(array(select id from boards where not archived));
 end $$;
 
-create function app.forecast_basis(p_board uuid) returns json language plpgsql security definer as $$
+create function app.forecast_basis(p_board uuid) returns json
+language plpgsql security definer as $$
 begin
 	perform app.require_actor('job');
 
@@ -19,9 +20,11 @@ begin
 		from boards b join workshops w on w.id = b.workshop_id where b.id = p_board);
 end $$;
 
--- The newest `most` open orders and as many finished ones, however many the board has had.
-create function app.orders_to_learn_from(p_board uuid, most int) returns json
+-- The newest open orders, and as many finished ones, however many the board has had.
+create function app.orders_to_learn_from(p_board uuid, most_visits int) returns json
 language plpgsql security definer as $$
+declare
+	most int := most_visits / greatest(5, cardinality(app.stage_order(p_board)));
 begin
 	perform app.require_actor('job');
 
