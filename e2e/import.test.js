@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { PASSWORD } from "../server/tests/support/client.js";
 import { workbookOf } from "../server/tests/support/imports.js";
 import { openShop } from "../server/tests/support/shop.js";
+import { printedBy } from "./support/paper.js";
 import { useStage } from "./support/stage.js";
 import { fromBoard, MORNING, signUp } from "./support/steps.js";
 
@@ -90,6 +91,10 @@ story(
 			fields.map((field) => [field.label, field.type, field.admins_only]),
 			[["Price", "number", true]],
 		);
+
+		await user.press("Print job sheets or labels");
+		const [sheet] = await printedBy(user, () => user.press("Print"));
+		assert.match(sheet.text, /#1 Door/);
 
 		await user.press("Undo");
 		await user.press("Undo the import");

@@ -37,7 +37,9 @@ export function importRoutes(route, { database, now, log }) {
 						log.warn({ err: error }, "Indexing failed"),
 					);
 				}
-				return outcome;
+
+				const [stored] = await db.rows(sql`select card_ids from imports where id = ${outcome.id}`);
+				return { ...outcome, card_ids: stored?.card_ids ?? [] };
 			});
 		},
 	);

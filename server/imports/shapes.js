@@ -32,6 +32,7 @@ const order = object({
 export const outcomeShape = named("ImportOutcome", {
 	id: id.nullable(),
 	created: count,
+	card_ids: array(id),
 	sheet: text,
 	sheets: array(text),
 	columns: array(column),

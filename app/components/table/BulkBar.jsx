@@ -49,7 +49,7 @@ export default function BulkBar({ selection, boards }) {
 			icon: "hand-left",
 			onPress: () => applyNow({ kind: "hold", reason: null }),
 		},
-		{ label: t("Print labels"), icon: "print-outline", onPress: () => setSheet("print") },
+		{ label: t("Print"), icon: "print-outline", onPress: () => setSheet("print") },
 		isAdmin && {
 			label: t("Cancel the orders"),
 			icon: "close-circle-outline",
