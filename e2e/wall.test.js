@@ -38,6 +38,13 @@ story(
 		await wall.reads("count-late", /^11/);
 		await wall.seesNo("No connection");
 
+		const upgrade = async (route) =>
+			route.fulfill({ json: { ...(await (await route.fetch()).json()), release: "99.0.0" } });
+		await wall.page.route("**/display", upgrade);
+		await Promise.all([wall.page.waitForEvent("load"), wall.page.clock.fastForward(10_000)]);
+		await wall.reads("count-late", /^11/);
+		await wall.page.unrouteAll({ behavior: "wait" });
+
 		await admin.press("Revoke: Hall");
 		await admin.press("Revoke");
 		await admin.seesNo("Hall");

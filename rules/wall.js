@@ -1,21 +1,15 @@
 // How a display's orders are laid out on the pages that a wall turns through.
 import { byUrgency, CONCERNS } from "./standing.js";
 
-const TESTS = {
-	late: CONCERNS.late,
-	behind: CONCERNS.behind,
-	risk: (order) => order.at_risk,
-	hold: CONCERNS.hold,
-	today: CONCERNS.today,
-};
+const SHOWN_CONCERNS = ["late", "behind", "risk", "hold", "today"];
 
 /** The orders of each concern, most urgent first. `at` is as for CONCERNS. */
 export function ordersByConcern(orders, at) {
 	const sorted = [...orders].sort(byUrgency);
 
-	return Object.entries(TESTS).map(([name, test]) => ({
+	return SHOWN_CONCERNS.map((name) => ({
 		name,
-		orders: sorted.filter((order) => test(order, at)),
+		orders: sorted.filter((order) => CONCERNS[name](order, at)),
 	}));
 }
 

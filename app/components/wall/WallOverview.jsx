@@ -69,7 +69,6 @@ function useSectionWords() {
 	const { t } = useTranslation();
 
 	return {
-		risk: { label: t("At risk"), icon: "trending-down-outline" },
 		...useConcernWords(),
 		working: { label: t("Working now"), icon: "stopwatch-outline" },
 	};
