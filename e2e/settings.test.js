@@ -73,7 +73,7 @@ story("profile, notifications, workshop, theme and language are changed in Setti
 	await user.choose("Tiếng Việt");
 	await user.sees("Cài đặt");
 	await user.go(`boards/${board.id}`);
-	await user.reads("card-1", /17:00 T3, 11\/03/);
+	await user.reads("card-1", /Còn 1 giờ/);
 	assert.equal(await user.page.evaluate(() => document.documentElement.style.colorScheme), "light");
 });
 
@@ -95,7 +95,7 @@ story(
 		await elsewhere.type("New password", "the third one");
 		await elsewhere.press("Save");
 		await signIn(elsewhere, owner, "the third one");
-		await elsewhere.sees("My jobs");
+		await elsewhere.sees("New board");
 		await user.input("Email").waitFor();
 	},
 );

@@ -87,7 +87,7 @@ story(
 		await user.go(`team/${ada.membership.id}`);
 		await user.press("Hand over ownership");
 		await user.press("Hand over");
-		await user.sees("My jobs");
+		await user.sees("New board");
 		await user.go("settings");
 		await user.press("Leave workshop");
 		await user.press("Leave");

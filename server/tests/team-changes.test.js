@@ -96,6 +96,7 @@ test("a successor gets the held orders and the planned stages, with history and 
 	const [an, bao] = [await hire("An"), await hire("Bảo")];
 	const plannedFor = (stage) => ({ schedule: [{ stage_id: stage.id, holder_id: an.id }] });
 	const [held, coming] = [await addCard(plannedFor(cut)), await addCard(plannedFor(weld))];
+	await addCard(plannedFor(cut));
 
 	await owner.call(`DELETE /members/${an.membership.id}?reassign_to=${bao.id}`);
 
@@ -105,7 +106,7 @@ test("a successor gets the held orders and the planned stages, with history and 
 	assert.ok((await kindsOn(coming)).includes("planned_holder"));
 	assert.deepEqual(
 		(await bao.list("/notices")).map(({ text }) => text),
-		["Order #1 was handed to you in Cut"],
+		["2 orders have come to you: #1, #3"],
 	);
 
 	await owner.move(coming, cut, weld);

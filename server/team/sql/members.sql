@@ -79,7 +79,10 @@ declare
 	c cards;
 	wanted cards;
 	steps jsonb;
+	batch uuid := gen_random_uuid();
 begin
+	perform app.join_batch(batch);
+
 	for c in
 		select o.* from boards b join cards o on o.board_id = b.id
 		where b.workshop_id = m.workshop_id and o.status = 'open' order by o.number
@@ -95,6 +98,8 @@ begin
 		perform app.save_schedule(c, steps);
 		perform app.store_change(c, wanted);
 	end loop;
+
+	perform app.send_batch_notices(m.workshop_id, batch, 'many_arrived');
 end $$;
 
 create function app.hand_over(p_workshop uuid, p_user uuid) returns json
