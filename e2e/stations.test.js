@@ -73,7 +73,7 @@ story(
 			route.request().method() === "POST" ? route.abort() : route.continue(),
 		);
 		await comment(tablet, "Blade is blunt");
-		await tablet.press("Switch from Tam");
+		await tablet.press("Tam · Switch");
 		await tablet.sees("Who are you?");
 		assert.doesNotMatch(await tablet.stored(), /\/cache\//);
 

@@ -84,7 +84,7 @@ test("a pasted link makes the app a station, on which a worker signs in by PIN a
 	await press("Sign in");
 	await screen.findByText(/Hinge plates/);
 
-	await press("Switch from Tam");
+	await press("Tam · Switch");
 	await screen.findByText("Who are you?");
 	await waitFor(() => expect([...phone.keychain.keys()]).toEqual(["station"]));
 	expect(await storedText()).not.toContain("Hinge");

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { isInstalledApp } from "../../hooks/station/useEnrolment";
 import { useThisStation } from "../../stores/this-station";
 import { showToast } from "../../stores/useOverlays";
 import { SignInForm } from "../account/AccountForms";
@@ -27,7 +27,7 @@ export default function SignInScreen({ navigation }) {
 			<SignInForm />
 			<Button label={t("Create an account")} onPress={() => navigation.navigate("SignUp")} />
 			<Button kind="quiet" label={t("Locked out?")} onPress={explainReset} />
-			{Platform.OS !== "web" && <PastedStation />}
+			{isInstalledApp && <PastedStation />}
 			<LanguageChoice />
 		</Welcome>
 	);

@@ -2,12 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { serverOrigin } from "../../../rules/links.js";
 import { stationToken } from "../../../rules/stations.js";
+import { environment } from "../../services/device/environment";
 import { setStationToken } from "../../stores/this-station";
 import { setPreferences } from "../../stores/usePreferences";
 import { ownId } from "../../stores/useSession";
 import { useSignOut } from "../account/useSignOut";
 import { useAction } from "../common/useAction";
 import { useForm } from "../forms/useForm";
+
+/** The phone app, or the browser app on a home screen. Neither shares the browser's storage. */
+export const isInstalledApp = !environment.hasMouse && !environment.canBeInstalled;
 
 /** Gives `[enrol, isBusy]`. Whoever is signed in is signed out, so that no worker finds their account. */
 export function useEnrolment(token) {
@@ -32,7 +36,7 @@ export function useStationLinkForm(onToken) {
 				? { value: { link } }
 				: { problems: [{ field: "link", message: t("Paste the whole link that you were sent") }] },
 		async onSubmit({ link }) {
-			await setPreferences({ serverUrl: serverOrigin(link) });
+			if (environment.canChooseServer) await setPreferences({ serverUrl: serverOrigin(link) });
 			onToken(stationToken(link));
 		},
 	});
