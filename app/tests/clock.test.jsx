@@ -12,7 +12,7 @@ const HOUR = 3_600_000;
 const NOW = Date.parse("2026-03-10T12:00:00Z");
 const WORKSHOP = { zone: "UTC", nameOf: () => null };
 const NAVIGATION = {};
-const BOARD = { archived: false, stages: [] };
+const BOARD = { archived: false, stages: [], fields: [] };
 
 let colors;
 let drawn;
