@@ -6,6 +6,7 @@ import { throttled } from "./throttled";
 export const INBOX = "inbox";
 
 export const notices = createPagedCache({
+	keptAs: "notices",
 	fetchPage: (_key, cursor) => noticeService.list(cursor),
 });
 

@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { activeDeadline } from "../../../rules/deadlines.js";
 import { stageName } from "../../../rules/stages.js";
 import { RADIUS, SPACE } from "../../constants/Theme";
@@ -9,7 +8,6 @@ import { themedStyles } from "../../hooks/theme/useTheme";
 import LaterStageLine from "../deadlines/LaterStageLine";
 import PromiseWords from "../deadlines/PromiseWords";
 import { Row } from "../ui/Layout";
-import Pill from "../ui/Pill";
 import { View } from "../ui/primitives";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -71,15 +69,6 @@ export default memo(function OrderCard({ card, board, place, remark, isOpen }) {
 		</Touchable>
 	);
 });
-
-/** For a card with no deadline in force. */
-export function StatusPill({ card, board }) {
-	const { t } = useTranslation();
-	if (card.status === "done") return <Pill look="good" icon="checkmark-circle" label={t("Done")} />;
-	if (card.status === "cancelled")
-		return <Pill icon="close-circle-outline" label={t("Cancelled")} />;
-	return <Pill label={board.archived ? t("Archived") : t("No deadline")} />;
-}
 
 const useStyles = themedStyles(({ colors, isDesk }) => {
 	const inset = isDesk ? SPACE.sm : SPACE.md;

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { useOpenCards } from "../../hooks/board/useOpenCards";
 import { useStanding } from "../../hooks/board/useStanding";
 import { useAddressParam } from "../../hooks/common/useAddressParam";
-import { useWorkload } from "../../hooks/workload/useWorkload";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import MissingBoards from "../board/MissingBoards";
 import Screen from "../shell/Screen";
@@ -41,7 +40,6 @@ function Workload({ boards, cards }) {
 	const { isAdmin } = useWorkshop();
 	const [chosen, choose] = useAddressParam("tab");
 	const at = useStanding(cards);
-	const { byStage, byHolder, agenda } = useWorkload(cards, at);
 
 	if (cards.length === 0) {
 		return (
@@ -57,15 +55,15 @@ function Workload({ boards, cards }) {
 		{
 			value: "stages",
 			label: t("Stages"),
-			view: <ByStage boards={boards} cards={cards} at={at} counts={byStage} />,
+			view: <ByStage boards={boards} cards={cards} at={at} />,
 		},
 		isAdmin && {
 			value: "week",
 			label: t("Week ahead"),
 			view: <WeekAhead boards={boards} at={at} />,
 		},
-		{ value: "people", label: t("People"), view: <ByPerson cards={cards} counts={byHolder} /> },
-		{ value: "due", label: t("Deadlines"), view: <Agenda agenda={agenda} /> },
+		{ value: "people", label: t("People"), view: <ByPerson cards={cards} at={at} /> },
+		{ value: "due", label: t("Deadlines"), view: <Agenda cards={cards} at={at} /> },
 	].filter(Boolean);
 	const tab = tabs.find(({ value }) => value === chosen) ?? tabs[0];
 

@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
+import { useAgenda } from "../../hooks/workload/useWorkload";
 import OrderList from "../board/OrderList";
 import EmptyState from "../ui/EmptyState";
 
-export default function Agenda({ agenda }) {
+export default function Agenda({ cards, at }) {
 	const { t } = useTranslation();
+	const agenda = useAgenda(cards, at);
 	const titles = {
 		late: t("Late"),
 		behind: t("Behind"),
@@ -13,10 +15,10 @@ export default function Agenda({ agenda }) {
 
 	// An order that is behind may stand under another heading too, so each row has an id of its own.
 	const items = Object.entries(agenda)
-		.filter(([, cards]) => cards.length > 0)
-		.flatMap(([name, cards]) => [
-			{ id: name, heading: `${titles[name]} (${cards.length})` },
-			...cards.map((card) => ({ id: `${name} ${card.id}`, card })),
+		.filter(([, group]) => group.length > 0)
+		.flatMap(([name, group]) => [
+			{ id: name, heading: `${titles[name]} (${group.length})` },
+			...group.map((card) => ({ id: `${name} ${card.id}`, card })),
 		]);
 
 	return (

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useShowOrder } from "../../hooks/board/useShowOrder";
+import { useLoadBy } from "../../hooks/workload/useWorkload";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { Page } from "../shell/Screen";
 import { Grid, Panel } from "../ui/Layout";
@@ -8,14 +9,16 @@ import ListRow from "../ui/ListRow";
 import LoadBar, { largestLoad } from "./LoadBar";
 
 /** What each person holds, and what their timer is running on. The busiest come first. */
-export default function ByPerson({ cards, counts }) {
+export default function ByPerson({ cards, at }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const { members, isAdmin, nameOf, person } = useWorkshop();
+	const counts = useLoadBy("holder_id", cards, at);
 	const timedBy = (id) => cards.find((card) => card.timing_ids?.includes(id));
 
-	// A member sees only some cards, so an empty bar would tell them something untrue.
 	const isWorker = (id) => person(id)?.role === "member";
+
+	// A member sees only some cards, so an empty bar would tell them something untrue.
 	const people = [...members.map((member) => member.user_id), null]
 		.filter((id) => counts.has(id) || timedBy(id) || (isAdmin && isWorker(id)))
 		.sort((a, b) => (counts.get(b)?.all ?? 0) - (counts.get(a)?.all ?? 0));

@@ -1,14 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useConcernCounts } from "../../hooks/board/useStanding";
+import { useLoadBy } from "../../hooks/workload/useWorkload";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import ConcernTiles from "../home/ConcernTiles";
 import { Page } from "../shell/Screen";
 import { Panel, SideBySide } from "../ui/Layout";
 import LoadBar, { largestLoad } from "./LoadBar";
 
-export default function ByStage({ boards, cards, at, counts }) {
+export default function ByStage({ boards, cards, at }) {
 	const navigation = useNavigation();
 	const { worksIn } = useWorkshop();
+	const counts = useLoadBy("stage_id", cards, at);
 
 	return (
 		<Page>

@@ -2,15 +2,11 @@ import { useMemo } from "react";
 import { agenda, countBy } from "../../../rules/workload.js";
 import { useWorkshop } from "../workshop/useWorkshop";
 
-export function useWorkload(cards, { now, today }) {
+export const useLoadBy = (key, cards, { now }) =>
+	useMemo(() => countBy(cards, key, now), [cards, key, now]);
+
+export function useAgenda(cards, { now, today }) {
 	const { zone } = useWorkshop();
 
-	return useMemo(
-		() => ({
-			byStage: countBy(cards, "stage_id", now),
-			byHolder: countBy(cards, "holder_id", now),
-			agenda: agenda(cards, now, today, zone),
-		}),
-		[cards, now, today, zone],
-	);
+	return useMemo(() => agenda(cards, now, today, zone), [cards, now, today, zone]);
 }
