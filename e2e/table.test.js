@@ -23,13 +23,15 @@ async function shopWithWelder() {
 	return { ...shop, bao, an, cards };
 }
 
-story("a sick welder's orders go to a colleague in five presses", async () => {
+story("a sick welder's orders go to a colleague in five presses, and what is shown exports", async () => {
 	const { owner, an } = await shopWithWelder();
 	const user = await open(owner, "workload?tab=people");
 	await user.reads("person-An", /Has nothing to work on/);
 
 	await user.byId("load-Bao").click();
 	await user.press("Table");
+	await user.lists(null, [3, 2, 1]);
+	assert.match((await user.download(() => user.press("Export"))).name, /\.xlsx$/);
 	await user.tick("Select all");
 	await user.press("Change holder");
 	await user.press(/^An/);

@@ -1,5 +1,5 @@
-// What a card on a board and a row in a list both say of an order.
-import { useTranslation } from "react-i18next";
+// What a card on a board and a row in a list both say of an order. These are drawn by the
+// hundred, so they leave it to the card or row to follow a change of language.
 import { stageName } from "../../../rules/stages.js";
 import { CONCERNS } from "../../../rules/standing.js";
 import { RADIUS, SPACE } from "../../constants/Theme";
@@ -9,6 +9,7 @@ import { useClock, useCountdown, useDaysUntil } from "../../hooks/common/useCloc
 import { themedStyles } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatDate, formatFieldValue, formatInstant } from "../../locales/format";
+import { t } from "../../locales/i18n";
 import ApprovalPill from "../customer/ApprovalPill";
 import { describeCountdown, STATE_ICONS } from "../deadlines/DeadlinePill";
 import Avatar from "../ui/Avatar";
@@ -54,7 +55,6 @@ function Sign({ icon, label, tone = "muted", bold }) {
 
 /** A deadline that is near or past counts down, and any other gives its time. */
 export function Deadline({ card, board, state }) {
-	const { t } = useTranslation();
 	const { zone } = useWorkshop();
 
 	if (card.status !== "open") {
@@ -74,7 +74,6 @@ export function Deadline({ card, board, state }) {
 
 // Within the week, a day's name is enough.
 function DueTime({ dueAt }) {
-	const { t } = useTranslation();
 	const { zone } = useWorkshop();
 	const isThisWeek = useDaysUntil(dueAt, zone) < 7;
 	const form = isThisWeek ? t("ddd HH:mm") : t("D MMM HH:mm");
@@ -98,7 +97,6 @@ function Countdown({ dueAt }) {
 
 /** What is out of the ordinary about an open order, as signs. Most orders have none. */
 export function useNotes(card) {
-	const { t } = useTranslation();
 	const { nameOf } = useWorkshop();
 	const isAtRisk = useClock((now) => CONCERNS.risk(card, { now }));
 	if (card.status !== "open") return [];
@@ -124,7 +122,6 @@ function Concern({ name, reason, tone = "text" }) {
 }
 
 export function Contents({ card }) {
-	const { t } = useTranslation();
 	const marks = [
 		card.has_files && { icon: "attach", label: t("Has files") },
 		card.has_comments && { icon: "chatbubble-outline", label: t("Has comments") },
@@ -138,7 +135,6 @@ export function Contents({ card }) {
 }
 
 export function Holder({ card, tone = "muted" }) {
-	const { t } = useTranslation();
 	const styles = useStyles();
 	const name = useWorkshop().nameOf(card.holder_id);
 

@@ -1,7 +1,7 @@
 import { memo, useCallback, useEffect, useRef } from "react";
 import { RADIUS, SPACE } from "../../constants/Theme";
 import { useDeadlineCounts } from "../../hooks/common/useClock";
-import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
+import { themedStyles, useIsDesk, useTheme } from "../../hooks/theme/useTheme";
 import StateCounts from "../deadlines/StateCounts";
 import { layout, Row } from "../ui/Layout";
 import LongList from "../ui/LongList";
@@ -94,7 +94,7 @@ function Cards({ column, board, openId, filterKey }) {
 			placeKey={column.stage.id}
 			items={column.cards}
 			renderItem={renderCard}
-			rowHeight={USUAL_CARD_HEIGHT}
+			rowHeight={USUAL_CARD_HEIGHT[useIsDesk() ? "desk" : "touch"]}
 			contentStyle={styles.list}
 		/>
 	);

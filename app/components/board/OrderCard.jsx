@@ -1,4 +1,5 @@
 import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import { activeDeadline } from "../../../rules/deadlines.js";
 import { stageName } from "../../../rules/stages.js";
 import { RADIUS, SPACE } from "../../constants/Theme";
@@ -21,10 +22,12 @@ import {
 	useNotes,
 } from "./CardParts";
 
-export const USUAL_CARD_HEIGHT = 88;
+/** A little under the real heights, so that a list's first drawing fills its view. */
+export const USUAL_CARD_HEIGHT = { desk: 76, touch: 88 };
 
 /** An order in a column. In a list that spans stages it also has a `place`, and maybe a `remark`. */
 export default memo(function OrderCard({ card, board, place, remark, isOpen }) {
+	useTranslation();
 	const styles = useStyles();
 	const showOrder = useShowOrder();
 	const state = useDeadlineState(activeDeadline(card, board));

@@ -39,7 +39,7 @@ function Orders({ boards, items, remarkOf, ...props }) {
 	return (
 		<List
 			items={known}
-			rowHeight={useIsDesk() ? USUAL_ROW_HEIGHT : USUAL_CARD_HEIGHT}
+			rowHeight={useIsDesk() ? USUAL_ROW_HEIGHT : USUAL_CARD_HEIGHT.touch}
 			kindOf={(item) => (item.heading ? "heading" : "card")}
 			renderItem={renderItem}
 			{...props}
