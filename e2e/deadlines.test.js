@@ -58,25 +58,28 @@ story("a device's clock is put right with a board open, and no colour changes", 
 	await setDeviceClock(0);
 });
 
-story("offline, a board that was opened, My jobs, Workload and the Inbox draw from the device", async () => {
-	const { an, board } = await shopWithEveryColour();
-	const user = await open(an, `boards/${board.id}`);
-	await user.isLive();
-	await eventually(async () => assert.match(await user.stored(), /board-lists/));
-	await eventually(async () => assert.match(await user.stored(), /cache\/notices/));
-	await user.page.route(/\/(me|boards|workshops|notices)\b/, (route) =>
-		route.request().resourceType() === "fetch" ? route.abort() : route.continue(),
-	);
+story(
+	"offline, a board that was opened, My jobs, Workload and the Inbox draw from the device",
+	async () => {
+		const { an, board } = await shopWithEveryColour();
+		const user = await open(an, `boards/${board.id}`);
+		await user.isLive();
+		await eventually(async () => assert.match(await user.stored(), /board-lists/));
+		await eventually(async () => assert.match(await user.stored(), /cache\/notices/));
+		await user.page.route(/\/(me|boards|workshops|notices)\b/, (route) =>
+			route.request().resourceType() === "fetch" ? route.abort() : route.continue(),
+		);
 
-	await user.page.reload();
-	await user.lists("column-Cut", [4, 3, 2, 1]);
-	await user.go("inbox");
-	await user.byId("notice-stage_change").first().waitFor();
-	await user.go("jobs");
-	await user.lists(null, [4, 2]);
-	await user.go("workload");
-	await user.reads("load-Cut", /4$/);
-});
+		await user.page.reload();
+		await user.lists("column-Cut", [4, 3, 2, 1]);
+		await user.go("inbox");
+		await user.byId("notice-stage_change").first().waitFor();
+		await user.go("jobs");
+		await user.lists(null, [4, 2]);
+		await user.go("workload");
+		await user.reads("load-Cut", /4$/);
+	},
+);
 
 story(
 	"on the real clock a card turns red by itself, and joins the late filter and the Boards tab's count",

@@ -23,23 +23,26 @@ async function shopWithWelder() {
 	return { ...shop, bao, an, cards };
 }
 
-story("a sick welder's orders go to a colleague in five presses, and what is shown exports", async () => {
-	const { owner, an } = await shopWithWelder();
-	const user = await open(owner, "workload?tab=people");
-	await user.reads("person-An", /Has nothing to work on/);
+story(
+	"a sick welder's orders go to a colleague in five presses, and what is shown exports",
+	async () => {
+		const { owner, an } = await shopWithWelder();
+		const user = await open(owner, "workload?tab=people");
+		await user.reads("person-An", /Has nothing to work on/);
 
-	await user.byId("load-Bao").click();
-	await user.press("Table");
-	await user.lists(null, [3, 2, 1]);
-	assert.match((await user.download(() => user.press("Export"))).name, /\.xlsx$/);
-	await user.tick("Select all");
-	await user.press("Change holder");
-	await user.press(/^An/);
+		await user.byId("load-Bao").click();
+		await user.press("Table");
+		await user.lists(null, [3, 2, 1]);
+		assert.match((await user.download(() => user.press("Export"))).name, /\.xlsx$/);
+		await user.tick("Select all");
+		await user.press("Change holder");
+		await user.press(/^An/);
 
-	await user.sees("3 orders changed");
-	await user.sees("Nothing matches");
-	assert.equal((await an.list("/notices")).length, 1);
-});
+		await user.sees("3 orders changed");
+		await user.sees("Nothing matches");
+		assert.equal((await an.list("/notices")).length, 1);
+	},
+);
 
 atBothSizes(
 	"ticked orders are held together, but not one that a colleague changed",

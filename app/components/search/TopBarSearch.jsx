@@ -28,7 +28,6 @@ export default function TopBarSearch({ navigation, state }) {
 	return (
 		<SearchBox
 			ref={input}
-			selectTextOnFocus
 			label={t("Find an order")}
 			placeholder={t("Find an order (press /)")}
 			value={query}

@@ -30,3 +30,7 @@ end $$;
 
 create index text_keys on card_texts using gin (search_keys(workshop_id, text))
 with (gin_pending_list_limit = 256) where not is_stale;
+
+-- ANALYZE would otherwise work out the keys of 30,000 orders, and hold the database for seconds.
+alter index text_keys alter column 1 set statistics 0;
+alter table card_texts alter column text set statistics 0, alter column parts set statistics 0;
