@@ -140,3 +140,44 @@ story(
 		);
 	},
 );
+
+story(
+	"desk: a move, a hold and a new holder show before the server answers, and go back if it refuses",
+	async () => {
+		const { owner, board, cut, weld, addCard, hire } = await openShop(server);
+		await hire("An");
+		const card = await addCard();
+		const user = await open(owner, `cards/${card.id}`);
+		await user.lists(`column-${cut.name}`, [1]);
+		await user.isLive();
+
+		const waiting = [];
+		await user.page.route(`${server.url}/cards/**`, (route) =>
+			route.request().method() === "GET" ? route.continue() : waiting.push(route),
+		);
+		const letThrough = () => eventually(() => waiting.shift().continue());
+
+		await user.press("Change holder");
+		await user.press(/^An\b/);
+		await user.reads("standing", /Saving….*An/s);
+		await letThrough();
+		await user.seesNo("Saving…");
+
+		await user.press("Hold");
+		await user.press("Outside work");
+		await user.isInView("Lift hold");
+		await user.reads("card-1", /On hold/);
+		await letThrough();
+		await user.seesNo("Saving…");
+
+		await user.move("Move to Weld");
+		await user.reads("standing", /^Weld.*Saving…/s);
+		await user.lists(`column-${weld.name}`, [1]);
+
+		await owner.editBoard(board, { archived: true });
+		await letThrough();
+		await user.reads("toast", /archived/);
+		await user.reads("standing", /^Cut/);
+		await user.lists(`column-${cut.name}`, [1]);
+	},
+);

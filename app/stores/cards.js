@@ -1,6 +1,9 @@
+import { toIso } from "../../rules/time.js";
 import { cardService } from "../services/cards";
+import { serverNow } from "../services/clock";
 import { applyCardEvent } from "./card-events";
 import { createServerCache } from "./server-cache";
+import { whilePending } from "./usePendingCards";
 
 /** By id: a card in full. */
 export const cards = createServerCache({ keptAs: "cards", fetch: cardService.read });
@@ -29,19 +32,30 @@ const DETAILS = [
 
 export const createCard = (boardId, input) => cardService.create(boardId, input).then(applySaved);
 
-export const changeCard = (card, change) =>
-	save(card, cardService.change(card.id, { version: card.version, ...change }));
+/** What the server stores as it is sent, and so can be shown before it answers. */
+const STORED_AS_SENT = ["title", "customer", "reference", "description", "holder_id", "rush"];
+
+export function changeCard(card, change) {
+	const expected = Object.entries(change).filter(([key]) => STORED_AS_SENT.includes(key));
+	const request = cardService.change(card.id, { version: card.version, ...change });
+
+	return save(card, request, Object.fromEntries(expected));
+}
 
 /** For what a summary holds, which is on screen as soon as it is heard of. */
 export const changeSummary = (card, change) =>
 	changeCard(card, { version: card.heardVersion ?? card.version, ...change });
 
 /** `steps` are `{ stage_id, from, to }`, with `from` as the user saw it. */
-export const postponeCard = (card, steps) => save(card, cardService.postpone(card.id, steps));
+export function postponeCard(card, steps) {
+	const current = steps.find((step) => step.stage_id === card.stage_id);
+	return save(card, cardService.postpone(card.id, steps), { due_at: current?.to ?? card.due_at });
+}
 
-export const holdCard = (card, reason) => save(card, cardService.hold(card.id, reason));
+export const holdCard = (card, reason) =>
+	save(card, cardService.hold(card.id, reason), { hold: { reason, since: toIso(serverNow()) } });
 
-export const liftHold = (card) => save(card, cardService.liftHold(card.id));
+export const liftHold = (card) => save(card, cardService.liftHold(card.id), { hold: null });
 
 /** One change to many cards, as the user saw them. The same `id` makes it once. */
 export async function changeCards(workshopId, id, seen, change) {
@@ -52,11 +66,13 @@ export async function changeCards(workshopId, id, seen, change) {
 	return result;
 }
 
-const save = (card, request) =>
-	request.then(applySaved, (error) => {
+function save(card, request, expected) {
+	const saving = request.then(applySaved, (error) => {
 		if (error.code === "stale") cards.invalidate(card.id);
 		throw error;
 	});
+	return whilePending(card.id, expected, saving);
+}
 
 function applySaved(card) {
 	if (card.hidden) {

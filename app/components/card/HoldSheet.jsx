@@ -8,8 +8,11 @@ import FormSheet from "../ui/FormSheet";
 import ListRow from "../ui/ListRow";
 import Text from "../ui/Text";
 
-/** A usual reason holds in one press. It closes once `onHold(reason)` has succeeded. */
-export default function HoldSheet({ title, onHold, onClose }) {
+/**
+ * A usual reason holds in one press. It closes once `onHold(reason)` has succeeded, and while it
+ * `isAside` it is out of the way but keeps what was typed.
+ */
+export default function HoldSheet({ title, isAside, onHold, onClose }) {
 	const { t } = useTranslation();
 	const hold = (reason) => onHold(reason).then(onClose);
 
@@ -19,6 +22,8 @@ export default function HoldSheet({ title, onHold, onClose }) {
 		schema: holdInput,
 		onSubmit: ({ reason }) => hold(reason),
 	});
+
+	if (isAside) return null;
 
 	return (
 		<FormSheet form={form} title={title} action={t("Put on hold")} onClose={onClose}>

@@ -1,4 +1,5 @@
-import { memo, useDeferredValue } from "react";
+import { memo, useEffect, useState } from "react";
+import { usePendingCard } from "../../hooks/card/usePending";
 import { useEntry } from "../../hooks/common/useEntry";
 import { histories } from "../../stores/cards";
 import CustomerNews from "../customer/CustomerNews";
@@ -18,26 +19,41 @@ import WhatToMake from "./WhatToMake";
 /** `card` is what is known so far: what its board lists of it, until `entry` has it in full. */
 export default function InfoTab({ card, entry, files, lastComment }) {
 	const isLive = card.status === "open" && !card.board.archived;
-	// What lies below the first screenful follows a moment later, so that a press shows sooner.
-	const deferred = useDeferredValue(entry.data, null);
+	const shown = usePendingCard(card);
+	const isDrawn = useIsDrawn();
 
 	return (
 		<Page footer={isLive && <MoveBar card={card} />}>
-			<Standing card={card} isLive={isLive} />
-			<Warnings card={card} isLive={isLive} />
+			<Standing card={shown} isLive={isLive} />
+			<Warnings card={shown} isLive={isLive} />
 			<Loaded entry={entry}>
 				{() => (
 					<>
 						{isLive && <MissingFiles card={card} />}
 						<CustomerNews card={card} />
-						<WhatToMake card={card} files={files} />
+						<WhatToMake card={shown} files={files} />
 						{lastComment ? <LastComment comment={lastComment} /> : null}
-						{deferred ? <LowerPanels card={deferred} files={files} isLive={isLive} /> : null}
+						{isDrawn && <LowerPanels card={card} files={files} isLive={isLive} />}
 					</>
 				)}
 			</Loaded>
 		</Page>
 	);
+}
+
+/**
+ * What lies below the first screenful follows a frame later, so that a press shows sooner. A deferred
+ * value would start over at each reply that comes in, which on a slow device takes seconds.
+ */
+function useIsDrawn() {
+	const [isDrawn, setIsDrawn] = useState(false);
+
+	useEffect(() => {
+		const frame = requestAnimationFrame(() => setIsDrawn(true));
+		return () => cancelAnimationFrame(frame);
+	}, []);
+
+	return isDrawn;
 }
 
 const LowerPanels = memo(function LowerPanels({ card, files, isLive }) {

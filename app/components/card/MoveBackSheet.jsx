@@ -17,6 +17,9 @@ export default function MoveBackSheet({ card, stageId, onClose }) {
 		onSubmit: ({ reason }) => move(card, stageId, reason).then(onClose),
 	});
 
+	// The move shows at once. If it is refused, the sheet is back with what was typed.
+	if (form.isBusy) return null;
+
 	const stage = stageName(card.board, stageId);
 
 	return (

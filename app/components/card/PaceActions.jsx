@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { remainingRoute } from "../../../rules/planning.js";
 import { useOrderSheet } from "../../hooks/card/useAsSeen";
 import { useSetRush } from "../../hooks/card/useCardActions";
+import { usePendingCard } from "../../hooks/card/usePending";
 import { holdCard } from "../../stores/cards";
 import PostponeSheet from "../deadlines/PostponeSheet";
 import Button from "../ui/Button";
@@ -13,6 +14,7 @@ import SteadyButton from "./SteadyButton";
 export default function PaceActions({ card }) {
 	const { t } = useTranslation();
 	const sheet = useOrderSheet(card);
+	const { isPending } = usePendingCard(card);
 	const [setRush, isBusy] = useSetRush();
 
 	const ahead = remainingRoute(card.board.stages, card.stage_id, card.skipped_stage_ids);
@@ -34,6 +36,7 @@ export default function PaceActions({ card }) {
 			{sheet.name === "hold" && (
 				<HoldSheet
 					title={t("Why is it on hold?")}
+					isAside={isPending}
 					onHold={(reason) => holdCard(sheet.seen, reason)}
 					onClose={sheet.close}
 				/>

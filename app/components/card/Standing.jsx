@@ -36,6 +36,7 @@ export default function Standing({ card, isLive }) {
 				<Text bold size="heading" style={styles.stage}>
 					{stageName(card.board, card.stage_id)}
 				</Text>
+				{card.isPending ? <Pill role="status" icon="sync" label={t("Saving…")} /> : null}
 				{isOpen && card.rush ? <Pill look="brand" icon="flash" label={t("Rush")} /> : null}
 				{dueAt ? <DeadlinePill dueAt={dueAt} /> : <StatusPill card={card} board={card.board} />}
 			</Row>

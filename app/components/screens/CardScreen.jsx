@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { useCard, useListedCard } from "../../hooks/card/useCardData";
 import { useEntry } from "../../hooks/common/useEntry";
@@ -78,11 +77,10 @@ function Tabs({ card, entry, tab, onChange }) {
 	const styles = useStyles();
 	const isDesk = useIsDesk();
 
-	// All tabs load once the card is drawn, so that each is there to read if the Wi-Fi then goes.
-	const drawnId = useDeferredValue(card.id, null);
-	const thread = useEntry(comments, drawnId).data;
-	const files = useEntry(attachments, drawnId).data;
-	useEntry(timeLogs, drawnId);
+	// All tabs load now, so that each is there to read if the Wi-Fi then goes.
+	const thread = useEntry(comments, card.id).data;
+	const files = useEntry(attachments, card.id).data;
+	useEntry(timeLogs, card.id);
 
 	const counted = (label, list) =>
 		list?.items.length ? `${label} ${list.items.length}${list.next ? "+" : ""}` : label;
