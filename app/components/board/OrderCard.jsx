@@ -39,7 +39,8 @@ export default memo(function OrderCard({ card, board, place, remark, isOpen }) {
 		<Touchable
 			testID={`${place ? "order" : "card"}-${card.number}`}
 			aria-current={isOpen || undefined}
-			style={[styles.card, styles[state], isOpen && styles.open]}
+			aria-busy={card.isPending}
+			style={[styles.card, styles[state], isOpen && styles.open, card.isPending && styles.pending]}
 			onPress={() => showOrder(card)}
 		>
 			<View style={styles.body}>
@@ -87,6 +88,7 @@ const useStyles = themedStyles(({ colors, isDesk }) => {
 		soon: { borderColor: colors.soonStrip, backgroundColor: colors.soonTint },
 		late: { borderColor: colors.lateStrip, backgroundColor: colors.lateTint },
 		open: { boxShadow: `0 0 0 3px ${colors.brand}` },
+		pending: { borderStyle: "dashed", borderColor: colors.brand, opacity: 0.7 },
 		body: { gap: 1, paddingHorizontal: inset, paddingTop: inset - 2, paddingBottom: inset - 5 },
 		notes: { rowGap: 1 },
 		band: { paddingLeft: inset, paddingRight: inset - 3, paddingVertical: isDesk ? 2 : SPACE.xs },

@@ -2,10 +2,11 @@ import { useMemo } from "react";
 import { activeDeadline } from "../../../rules/deadlines.js";
 import { byUrgency } from "../../../rules/standing.js";
 import { boards } from "../../stores/boards";
+import { usePendingBoard } from "../card/usePending";
 import { useEntry } from "../common/useEntry";
 import { useInOwnWorkshop, useWorkshop } from "../workshop/useWorkshop";
 
-export const useBoard = (id) => useInOwnWorkshop(useEntry(boards, id));
+export const useBoard = (id) => usePendingBoard(useInOwnWorkshop(useEntry(boards, id)));
 
 /** A board without its cards, which keeps its identity while only they change. */
 export function useLayout({ id, name, archived, stages, fields, deleted_stages: deletedStages }) {
