@@ -34,8 +34,8 @@ export default function TimerBar({ navigation, style }) {
 				<Text bold lines={1}>
 					{title}
 				</Text>
-				<Elapsed timer={timer} />
 			</Touchable>
+			<Elapsed timer={timer} />
 			<Button kind="quiet" icon="stop" label={t("Stop")} onPress={stop} />
 		</Row>
 	);
