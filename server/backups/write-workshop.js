@@ -7,8 +7,8 @@ import { withPresent } from "./present.js";
 import { ORDER_TABLES, ORDERS_A_SLICE, PAGED_TABLES, pagesOf, SMALL_TABLES } from "./slices.js";
 import { TABLES } from "./tables.js";
 
-const ROWS_A_BATCH = 1_000;
-const ROWS_SORTED_AT_ONCE = 20_000;
+const ROWS_A_BATCH = 500;
+const ROWS_SORTED_AT_ONCE = 5_000;
 
 const FIRST_OF_ORDERS = TABLES.indexOf(ORDER_TABLES[0]);
 const BEFORE_ORDERS = TABLES.slice(0, FIRST_OF_ORDERS);
