@@ -37,7 +37,7 @@ export const nextWorkingDay = (day, calendar) => addWorkingDays(day, 1, calendar
 /** How long after midnight a time such as "08:30" is. */
 export const sinceMidnight = (time) => time.slice(0, 2) * HOUR + time.slice(3) * MINUTE;
 
-export const openingTime = (day, calendar) => timeOn(day, calendar.opens, calendar);
+const openingTime = (day, calendar) => timeOn(day, calendar.opens, calendar);
 
 /** Also what a promise means when it is a bare date. */
 export const closingTime = (day, calendar) => timeOn(day, calendar.closes, calendar);

@@ -1,5 +1,5 @@
 // Where a column can go. Besides these there are a field's id, a stage's deadline, and null for nowhere.
-export const ORDER_PARTS = [
+const ORDER_PARTS = [
 	"title",
 	"customer",
 	"customer_phone",
