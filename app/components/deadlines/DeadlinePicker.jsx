@@ -11,6 +11,7 @@ import {
 import { deadlineState } from "../../../rules/deadlines.js";
 import { toIso } from "../../../rules/time.js";
 import { addDays, dayOf, inZone } from "../../../rules/zones.js";
+import { SPACE } from "../../constants/Theme";
 import { useClock } from "../../hooks/common/useClock";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant } from "../../locales/format";
@@ -154,4 +155,7 @@ function Hours({ value, onChange }) {
 	);
 }
 
-const styles = StyleSheet.create({ advice: { width: "100%" }, hour: { paddingHorizontal: 4 } });
+const styles = StyleSheet.create({
+	advice: { width: "100%" },
+	hour: { paddingHorizontal: SPACE.sm },
+});
