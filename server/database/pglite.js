@@ -10,6 +10,8 @@ const SETTINGS = {
 	fsync: "on",
 	wal_sync_method: "fsync",
 	shared_buffers: "48MB",
+	// A tenth of the usual sample, as everyone waits while a table is analysed.
+	default_statistics_target: 10,
 };
 
 // How Windows and some network disks refuse to sync a folder, which they do not need.

@@ -84,7 +84,7 @@ test("a used data folder that has lost its database starts empty only for a rest
 	assert.ok(fs.existsSync(folder));
 });
 
-test("upkeep vacuums worn tables and makes a checkpoint", async (t) => {
+test("upkeep vacuums worn tables, large ones only at a quiet time, and makes a checkpoint", async (t) => {
 	const installation = await emptyInstallation(null);
 	const driver = await start(installation.environment.DATA_DIR, console);
 	t.after(() => driver.close().then(installation.remove));
@@ -102,6 +102,16 @@ test("upkeep vacuums worn tables and makes a checkpoint", async (t) => {
 	const after = await state();
 	assert.equal(after.rows, 1000);
 	assert.notEqual(after.checkpoint_lsn, before.checkpoint_lsn);
+
+	await run("create table large as select n, repeat('x', 1000) from generate_series(1, 20000) n");
+	await run("delete from large where n > 10000");
+	const vacuums = async () =>
+		(await run("select pg_stat_get_vacuum_count('large'::regclass)::int as count")).count;
+
+	await tidy(driver.withScripts);
+	assert.equal(await vacuums(), 0);
+	await tidy(driver.withScripts, { isQuiet: true });
+	assert.equal(await vacuums(), 1);
 });
 
 /** Enters an order and works on it, noting the history that each answer has promised. */
