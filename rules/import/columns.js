@@ -2,7 +2,7 @@ import { LIMITS } from "../limits.js";
 import { fold } from "../text.js";
 import { isNumber, textOf } from "./cells.js";
 import { isDate } from "./dates.js";
-import { bareHeading, HEADINGS, plainHeading, VAGUE_HEADINGS } from "./headings.js";
+import { bareHeading, HEADINGS, otherNamesFor, plainHeading, VAGUE_HEADINGS } from "./headings.js";
 import { deadlineTarget, NEW_FIELD } from "./targets.js";
 
 // How the order export begins, and its columns that only describe the past.
@@ -52,6 +52,9 @@ export function matchColumns(columns, board, mapping = {}) {
 		suggest(type === "file" ? null : id, ({ heading, header }) =>
 			[heading, header].map(plainHeading).includes(plainHeading(label)),
 		);
+	}
+	for (const { id, label, type } of board.fields) {
+		if (type !== "file") byName(id, otherNamesFor(label));
 	}
 	for (const { id, name } of board.stages) {
 		suggest(deadlineTarget(id), ({ header }) => fold(header) === fold(`${name} due`));

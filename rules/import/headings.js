@@ -36,6 +36,14 @@ const VAGUE_NAMES = {
 	name: "name, tên",
 };
 
+/** Other names for the fields that most boards have. */
+const FIELD_NAMES = {
+	quantity: "quantity, qty, pcs, pieces, số lượng, sl",
+	material: "material, materials, vật liệu, vật tư",
+	price: "price, giá, giá tiền",
+	plate: "plate, no plate, licence plate, license plate, registration, reg, biển số, biển số xe",
+};
+
 /** A heading without case, accents or punctuation. */
 export const plainHeading = (heading) =>
 	fold(heading)
@@ -50,6 +58,11 @@ const listed = (names) =>
 
 export const HEADINGS = listed(NAMES);
 export const VAGUE_HEADINGS = listed(VAGUE_NAMES);
+
+const FIELD_HEADINGS = Object.values(listed(FIELD_NAMES));
+
+export const otherNamesFor = (label) =>
+	FIELD_HEADINGS.find((names) => names.includes(plainHeading(label))) ?? [];
 
 const KNOWN = new Set([...Object.values(HEADINGS), ...Object.values(VAGUE_HEADINGS)].flat());
 

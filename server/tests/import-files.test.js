@@ -135,6 +135,19 @@ test("a cell merged downwards holds for its rows, and repeated headings keep bot
 	);
 });
 
+test("a column finds the board's field by its label, or by a usual short form", async () => {
+	const fields = ["Quantity", "Màu sơn"].map((label) => ({ label, type: "text" }));
+	const board = await shop.addBoard({ fields });
+	const { columns } = await shop.owner.call(
+		...importing(board, "Part,Qty.,MAU SON\nDoor,2,Red", { dry_run: true }),
+	);
+
+	assert.deepEqual(
+		columns.map(({ to }) => to),
+		["title", ...board.fields.map(({ id }) => id)],
+	);
+});
+
 test("several sheets of orders ask which", async () => {
 	const sheetOf = (title) => [["Part", "Customer"], [title]];
 	const bytes = await workbookOf({ April: sheetOf("Door"), May: sheetOf("Frame") });
