@@ -143,9 +143,14 @@ test("a restore that fails or is killed halfway leaves the workshop as it was", 
 
 	for (const target of [server, await ownServer(t)]) {
 		const expected = await allRows(target);
-		interruptWhen(t, target, isHalfway(target), () => target.stop());
-		await assert.rejects(restore(target, archive, REPLACE));
-		await target.start();
+		// Like a process that is killed, it gets no further with the database, not even to clear up.
+		interruptWhen(t, target, isHalfway(target), () => {
+			for (const name of ["json", "value", "transaction"]) {
+				target.services.database.operator[name] = () => Promise.reject(new Error("Killed"));
+			}
+		});
+		await assert.rejects(restore(target, archive, REPLACE), /Killed/);
+		await target.restart();
 
 		const { users, credentials } = expected;
 		assert.deepEqual({ ...(await allRows(target)), users, credentials }, expected);
