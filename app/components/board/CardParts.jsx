@@ -21,6 +21,22 @@ import Text from "../ui/Text";
 /** The text's tone on a band of each state's colour. */
 export const BAND_TONES = { soon: "onSoon", late: "onLate" };
 
+/** The frame of a card or row, and the band in it, in each state. */
+export const frameStyles = (colors) => ({
+	frame: {
+		overflow: "hidden",
+		borderRadius: RADIUS.md,
+		borderWidth: 1,
+		borderColor: colors.line,
+		backgroundColor: colors.card,
+	},
+	soon: { borderColor: colors.soonStrip, backgroundColor: colors.soonTint },
+	late: { borderColor: colors.lateStrip, backgroundColor: colors.lateTint },
+	open: { boxShadow: `0 0 0 3px ${colors.brand}` },
+	soonBand: { backgroundColor: colors.soonStrip },
+	lateBand: { backgroundColor: colors.lateStrip },
+});
+
 export const Title = ({ card, ...props }) => (
 	<Text bold {...props}>
 		<Text tone="muted">#{card.number}</Text> {card.title}
@@ -40,12 +56,12 @@ export function describeParticulars(card, board) {
 	return [card.customer, ...values, card.reference].filter(Boolean).join(" · ");
 }
 
-function Sign({ icon, label, tone = "muted", bold }) {
+function Sign({ icon, label, tone = "muted", iconTone = tone, bold }) {
 	const styles = useStyles();
 
 	return (
 		<Row gap="xs" style={styles.sign}>
-			<Icon name={icon} size={14} tone={tone} />
+			<Icon name={icon} size={14} tone={iconTone} />
 			<Text size="small" lines={1} tone={tone} bold={bold}>
 				{label}
 			</Text>
@@ -60,7 +76,7 @@ export function Deadline({ card, board, state }) {
 	if (card.status !== "open") {
 		const date = card.closed_at ? formatDate(card.closed_at, zone) : "";
 		return card.status === "done" ? (
-			<Sign icon="checkmark-circle" tone="good" label={`${t("Done")} ${date}`} />
+			<Sign icon="checkmark-circle" iconTone="good" label={`${t("Done")} ${date}`} />
 		) : (
 			<Sign icon="close-circle-outline" label={`${t("Cancelled")} ${date}`} />
 		);
@@ -110,7 +126,13 @@ export function useNotes(card) {
 		card.rework && <Concern key="rework" name="rework" reason={card.rework.reason} />,
 		card.approval && <ApprovalPill key="approval" approval={card.approval} />,
 		names && (
-			<Sign key="timer" icon="stopwatch" tone="good" label={t("{{names}} working", { names })} />
+			<Sign
+				key="timer"
+				icon="stopwatch"
+				tone="text"
+				iconTone="good"
+				label={t("{{names}} working", { names })}
+			/>
 		),
 	].filter(Boolean);
 }

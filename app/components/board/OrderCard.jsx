@@ -2,7 +2,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { activeDeadline } from "../../../rules/deadlines.js";
 import { stageName } from "../../../rules/stages.js";
-import { RADIUS, SPACE } from "../../constants/Theme";
+import { SPACE } from "../../constants/Theme";
 import { useShowOrder } from "../../hooks/board/useShowOrder";
 import { useDeadlineState } from "../../hooks/common/useClock";
 import { themedStyles } from "../../hooks/theme/useTheme";
@@ -17,6 +17,7 @@ import {
 	Contents,
 	Deadline,
 	describeParticulars,
+	frameStyles,
 	Holder,
 	Title,
 	useNotes,
@@ -40,7 +41,7 @@ export default memo(function OrderCard({ card, board, place, remark, isOpen }) {
 			testID={`${place ? "order" : "card"}-${card.number}`}
 			aria-current={isOpen || undefined}
 			aria-busy={card.isPending}
-			style={[styles.card, styles[state], isOpen && styles.open, card.isPending && styles.pending]}
+			style={[styles.frame, styles[state], isOpen && styles.open, card.isPending && styles.pending]}
 			onPress={() => showOrder(card)}
 		>
 			<View style={styles.body}>
@@ -78,22 +79,11 @@ const useStyles = themedStyles(({ colors, isDesk }) => {
 	const inset = isDesk ? SPACE.sm : SPACE.md;
 
 	return {
-		card: {
-			overflow: "hidden",
-			borderRadius: RADIUS.md,
-			borderWidth: 1,
-			borderColor: colors.line,
-			backgroundColor: colors.card,
-		},
-		soon: { borderColor: colors.soonStrip, backgroundColor: colors.soonTint },
-		late: { borderColor: colors.lateStrip, backgroundColor: colors.lateTint },
-		open: { boxShadow: `0 0 0 3px ${colors.brand}` },
+		...frameStyles(colors),
 		pending: { borderStyle: "dashed", borderColor: colors.brand, opacity: 0.7 },
 		body: { gap: 1, paddingHorizontal: inset, paddingTop: inset - 2, paddingBottom: inset - 5 },
 		notes: { rowGap: 1 },
 		band: { paddingLeft: inset, paddingRight: inset - 3, paddingVertical: isDesk ? 2 : SPACE.xs },
-		soonBand: { backgroundColor: colors.soonStrip },
-		lateBand: { backgroundColor: colors.lateStrip },
 		times: { justifyContent: "space-between", rowGap: 0 },
 	};
 });

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { activeDeadline } from "../../../rules/deadlines.js";
 import { stageName } from "../../../rules/stages.js";
-import { RADIUS, SPACE } from "../../constants/Theme";
+import { SPACE } from "../../constants/Theme";
 import { useShowOrder } from "../../hooks/board/useShowOrder";
 import { useDeadlineState } from "../../hooks/common/useClock";
 import { themedStyles } from "../../hooks/theme/useTheme";
@@ -13,7 +13,15 @@ import { Row } from "../ui/Layout";
 import { View } from "../ui/primitives";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
-import { Contents, Deadline, describeParticulars, Holder, Title, useNotes } from "./CardParts";
+import {
+	Contents,
+	Deadline,
+	describeParticulars,
+	frameStyles,
+	Holder,
+	Title,
+	useNotes,
+} from "./CardParts";
 
 export const USUAL_ROW_HEIGHT = 42;
 
@@ -31,7 +39,7 @@ export default memo(function OrderRow({ card, board, place, remark, isOpen, isBr
 		<Touchable
 			testID={`order-${card.number}`}
 			aria-current={isOpen || undefined}
-			style={[styles.row, styles[state], isOpen && styles.open]}
+			style={[styles.frame, styles.row, styles[state], isOpen && styles.open]}
 			onPress={() => showOrder(card)}
 		>
 			<Row style={[styles.deadline, styles[`${state}Band`]]}>
@@ -75,24 +83,15 @@ export default memo(function OrderRow({ card, board, place, remark, isOpen, isBr
 });
 
 const useStyles = themedStyles(({ colors, scale, touch }) => ({
+	...frameStyles(colors),
 	row: {
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACE.md,
 		minHeight: touch.other,
 		paddingRight: SPACE.sm,
-		overflow: "hidden",
-		borderRadius: RADIUS.md,
-		borderWidth: 1,
-		borderColor: colors.line,
-		backgroundColor: colors.card,
 	},
-	soon: { borderColor: colors.soonStrip, backgroundColor: colors.soonTint },
-	late: { borderColor: colors.lateStrip, backgroundColor: colors.lateTint },
-	open: { boxShadow: `0 0 0 3px ${colors.brand}` },
 	deadline: { alignSelf: "stretch", minWidth: 156 * scale, paddingHorizontal: SPACE.sm },
-	soonBand: { backgroundColor: colors.soonStrip },
-	lateBand: { backgroundColor: colors.lateStrip },
 	notes: { maxWidth: "24%" },
 	promise: { width: 128 * scale },
 	place: { width: 150 * scale, flexShrink: 0 },

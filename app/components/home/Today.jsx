@@ -12,11 +12,11 @@ import Text, { Heading } from "../ui/Text";
 import ConcernTiles from "./ConcernTiles";
 
 // The boards have to stay within reach below.
-const MOST_ROWS = 8;
+const MOST_ROWS = 6;
 const MOST_CARDS = 3;
 
-/** What the user should look at first: an admin's decisions, a member's work. */
-export default function Today({ boards, cards, at }) {
+/** An admin's decisions or a member's work, and then the boards, which are its `children`. */
+export default function Today({ boards, cards, at, children }) {
 	const { t } = useTranslation();
 	const { me, isAdmin } = useWorkshop();
 	const isDesk = useIsDesk();
@@ -27,7 +27,7 @@ export default function Today({ boards, cards, at }) {
 	if (isAdmin) {
 		return (
 			<>
-				<ConcernTiles counts={counts} />
+				{cards.length > 0 && <ConcernTiles counts={counts} />}
 				{isDesk && (
 					<Section
 						boards={boards}
@@ -36,6 +36,7 @@ export default function Today({ boards, cards, at }) {
 						all={{ show: DECISIONS.join() }}
 					/>
 				)}
+				{children}
 				<Section {...myJobs} />
 			</>
 		);
@@ -51,6 +52,7 @@ export default function Today({ boards, cards, at }) {
 				cards={cards.filter((card) => card.holder_id === null && !card.hold)}
 				all={{ show: "unheld" }}
 			/>
+			{children}
 		</>
 	);
 }

@@ -72,15 +72,14 @@ function Home({ boards, cards, missing, newBoard }) {
 			{boards.length === 0 ? (
 				<NoBoards newBoard={newBoard} />
 			) : (
-				<>
-					{(cards.length > 0 || !isAdmin) && <Today boards={boards} cards={cards} at={at} />}
+				<Today boards={boards} cards={cards} at={at}>
 					<Tiles
 						title={isAdmin ? t("All boards") : t("My boards")}
 						boards={boards}
 						behind={behind}
 						action={isAdmin && <Button {...newBoard} />}
 					/>
-				</>
+				</Today>
 			)}
 			<Archived />
 		</Page>
