@@ -84,6 +84,7 @@ test("a new order gets its deadline from the picker", async () => {
 	await type("Title", "Fire pit");
 	await press(/^Stages and deadlines/);
 	await press(/^Weld deadline/);
+	await screen.findByText("Set deadline");
 	// The calendar draws its month once it has been measured.
 	const layout = { x: 0, y: 0, width: 360, height: 400 };
 	for (const view of screen.root.findAll(({ type, props }) => type === "View" && props.onLayout))
