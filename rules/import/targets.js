@@ -1,4 +1,3 @@
-// Where a column can go. Besides these there are a field's id, a stage's deadline, and null for nowhere.
 const ORDER_PARTS = [
 	"title",
 	"customer",
@@ -17,6 +16,7 @@ export const NEW_FIELD = "new_field";
 
 export const deadlineTarget = (stageId) => `due:${stageId}`;
 
+/** Where a column can go. Null is nowhere. */
 export const targetsOf = (board) => [
 	...ORDER_PARTS,
 	...board.fields.filter(({ type }) => type !== "file").map(({ id }) => id),

@@ -10,7 +10,8 @@ begin
 	perform app.require_live_board(b.id);
 	perform app.require_room(b.workshop_id, 'card');
 
-	return json_build_object('board', app.board_json(b), 'workshop', app.workshop_json(b.workshop_id));
+	return json_build_object(
+		'board', app.board_json(b), 'workshop', app.workshop_json(b.workshop_id));
 end $$;
 
 create function app.known_references(p_board uuid, wanted text[]) returns json
