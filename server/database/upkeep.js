@@ -1,12 +1,12 @@
 import { Cron } from "croner";
 
 // Autovacuum's own thresholds, with a floor that leaves a quiet shop alone. Vacuuming a table of
-// over 16 MB can hold the one connection for more than a second.
+// over 8 MB can hold the one connection for more than a second.
 const TABLES = `
 	select relid::regclass::text as name,
 		n_mod_since_analyze > 500 + 0.2 * n_live_tup as is_changed,
 		n_dead_tup > 500 + 0.2 * n_live_tup as is_worn,
-		pg_total_relation_size(relid) < 16 * 2 ^ 20 or n_dead_tup > 5 * n_live_tup as is_due_now
+		pg_total_relation_size(relid) < 8 * 2 ^ 20 or n_dead_tup > 5 * n_live_tup as is_due_now
 	from pg_stat_user_tables where n_mod_since_analyze + n_dead_tup > 500`;
 
 // Every move, comment and notice takes a number from this.
