@@ -113,6 +113,7 @@ story(
 		const user = await open(owner, `cards/${card.id}`);
 		await user.isInView("Two leaves");
 		await user.isInView("Hinges on the left");
+		await user.sees("Thread 1");
 
 		await user.press("Hold");
 		await user.press("Waiting for material");

@@ -41,7 +41,9 @@ export function TimeInStages({ report, onOpen }) {
 	return (
 		<Panel title={t("Time in each stage")}>
 			<Text size="small" tone="muted">
-				{t("Half of the orders took longer than this. Nights, closed days and holds count.")}
+				{t(
+					"Half of the orders finished on these days took longer than this, with nights and holds. Workload shows those still waiting.",
+				)}
 			</Text>
 			<ByBoard stages={visited} barOf={barOf} scale={scale} />
 			{report.held > 0 && <Bars bars={[onHold]} scale={scale} />}
