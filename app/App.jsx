@@ -1,6 +1,8 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import ErrorBoundary from "./components/shell/ErrorBoundary";
 import SystemBars from "./components/shell/SystemBars";
+import { IconFont } from "./components/ui/paper/MaterialIcon";
 import { ThemeContext, useAppTheme } from "./hooks/theme/useTheme";
 import RootNavigator from "./navigation/RootNavigator";
 import { noteTouch } from "./stores/this-station";
@@ -13,7 +15,7 @@ export default function App() {
 		<SafeAreaProvider style={{ backgroundColor: theme.colors.page }} onTouchStart={noteTouch}>
 			<ThemeContext value={theme}>
 				<SystemBars />
-				<ErrorBoundary>{started && <RootNavigator />}</ErrorBoundary>
+				<IconFont value={Ionicons}><ErrorBoundary>{started && <RootNavigator />}</ErrorBoundary></IconFont>
 			</ThemeContext>
 		</SafeAreaProvider>
 	);

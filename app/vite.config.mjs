@@ -20,9 +20,12 @@ const FOR_NATIVE_LIBRARIES = { moduleTypes: { ".js": "jsx" }, shimMissingExports
 
 export default defineConfig({
 	base: "/app/",
+	cacheDir: "../dist/vite",
 	publicDir: "web/public",
 	logLevel: "error",
-	define: { __DEV__: "false", global: "globalThis", "process.env.EXPO_OS": '"web"' },
+	define: { __DEV__: "false", global: "globalThis", "process.env.EXPO_OS": '"web"',
+// This drops an eval() that Expo keeps for servers, which stops the minifier from shortening names.
+"typeof window": '"object"' },
 	resolve: {
 		alias: [
 			{ find: /^react-native$/, replacement: "react-native-web" },

@@ -88,7 +88,10 @@ function checkBundles(output) {
 	const { fileMetadata } = JSON.parse(readFileSync(path.join(output, "metadata.json"), "utf8"));
 	for (const platform of PLATFORMS) {
 		const { bundle, assets } = fileMetadata[platform];
-		assert.match(readFileSync(path.join(output, bundle), "utf8"), /Allow the camera/);
+		const code = readFileSync(path.join(output, bundle), "utf8");
+		assert.match(code, /Allow the camera/);
+		assert.ok(!code.includes("expo/fetch expected"), "The app should keep React Native's fetch");
+
 		const fonts = assets.filter(({ ext }) => ext === "ttf");
 		assert.equal(fonts.length, 1, `Ionicons should be the only font in the ${platform} app`);
 	}

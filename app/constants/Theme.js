@@ -62,8 +62,6 @@ const SIZES = {
 const TEXT_SCALES = { normal: 1, large: 1.25 };
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32 };
 export const RADIUS = { sm: 6, md: 10, lg: 14, xl: 18, xxl: 24, round: 999 };
-/** Sized for gloves. */
-export const TOUCH = SIZES.finger.touch;
 export const topBarHeight = (touch) => touch.other + SPACE.lg;
 export const WIDE_FROM = 600;
 export const DESK_FROM = 1100;

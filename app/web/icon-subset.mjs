@@ -7,30 +7,34 @@ import subsetFont from "subset-font";
 const require = createRequire(import.meta.url);
 const APP = fileURLToPath(new URL("..", import.meta.url));
 const VENDOR = "@expo/vector-icons/build/vendor/react-native-vector-icons";
+const GLYPHS = `${VENDOR}/glyphmaps/Ionicons.json`;
+const FONT = `${VENDOR}/Fonts/Ionicons.ttf`;
 const FOLDERS = ["components", "hooks", "navigation"];
 
 /** Cuts Ionicons' 390 kB down to the glyphs whose names stand in quotes in the app's code. */
-export function iconSubset() {
-	return {
-		name: "icon-subset",
-		enforce: "pre",
-		resolveId: (id) => (id === "virtual:icons" ? `\0${id}` : null),
-		load: (id) => (id === "\0virtual:icons" ? describeIcons() : null),
-	};
+export const iconSubset = () => ({
+	name: "icon-subset",
+	apply: "build",
+	enforce: "pre",
+	async load(id) {
+		if (id.endsWith(GLYPHS)) return JSON.stringify(await usedGlyphs());
+		return id.endsWith(FONT) ? `export default "${await fontOf(await usedGlyphs())}";` : null;
+	},
+});
+
+async function usedGlyphs() {
+	const source = await readSource();
+	const all = Object.entries(require(GLYPHS));
+	return Object.fromEntries(all.filter(([name]) => source.includes(`"${name}"`)));
 }
 
-async function describeIcons() {
-	const source = await readSource();
-	const glyphs = Object.entries(require(`${VENDOR}/glyphmaps/Ionicons.json`))
-		.filter(([name]) => source.includes(`"${name}"`))
-		.map(([name, code]) => [name, String.fromCodePoint(code)]);
+async function fontOf(glyphs) {
 	const font = await subsetFont(
-		await readFile(require.resolve(`${VENDOR}/Fonts/Ionicons.ttf`)),
-		glyphs.map(([, glyph]) => glyph).join(""),
+		await readFile(require.resolve(FONT)),
+		String.fromCodePoint(...Object.values(glyphs)),
 		{ targetFormat: "woff2" },
 	);
-	return `export const glyphs = ${JSON.stringify(Object.fromEntries(glyphs))};
-		export const fontUrl = "data:font/woff2;base64,${font.toString("base64")}";`;
+	return `data:font/woff2;base64,${font.toString("base64")}`;
 }
 
 async function readSource() {

@@ -33,7 +33,7 @@ const useStyles = themedStyles(({ colors }) => ({
 		borderRadius: RADIUS.lg,
 		borderWidth: 1,
 	},
-	text: { paddingVertical: SPACE.md },
+	text: { paddingVertical: SPACE.md, paddingRight: SPACE.xs },
 	action: { maxWidth: "45%" },
 	info: { borderColor: colors.brandTint, backgroundColor: colors.brandTint },
 	error: { borderColor: colors.late, backgroundColor: colors.card },

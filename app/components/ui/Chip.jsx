@@ -93,7 +93,7 @@ const useStyles = themedStyles(({ colors, touch }) => ({
 		paddingHorizontal: SPACE.md,
 		borderRadius: RADIUS.round,
 		borderWidth: 1,
-		borderColor: colors.line,
+		borderColor: colors.edge,
 	},
 	on: { borderColor: colors.brand, backgroundColor: colors.brandTint },
 	badge: {
