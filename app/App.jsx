@@ -15,7 +15,9 @@ export default function App() {
 		<SafeAreaProvider style={{ backgroundColor: theme.colors.page }} onTouchStart={noteTouch}>
 			<ThemeContext value={theme}>
 				<SystemBars />
-				<IconFont value={Ionicons}><ErrorBoundary>{started && <RootNavigator />}</ErrorBoundary></IconFont>
+				<IconFont value={Ionicons}>
+					<ErrorBoundary>{started && <RootNavigator />}</ErrorBoundary>
+				</IconFont>
 			</ThemeContext>
 		</SafeAreaProvider>
 	);

@@ -5,4 +5,5 @@ if (location.pathname.startsWith("/app/wall/")) import("./mount-wall.web");
 else startApp().then(() => import("./mount.web"));
 
 // The worker lets the page open with no network. Plain HTTP has none, and the board comes first.
-if (import.meta.env.PROD) setTimeout(() => navigator.serviceWorker?.register("/app/sw.js").catch(() => {}), 1_500);
+if (import.meta.env.PROD)
+	setTimeout(() => navigator.serviceWorker?.register("/app/sw.js").catch(() => {}), 1_500);

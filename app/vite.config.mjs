@@ -23,9 +23,13 @@ export default defineConfig({
 	cacheDir: "../dist/vite",
 	publicDir: "web/public",
 	logLevel: "error",
-	define: { __DEV__: "false", global: "globalThis", "process.env.EXPO_OS": '"web"',
-// This drops an eval() that Expo keeps for servers, which stops the minifier from shortening names.
-"typeof window": '"object"' },
+	define: {
+		__DEV__: "false",
+		global: "globalThis",
+		"process.env.EXPO_OS": '"web"',
+		// This drops an eval() that Expo keeps for servers, which stops the minifier from shortening names.
+		"typeof window": '"object"',
+	},
 	resolve: {
 		alias: [
 			{ find: /^react-native$/, replacement: "react-native-web" },

@@ -28,7 +28,7 @@ atBothSizes(
 		await scrollTo(user, user.card(1), "#60 Gate");
 		await user.card(60).click();
 		await user.byId("standing").waitFor();
-		await user.press("Back");
+		await user.press(size === "phone" ? "Back" : "Close");
 		await user.isInView("#60 Gate");
 		assert.equal(await user.page.locator(":focus").getAttribute("data-testid"), "card-60");
 		assert.ok((await user.page.getByTestId(/^card-/).count()) < 20);

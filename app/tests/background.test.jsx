@@ -31,12 +31,17 @@ beforeEach(async () => {
 	tray.permission = "granted";
 	shop = await openShop();
 	welder = await shop.hire("Bao", { stages: [shop.weld] });
-	card = await shop.addCard({ title: "Secret prototype", schedule: [{ stage_id: shop.weld.id, holder_id: welder.id }] });
+	card = await shop.addCard({
+		title: "Secret prototype",
+		schedule: [{ stage_id: shop.weld.id, holder_id: welder.id }],
+	});
 	await mention();
 
 	await signInAs(credentialsOf(welder));
 	openApp();
-	await waitFor(async () => expect((await welder.call("GET /me")).user.push_tokens).toHaveLength(1));
+	await waitFor(async () =>
+		expect((await welder.call("GET /me")).user.push_tokens).toHaveLength(1),
+	);
 	phone.setAppState("background");
 });
 afterEach(async () => {

@@ -33,7 +33,8 @@ test("a long column draws only the cards near the view, and scrolls to its last"
 });
 
 test("stages are put in order by dragging a handle and by the arrows", async () => {
-	openApp(`boards/${shop.board.id}/edit`);
+	const { id } = await shop.addBoard({ name: "Repairs" });
+	openApp(`boards/${id}/edit`);
 	await screen.findByTestId("drag-Cut");
 	for (const name of ["Cut", "Weld", "Paint"]) {
 		const nativeEvent = { layout: { height: ROW } };
@@ -51,7 +52,7 @@ test("stages are put in order by dragging a handle and by the arrows", async () 
 	await press("Save board");
 
 	await waitFor(async () => {
-		const { stages } = await shop.owner.call(`GET /boards/${shop.board.id}`);
+		const { stages } = await shop.owner.call(`GET /boards/${id}`);
 		expect(stages.map(({ name }) => name)).toEqual(["Paint", "Weld", "Cut"]);
 	});
 });
