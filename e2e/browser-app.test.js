@@ -131,3 +131,28 @@ story("a tab in the background counts in its title, and shows a system notificat
 	});
 	await user.reads("order-pane", /look at this/);
 });
+
+story(
+	"a tab whose screens an upgrade has replaced loads them anew, and keeps a draft",
+	async () => {
+		const { owner, addCard } = await openShop(server);
+		const card = await addCard();
+		const gone = /LabelScreen-.*\.js$/;
+		const user = await open(owner, `cards/${card.id}?tab=thread`, {
+			size: "phone",
+			prepare: (page) => page.route(gone, (route) => route.fulfill({ status: 404 })),
+		});
+		await user.type("Write a comment", "Half a thought");
+
+		await user.press("Show QR");
+		await user.sees("This could not be loaded");
+		await user.page.unroute(gone);
+		await user.press("Try again");
+		await user.sees("QR label");
+
+		await user.press("Back");
+		await eventually(async () =>
+			assert.equal(await user.input("Write a comment").inputValue(), "Half a thought"),
+		);
+	},
+);
