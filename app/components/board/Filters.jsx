@@ -20,23 +20,20 @@ export default function Filters({ filters, counts, unfolded }) {
 		onChange: filters.setQuery,
 	};
 
-	// The chips never wrap, or the board would jump as an order opens beside it.
-	const chips = (
-		<ScrollView
-			horizontal
-			showsHorizontalScrollIndicator={false}
-			keyboardShouldPersistTaps="handled"
-			contentContainerStyle={styles.chips}
-		>
-			<Chips filters={filters} counts={counts} />
-		</ScrollView>
-	);
+	const chips = <Chips filters={filters} counts={counts} />;
 
+	// Here the chips do not wrap, or the board would jump as an order opens beside it.
 	if (useIsWide()) {
 		return (
 			<Row style={layout.inset}>
 				<SearchBox style={styles.search} {...search} />
-				{chips}
+				<ScrollView
+					horizontal
+					showsHorizontalScrollIndicator={false}
+					contentContainerStyle={styles.chips}
+				>
+					{chips}
+				</ScrollView>
 			</Row>
 		);
 	}
@@ -48,7 +45,11 @@ export default function Filters({ filters, counts, unfolded }) {
 					<SearchBox autoFocus={!filters.query} {...search} />
 				</Stack>
 			)}
-			{unfolded.chips && <Row style={layout.inset}>{chips}</Row>}
+			{unfolded.chips && (
+				<Row wrap gap="xs" style={layout.inset}>
+					{chips}
+				</Row>
+			)}
 		</>
 	);
 }
