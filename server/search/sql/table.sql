@@ -64,7 +64,8 @@ begin
 				end as at) dated
 			where c.board_id = any (board_ids) and app.is_in_sight(c.stage_id, c.holder_id, my_stages)
 				and (not is_searched or c.id in (select unnest(text_ids)))
-				and (state = 'all' or case when is_closed then c.status <> 'open' else c.status = 'open' end)
+				and (state = 'all'
+					or case when is_closed then c.status <> 'open' else c.status = 'open' end)
 				and case state
 					when 'done' then c.status = 'done'
 					when 'cancelled' then c.status = 'cancelled'
