@@ -3,7 +3,7 @@ import { indexOldOrders } from "../search/indexing.js";
 import { numberRanges } from "./number-ranges.js";
 
 // Other workshops wait for a slice during a restore.
-const SLICE = 250;
+const SLICE = 50;
 
 /**
  * Works out again all that is derived from a workshop's orders, after an upgrade or a restore.

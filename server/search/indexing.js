@@ -1,8 +1,9 @@
 import { searchableCode, searchableProse } from "../../rules/text.js";
+import { numberRanges } from "../cards/number-ranges.js";
 import { sql } from "../database/sql.js";
 
 // One transaction's worth, which others then wait for.
-const ORDERS_AT_ONCE = 100;
+const ORDERS_AT_ONCE = 50;
 const CHARACTERS_AT_ONCE = 100_000;
 
 // What PostgreSQL is sure to index of one order. Only its different words count towards this.
@@ -19,11 +20,13 @@ export async function indexAllWorkshops({ database }) {
 
 /** After an upgrade or a restore. `db` is the operator's. */
 export async function indexOldOrders(db, workshopId) {
-	await db.json(sql`
-		insert into card_texts (card_id, workshop_id, number)
-		select id, workshop_id, number from cards c
-		where workshop_id = ${workshopId} and not exists (select from card_texts where card_id = c.id)
-		on conflict do nothing`);
+	for await (const { after, upTo } of numberRanges(db, workshopId)) {
+		await db.json(sql`
+			insert into card_texts (card_id, workshop_id, number)
+			select id, workshop_id, number from cards
+			where workshop_id = ${workshopId} and number > ${after} and number <= ${upTo}
+			on conflict do nothing`);
+	}
 
 	await indexChangedOrders(db, workshopId);
 }
