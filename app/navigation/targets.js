@@ -18,6 +18,7 @@ export function tabsOnBoard(id) {
 /** Null for a notice that leads nowhere. */
 export function toNoticeTarget({ kind, details, card_id: cardId, thread_id: threadId }, userId) {
 	if (threadId) return ["Conversation", { id: threadId }];
+	if (details?.wording === "many_at_risk") return ["Jobs", { show: "risk" }];
 	if (details?.wording?.startsWith("many_")) return ["Jobs", { holder: userId }];
 	if (!cardId) return null;
 
