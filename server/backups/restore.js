@@ -74,7 +74,11 @@ async function restoreRows(services, backup, isHere) {
 	if (replaced) await closeWorkshop(db, id, "load", replaced);
 
 	const present = await findPresent(db, backup.manifest);
+	const settled = await db.value(sql`
+		select to_json(array(
+			select id from approvals where workshop_id = ${id} and (withdrawn or outcome is not null)))`);
 	await writeWorkshop(db, backup, present);
+	await db.json(sql`select app.withdraw_settled_questions(${settled})`);
 
 	if (present?.memberships) await releaseFormerMembers(db, backup);
 	else await noteCopy(db, backup.manifest);

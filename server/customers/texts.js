@@ -15,6 +15,7 @@ const en = {
 	step_current: "now",
 	step_ahead: "still to do",
 	step_passed: "left out",
+	step_earlier: "earlier step",
 
 	question: "Please approve",
 	answered: "Your answer",
@@ -63,6 +64,7 @@ const vi = {
 	step_current: "đang làm",
 	step_ahead: "chưa làm",
 	step_passed: "bỏ qua",
+	step_earlier: "bước trước",
 
 	question: "Mời quý khách duyệt",
 	answered: "Trả lời của quý khách",

@@ -23,7 +23,7 @@ export function wordPage(view, language) {
 			promisedAt && view.status !== "cancelled"
 				? fillText(texts.promise, { date: dated(promisedAt) })
 				: null,
-		steps: stepsOf(view).map((step) => ({ ...step, label: texts[`step_${step.state}`] })),
+		steps: stepsOf(view, texts),
 		note: note && { heading: texts.note, text: note.text, date: note.at && dated(note.at) },
 		files: view.files.map(describeFile),
 		question: question && {
@@ -60,7 +60,7 @@ function placeOf({ route, stage_id: stageId }) {
 	return { stage: route[index]?.name, step: index + 1, steps: route.length };
 }
 
-function stepsOf({ route, moves, status, stage_id: stageId }) {
+function stepsOf({ route, moves, status, stage_id: stageId }, texts) {
 	const records = stageRecords(moves, route);
 	const current = route.findIndex(({ id }) => id === stageId);
 
@@ -69,7 +69,15 @@ function stepsOf({ route, moves, status, stage_id: stageId }) {
 		if (status !== "open" || index < current) return "passed";
 		return index === current ? "current" : "ahead";
 	}
-	return route.map((stage, index) => ({ name: stage.name, state: stateOf(stage, index) }));
+
+	// An order that was entered halfway, as by an import, has not missed the steps before.
+	const start = route.findIndex(({ id }) => id === moves.at(-1)?.details.to_stage_id);
+
+	return route.map((stage, index) => {
+		const state = stateOf(stage, index);
+		const isEarlier = state === "passed" && index < start;
+		return { name: stage.name, state, label: texts[isEarlier ? "step_earlier" : `step_${state}`] };
+	});
 }
 
 const describeFile = ({ id, filename, mime }) => ({

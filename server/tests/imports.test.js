@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { DAY } from "../../rules/time.js";
+import { ask, customerAt, linkFor } from "./support/customers.js";
 import { importing } from "./support/imports.js";
 import { useServer } from "./support/server.js";
 import { openShop } from "./support/shop.js";
@@ -113,6 +114,25 @@ test("an undo removes the orders that nobody has touched, once", async () => {
 	);
 	assert.equal(fields.length, 1);
 	assert.deepEqual(await owner.list(`/boards/${board.id}/imports`), []);
+});
+
+test("an undo keeps an order whose customer was asked something", async () => {
+	const { owner, run, read } = await openImportingShop();
+	const { id } = await run(rowsOf(2));
+	const [card] = (await read()).cards;
+	await ask(owner, card);
+	await owner.call(`DELETE /cards/${card.id}/customer-link`);
+
+	assert.deepEqual(await owner.call(`DELETE /imports/${id}`), { removed: 1 });
+});
+
+test("the customer of an order imported halfway is not told that steps were left out", async () => {
+	const { owner, run, read } = await openImportingShop();
+	await run("Part,Stage\nDoor,Paint");
+	const { url } = await linkFor(owner, (await read()).cards[0]);
+
+	const { html } = await customerAt(url).open();
+	assert.deepEqual(html.match(/earlier step|left out/g), ["earlier step", "earlier step"]);
 });
 
 test("an undo of everything takes the new fields and the notices too", async () => {

@@ -70,3 +70,16 @@ begin
 		perform setval('arrival_order', greatest(nextval('arrival_order'), last_arrival));
 	end if;
 end $$;
+
+-- The backup may show as waiting a question that has been answered or withdrawn since.
+create function app.withdraw_settled_questions(settled uuid[]) returns void language plpgsql as $$
+declare
+	card uuid;
+begin
+	for card in
+		update approvals set withdrawn = true
+		where id = any (settled) and outcome is null and not withdrawn returning card_id
+	loop
+		perform app.announce_customer(card);
+	end loop;
+end $$;

@@ -20,6 +20,8 @@ end $$;
 create function app.delete_attachment(c cards, a attachments) returns text language plpgsql as $$
 begin
 	delete from attachments where id = a.id;
+	-- Links outlast a restore, which may bring the file back.
+	update customer_links set file_ids = array_remove(file_ids, a.id) where card_id = c.id;
 	if c."values" ->> a.field_id::text = a.id::text then
 		perform app.set_field_file(c, a.field_id, null);
 	end if;

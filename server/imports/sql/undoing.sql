@@ -58,6 +58,7 @@ begin
 			select from card_events where card_id = c.id and batch_id is distinct from p_import)
 		and not exists (select from stage_moves where card_id = c.id and kind <> 'create')
 		and not exists (select from customer_links where card_id = c.id)
+		and not exists (select from approvals where card_id = c.id)
 		and not exists (select from comments where card_id = c.id)
 		and not exists (select from attachments where card_id = c.id)
 		and not exists (select from time_logs where card_id = c.id);
