@@ -15,14 +15,15 @@ import Text from "../ui/Text";
 const MARKS = {
 	done: { name: "checkmark-circle", tone: "brand" },
 	passedBy: { name: "remove-circle-outline", tone: "muted" },
+	notKnownYet: { name: "ellipse", tone: "muted" },
 	current: { name: "radio-button-on", tone: "brand" },
 	ahead: { name: "ellipse-outline", tone: "muted" },
 };
 
 /** The order's route as a line of progress, each stage with its deadline and whether that was met. */
-export default function StageLine({ card, history = [], isLive }) {
+export default function StageLine({ card, history, isLive }) {
 	const { stages } = card.board;
-	const records = stageRecords(history, stages);
+	const records = stageRecords(history ?? [], stages);
 
 	// Work that was done in a skipped stage after all stays in view.
 	const route = routeOf(stages, card);
@@ -33,7 +34,8 @@ export default function StageLine({ card, history = [], isLive }) {
 	function placeOf(stage, index) {
 		if (index === reached) return "current";
 		if (records[stage.id].isDone) return "done";
-		return index < reached ? "passedBy" : "ahead";
+		if (index > reached) return "ahead";
+		return history ? "passedBy" : "notKnownYet";
 	}
 
 	return (
