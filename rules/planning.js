@@ -32,7 +32,10 @@ export function planDeadlines({ route, byHand = {}, promisedAt, now, calendar })
 	});
 
 	return route
-		.map(({ id }, index) => ({ stage_id: id, due_at: deadlines[index] && toIso(deadlines[index]) }))
+		.map(({ id }, index) => ({
+			stage_id: id,
+			due_at: deadlines[index] === null ? null : toIso(deadlines[index]),
+		}))
 		.filter(({ stage_id }) => !byHand[stage_id]);
 }
 

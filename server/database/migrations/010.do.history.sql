@@ -20,6 +20,7 @@ grant select on card_events to pg_database_owner;
 create policy readers on card_events for select using (coalesce(
 	(select true from cards c where c.id = card_id)
 		and (not details ? 'field_id'
+			or workshop_id = any ((select request.admin_workshop_ids())::uuid[])
 			or (select true from field_defs f where f.id = (details ->> 'field_id')::uuid)),
 	false));
 

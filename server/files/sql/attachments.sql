@@ -62,7 +62,8 @@ begin
 
 		copy.id := md5(p_card::text || original);
 		copy.comment_id := null;
-		continue when exists (select from attachments where id = copy.id);
+		continue when exists (select from attachments where id = copy.id)
+			or exists (select from removals where id = copy.id and what = 'file');
 
 		if copy.field_id is not null then perform app.require_file_field(c, copy.field_id); end if;
 		perform app.add_attachment(c, readers, copy);

@@ -41,12 +41,14 @@ end $$;
 -- When a deleted field is purged, its files become plain ones. Those for admins stay theirs.
 create function app.release_field_files() returns trigger language plpgsql as $$
 begin
-	update attachments set field_id = null where field_id = old.id;
+	-- Each row is written either way, so that its order is indexed again.
+	update attachments set field_id = case when old.admins_only then field_id end
+	where field_id = old.id;
 	return null;
 end $$;
 
 create trigger release_files after delete on field_defs
-for each row when (not old.admins_only) execute function app.release_field_files();
+for each row execute function app.release_field_files();
 
 -- 1.0.0 kept a file's field only among its card's values.
 create function app.tie_files_to_fields(p_workshop uuid, after_number int, up_to int) returns void

@@ -20,7 +20,9 @@ create function app.notify(
 	p_card uuid default null, p_title text default null, p_thread uuid default null)
 returns void language plpgsql as $$
 declare
-	batch uuid := nullif(current_setting('request.batch_id', true), '');
+	-- A person has one timer, so its notice cannot flood and need not be merged.
+	batch uuid := case when p_kind <> 'timer_stopped'
+		then nullif(current_setting('request.batch_id', true), '') end;
 	details jsonb := jsonb_build_object('wording', p_kind) || p_details;
 	n notices;
 begin

@@ -44,7 +44,11 @@ begin
 				select jsonb_object_agg(part, names) from (
 					select coalesce(field_id::text, 'file ' || id) as part,
 						string_agg(filename, ', ') as names
-					from attachments where card_id = p_card group by 1) files), '{}')
+					from attachments a
+					-- A file outlasts its field for admins only, and then nothing could mask its name.
+					where card_id = p_card
+						and (field_id is null or exists (select from field_defs f where f.id = a.field_id))
+					group by 1) files), '{}')
 			|| coalesce((
 				select jsonb_object_agg('comment ' || id, body) from comments where card_id = p_card), '{}')
 		from cards where id = p_card);
