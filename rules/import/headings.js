@@ -26,6 +26,8 @@ const NAMES = {
 		phụ trách, người phụ trách, người làm, người thực hiện, thợ`,
 	customer_note: "customer note",
 	hold: "on hold",
+	rush: "rush, urgent, gấp",
+	skipped_stages: "skipped stages",
 };
 
 /** Headings that mean one thing or another, by what stands under them. */

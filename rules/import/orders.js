@@ -75,23 +75,25 @@ const detailsOf = (parts) => ({
 	description: parts.description ?? "",
 	promised_at: parts.promised_at ?? null,
 	hold_reason: parts.hold ?? null,
+	rush: parts.rush ?? false,
 	holder_id: parts.holder ?? null,
 });
 
-/** Gives an order its stage and schedule. Orders that share a stage and a promise share a plan. */
+/** Gives an order its stage and schedule. Orders that share a route and a promise share a plan. */
 function planner({ board, calendar, now }) {
 	const plans = new Map();
 
 	return (parts) => {
 		const stageId = parts.stage ?? board.stages[0].id;
+		const skipped = parts.skipped_stages ?? [];
 		const promisedAt = parts.promised_at;
 		const given = board.stages
 			.map(({ id }) => ({ stage_id: id, due_at: parts[deadlineTarget(id)], filled: false }))
 			.filter((step) => step.due_at);
 
-		const key = JSON.stringify([stageId, promisedAt, given]);
+		const key = JSON.stringify([stageId, skipped, promisedAt, given]);
 		if (!plans.has(key)) {
-			const route = remainingRoute(board.stages, stageId);
+			const route = remainingRoute(board.stages, stageId, skipped);
 			const byHand = Object.fromEntries(given.map((step) => [step.stage_id, step.due_at]));
 			const filled = promisedAt ? planDeadlines({ route, byHand, promisedAt, now, calendar }) : [];
 
@@ -101,7 +103,7 @@ function planner({ board, calendar, now }) {
 			]);
 		}
 
-		return { stage_id: stageId, schedule: plans.get(key) };
+		return { stage_id: stageId, skipped_stage_ids: skipped, schedule: plans.get(key) };
 	};
 }
 

@@ -9,6 +9,8 @@ const ORDER_PARTS = [
 	"holder",
 	"customer_note",
 	"hold",
+	"rush",
+	"skipped_stages",
 	"status",
 ];
 

@@ -19,6 +19,9 @@ const TEXT_LIMITS = {
 	status: LIMITS.name,
 };
 
+const YES = ["yes", "y", "x", "true", "1", "rush", "urgent", "co", "gap"];
+const NO = ["no", "n", "-", "false", "0", "khong"];
+
 // What Excel makes of a long number in a CSV file.
 const SHORTENED = /^\d([.,]\d+)?E\+\d+$/;
 
@@ -39,6 +42,8 @@ function readerFor({ to, field, cells }, { board, people, calendar, choices }) {
 	if (field) return fieldReader(field, cells, choices);
 	if (to in TEXT_LIMITS) return textReader(TEXT_LIMITS[to]);
 	if (to === "stage") return stageReader(board.stages);
+	if (to === "skipped_stages") return listReader(stageReader(board.stages));
+	if (to === "rush") return readYesOrNo;
 	if (to === "holder") return personReader(people);
 
 	const readDate = dateReader(cells, choices.date_order);
@@ -75,6 +80,17 @@ function stageReader(stages) {
 		const [stage, other] = named(cell);
 		return stage && !other ? { value: stage.id } : { reason: "no_such_stage" };
 	};
+}
+
+const listReader = (readItem) => (cell) => {
+	const readings = textOf(cell).split(/[;\n]/).filter(textOf).map(readItem);
+	return readings.find(({ reason }) => reason) ?? { value: readings.map(({ value }) => value) };
+};
+
+function readYesOrNo(cell) {
+	const word = fold(textOf(cell));
+	if (YES.includes(word)) return { value: true };
+	return NO.includes(word) ? { value: false } : { reason: "not_yes_or_no" };
 }
 
 function personReader(people) {

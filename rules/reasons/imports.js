@@ -22,6 +22,7 @@ export default {
 		lost_digits: "The spreadsheet has shortened this number. Format the column as text",
 		unsettled_date: "This could have the day or the month first. Choose the date order",
 		unsettled_number: "This could have a decimal point or a decimal comma. Choose the decimal mark",
+		not_yes_or_no: "Write yes or no",
 		no_such_stage: "The board has no stage of this name",
 		no_such_person: "Nobody in the team has this name",
 		shared_name: "Several people have this name. Use the handle",

@@ -4,10 +4,13 @@ import { Cron } from "croner";
 // over 8 MB can hold the one connection for more than a second.
 const TABLES = `
 	select relid::regclass::text as name,
-		n_mod_since_analyze > 500 + 0.2 * n_live_tup as is_changed,
-		n_dead_tup > 500 + 0.2 * n_live_tup as is_worn,
-		pg_total_relation_size(relid) < 8 * 2 ^ 20 or n_dead_tup > 5 * n_live_tup as is_due_now
-	from pg_stat_user_tables where n_mod_since_analyze + n_dead_tup > 500`;
+		n_mod_since_analyze > 500 + 0.2 * size as is_changed,
+		n_dead_tup > 500 + 0.2 * size as is_worn,
+		pg_total_relation_size(relid) < 8 * 2 ^ 20 or n_dead_tup > 5 * size as is_due_now
+	from pg_stat_user_tables join pg_class on oid = relid,
+		-- The count of live rows starts from nothing after a kill.
+		greatest(reltuples, n_live_tup) size
+	where n_mod_since_analyze + n_dead_tup > 500`;
 
 // Every move, comment and notice takes a number from this.
 const ARRIVALS = "select last_value::text as count from arrival_order";

@@ -24,7 +24,7 @@ export async function ordersCreated(db, board, range, status) {
 export function ordersSheet(db, { workshop, boards, now }, ids) {
 	const names = namesById(workshop, boards);
 	const columns = [
-		...builtInColumns(names, now),
+		...builtInColumns(boards, names, now),
 		...(boards.length > 1 ? [{ title: "Board", of: (card) => names.get(card.board_id) }] : []),
 		...sharedColumns(boards, fieldColumns),
 		...sharedColumns(boards, deadlineColumns),
@@ -42,7 +42,7 @@ export function ordersSheet(db, { workshop, boards, now }, ids) {
 	return { name: "Orders", columns, pages: pages() };
 }
 
-const builtInColumns = (names, now) => [
+const builtInColumns = (boards, names, now) => [
 	{ title: "Number", kind: "number", of: (card) => card.number },
 	{ title: "Title", width: 40, of: (card) => card.title },
 	{ title: "Customer", width: 28, of: (card) => card.customer },
@@ -56,10 +56,19 @@ const builtInColumns = (names, now) => [
 	{ title: "Job number", of: (card) => card.reference },
 	{ title: "Description", width: 40, of: (card) => card.description },
 	{ title: "Promised", kind: "instant", of: (card) => card.promised_at },
+	{ title: "Rush", of: (card) => (card.rush ? "Yes" : null) },
+	{ title: "Skipped stages", of: (card) => skippedStages(card, boards) },
 	{ title: "On hold", of: (card) => card.hold_reason },
 	{ title: "Behind", width: 22, of: (card) => whyBehind(card, now) },
 	{ title: "Hours logged", kind: "hours", of: (card) => card.minutes / 60 },
 ];
+
+const skippedStages = (card, boards) =>
+	boards
+		.find(({ id }) => id === card.board_id)
+		?.stages.filter(({ id }) => card.skipped_stage_ids.includes(id))
+		.map(({ name }) => name)
+		.join("; ");
 
 function whyBehind(card, now) {
 	if (!isBehind(card, now)) return null;

@@ -21,7 +21,9 @@ const order = object({
 	description: text,
 	promised_at: instant.nullable(),
 	hold_reason: text.nullable(),
+	rush: flag,
 	stage_id: id,
+	skipped_stage_ids: array(id),
 	holder_id: id.nullable(),
 	values: z
 		.record(text, z.union([text, z.number()]))

@@ -55,6 +55,8 @@ test("a clean file gives its orders as they will be, and offers a new field", as
 		stage_id: shop.weld.id,
 		holder_id: null,
 		hold_reason: null,
+		rush: false,
+		skipped_stage_ids: [],
 		schedule: [
 			{ stage_id: shop.weld.id, due_at: "2027-04-29T10:00:00.000Z", filled: true },
 			{ stage_id: shop.paint.id, due_at: "2027-05-04T15:00:00.000Z", filled: true },

@@ -183,7 +183,7 @@ test("the order export imports again, without its finished orders", async () => 
 		type,
 		options: ["Steel"],
 	}));
-	const { owner, board, weld, paint, addCard, addBoard } = await openImportingShop({ fields });
+	const { owner, board, cut, weld, paint, addCard, addBoard } = await openImportingShop({ fields });
 	const { id } = await addCard({
 		title: "=Gate <&> _x000A_",
 		customer: "Đức",
@@ -192,8 +192,9 @@ test("the order export imports again, without its finished orders", async () => 
 		reference: "007",
 		description: "Two\nlines",
 		promised_at: "2027-03-19T09:30:00Z",
-		stage_id: weld.id,
-		schedule: [{ stage_id: weld.id, holder_id: owner.id }],
+		rush: true,
+		skipped_stage_ids: [weld.id],
+		schedule: [{ stage_id: cut.id, holder_id: owner.id }],
 		values: Object.fromEntries(
 			["0042", 1.234, "2027-03-04", "Steel"].map((value, n) => [board.fields[n].id, value]),
 		),
@@ -210,7 +211,7 @@ test("the order export imports again, without its finished orders", async () => 
 		const card = await owner.call(`GET /cards/${cardId}`);
 		const same = "title customer customer_phone customer_note reference description promised_at";
 		return [
-			...`${same} holder_id due_at`.split(" ").map((key) => card[key]),
+			...`${same} holder_id due_at rush`.split(" ").map((key) => card[key]),
 			card.hold.reason,
 			card.board.fields.map((field) => [field.label, card.values[field.id]]),
 			card.schedule.map((step) => step.due_at),
@@ -218,5 +219,5 @@ test("the order export imports again, without its finished orders", async () => 
 	}
 	const [imported] = (await owner.call(`GET /boards/${copy.id}`)).cards;
 	assert.deepEqual(await contentOf(imported.id), await contentOf(id));
-	assert.equal(imported.stage_id, copy.stages[1].id);
+	assert.equal(imported.next_stage_id, copy.stages[2].id);
 });

@@ -18,6 +18,8 @@ export const targetNames = (t, board) => ({
 	holder: t("Holder"),
 	customer_note: t("Status note"),
 	hold: t("Reason for a hold"),
+	rush: t("Rush"),
+	skipped_stages: t("Skipped stages"),
 	status: t("Status, to skip finished orders"),
 	...Object.fromEntries(board.fields.map(({ id, label }) => [id, label])),
 	...Object.fromEntries(

@@ -18,6 +18,7 @@ export default function ImportedOrders({ board, preview }) {
 	if (orders.length === 0) return null;
 
 	const when = (instant) => instant && formatInstant(instant, zone);
+	const stageName = (stageId) => board.stages.find(({ id }) => id === stageId)?.name;
 	const dueIn = (order, target) =>
 		when(order.schedule.find((step) => deadlineTarget(step.stage_id) === target)?.due_at);
 
@@ -25,6 +26,8 @@ export default function ImportedOrders({ board, preview }) {
 		promised_at: (order) => when(order.promised_at),
 		holder: (order) => nameOf(order.holder_id),
 		hold: (order) => order.hold_reason,
+		rush: (order) => (order.rush ? t("Rush") : ""),
+		skipped_stages: (order) => order.skipped_stage_ids.map(stageName).join(", "),
 	};
 
 	function readerOf({ header, to, type }) {
@@ -47,12 +50,7 @@ export default function ImportedOrders({ board, preview }) {
 	const columns = [
 		column("row", t("Row"), 0.6, (order) => order.row),
 		column("title", names.title, 1.8, (order) => order.title),
-		column(
-			"stage",
-			names.stage,
-			1,
-			(order) => board.stages.find(({ id }) => id === order.stage_id)?.name,
-		),
+		column("stage", names.stage, 1, (order) => stageName(order.stage_id)),
 		column("due", t("Due in that stage"), 1.6, (order) =>
 			dueIn(order, deadlineTarget(order.stage_id)),
 		),
