@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { eventually } from "../server/tests/support/eventually.js";
 import { openShop } from "../server/tests/support/shop.js";
 import { useStage } from "./support/stage.js";
 
@@ -150,6 +151,36 @@ atBothSizes(
 		);
 		await user.press("Save order");
 		await user.reads("card-1", /Half-typed[^]*Müller/);
+	},
+);
+
+atBothSizes(
+	"a save shows at once, and its form comes back if it does not arrive",
+	async (openAt) => {
+		const { owner, addCard } = await openShop(server);
+		const card = await addCard();
+		const user = await openAt(owner, `cards/${card.id}/edit`);
+
+		let drop;
+		const isDropped = new Promise((resolve) => (drop = resolve));
+		await user.page.route(`**/cards/${card.id}`, (route) =>
+			route.request().method() === "PATCH" ? isDropped.then(() => route.abort()) : route.continue(),
+		);
+
+		await user.type("Title", "Wider gate");
+		await user.press("Save order");
+		await user.reads("card-1", /Wider gate/);
+		assert.equal(await user.card(1).getAttribute("aria-busy"), "true");
+
+		drop();
+		await user.sees("This needs a connection");
+		assert.equal(await user.input("Title").inputValue(), "Wider gate");
+
+		await user.page.unrouteAll();
+		await user.press("Save order");
+		await eventually(async () =>
+			assert.equal((await owner.call(`GET /cards/${card.id}`)).title, "Wider gate"),
+		);
 	},
 );
 

@@ -2,10 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { mayChangePromise } from "../../../rules/promises.js";
 import { changedKeys, rebase } from "../../../rules/rebase.js";
+import { describeProblem } from "../../locales/format";
 import { cards, changeCard } from "../../stores/cards";
 import { useClock } from "../common/useClock";
-import { useForm } from "../forms/useForm";
+import { afterStaleSave, useForm } from "../forms/useForm";
 import { useLeaveGuard } from "../forms/useLeaveGuard";
+import { useSaveAfterClosing } from "../forms/useSaveAfterClosing";
 import { useIsDesk } from "../theme/useTheme";
 import { useWorkshop } from "../workshop/useWorkshop";
 import { formValuesOf, isRerouted, readCardForm } from "./cardForm";
@@ -19,8 +21,10 @@ export function useEditCard(card) {
 	const isDesk = useIsDesk();
 	const { board } = card;
 
+	const { refused, followSave } = useSaveAfterClosing("EditCard", card.id);
+
 	// The order as the user saw it. Only what they change from this is saved.
-	const [base, setBase] = useState(card);
+	const [base] = useState(refused?.base ?? card);
 	const baseValues = { ...formValuesOf(board, base), replan: null };
 
 	const canPlan = (values) => base.status === "open" && Boolean(values.promised_at);
@@ -33,29 +37,30 @@ export function useEditCard(card) {
 
 	const form = useForm({
 		initialValues: baseValues,
+		refused,
 		read: (values) => readCardForm(board, baseValues, values, base),
-		async onSubmit(change, { values, resume }) {
-			try {
-				const saved = await changeCard(base, { ...change, replan: plansAgain(values) });
-				leave(() => returnFromEditing(navigation, board.id, { isDesk, isHidden: saved.hidden }));
-			} catch (error) {
-				const latest = error.code === "stale" && (await cards.reload(card.id));
-				if (!latest) throw error;
-				catchUp(latest, values, resume);
-			}
+		onSubmit(change, { values }) {
+			const saving = changeCard(base, { ...change, replan: plansAgain(values) });
+			followSave(saving, (error) => refusedEdit(error, values));
+
+			const isHidden = "holder_id" in change && !workshop.worksIn(card.stage_id);
+			leave(() => returnFromEditing(navigation, board.id, { isDesk, isHidden }));
 		},
 	});
 	const leave = useLeaveGuard(form.isDirty);
 
-	function catchUp(latest, typed, resume) {
+	async function refusedEdit(error, typed) {
+		const latest = error.code === "stale" && (await cards.reload(card.id));
+		if (!latest) return { base, values: typed, problem: describeProblem(error) };
+
 		const latestValues = { ...formValuesOf(latest.board, latest), replan: null };
 		const changed = changedKeys(baseValues, latestValues).map((key) => [key, latestValues[key]]);
+		const merged = rebase(baseValues, latestValues, typed);
 
-		setBase(latest);
-		resume(
-			rebase(baseValues, latestValues, typed),
-			describeChanges(base, latest, changed, workshop),
-		);
+		return {
+			base: latest,
+			...afterStaleSave(merged, describeChanges(base, latest, changed, workshop)),
+		};
 	}
 
 	const plans = plansAgain(form.values);

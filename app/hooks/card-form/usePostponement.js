@@ -3,7 +3,7 @@ import { remainingRoute } from "../../../rules/planning.js";
 import { postpone } from "../../../rules/schedule.js";
 import { t } from "../../locales/i18n";
 import { cards, postponeCard } from "../../stores/cards";
-import { useForm } from "../forms/useForm";
+import { afterStaleSave, useForm } from "../forms/useForm";
 import { useWorkshop } from "../workshop/useWorkshop";
 
 export const POSTPONED_BY = { amount: "1", unit: "days" };
@@ -39,7 +39,7 @@ export function usePostponement(card, onDone) {
 				if (!latest) throw error;
 
 				setSeen(latest);
-				resume(values, []);
+				resume(afterStaleSave(values, []));
 			}
 		},
 	});

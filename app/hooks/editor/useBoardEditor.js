@@ -7,7 +7,7 @@ import { boardService } from "../../services/boards";
 import { boards, changeBoard, createBoard } from "../../stores/boards";
 import { confirm } from "../../stores/useOverlays";
 import { useAction } from "../common/useAction";
-import { useForm } from "../forms/useForm";
+import { afterStaleSave, useForm } from "../forms/useForm";
 import { useLeaveGuard } from "../forms/useLeaveGuard";
 import { useWorkshop } from "../workshop/useWorkshop";
 import { formValuesOf, readBoardForm } from "./boardForm";
@@ -71,10 +71,8 @@ export function useBoardEditor(board) {
 		};
 
 		setBase({ version: saved.version, values: latest });
-		resume(
-			merged,
-			changedKeys(was, latest).map((key) => descriptions[key]),
-		);
+		const changes = changedKeys(was, latest).map((key) => descriptions[key]);
+		resume(afterStaleSave(merged, changes));
 	}
 
 	const close = (saved) =>

@@ -1,5 +1,5 @@
 import { useFormik } from "formik";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { check } from "../../../rules/inputs/basics.js";
 import { describeProblem } from "../../locales/format";
 import { t } from "../../locales/i18n";
@@ -11,15 +11,26 @@ const errorsOf = (problems = []) =>
 		[...problems].reverse().map((problem) => [problem.field, describeProblem(problem)]),
 	);
 
+/** What to `resume` with after a stale save: the merged `values`, and a line for each change. */
+export const afterStaleSave = (values, changes) => ({
+	values,
+	problem: [
+		t("Someone else saved this first. What you typed is kept. Check it and save again."),
+		...changes,
+	].join("\n"),
+});
+
 /**
  * A form over formik. Its values are checked by `schema`, the one that the server uses, or by
  * `read(values)`, which gives `{ value }` or `{ problems }`. A failed save keeps all that was typed.
+ * A form that had closed before its save was `refused` opens on that save's `values` and `problem`.
  */
 export function useForm({
 	initialValues,
 	schema,
 	read = (values) => check(schema, values),
 	onSubmit,
+	refused,
 }) {
 	// What the form creates keeps one id over every try, so that it is created once.
 	const [id] = useState(newId);
@@ -39,16 +50,13 @@ export function useForm({
 		}
 	}
 
-	/** Goes on after a stale save, with `merged` values and a list of what was changed. */
-	function resume(merged, changes) {
-		formik.setValues(merged);
-		formik.setStatus(
-			[
-				t("Someone else saved this first. What you typed is kept. Check it and save again."),
-				...changes,
-			].join("\n"),
-		);
+	function resume({ values, problem }) {
+		formik.setValues(values);
+		formik.setStatus(problem);
 	}
+
+	const resumeRefused = useEffectEvent(() => refused && resume(refused));
+	useEffect(() => void resumeRefused(), []);
 
 	function showFailure(error) {
 		if (error.code === "plan_limit") showLimit(error);
