@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { findByCode } from "../../stores/labels";
@@ -17,10 +18,15 @@ export default function CodeScreen({ navigation, route }) {
 
 function Finding({ token, navigation }) {
 	const [error, setError] = useState(null);
+	const isFocused = useIsFocused();
 
 	useEffect(() => {
-		if (!error) findByCode(token).then((id) => navigation.replace("Card", { id }), setError);
-	}, [navigation, token, error]);
+		if (error || !isFocused) return;
+
+		// `replace` takes whichever screen is on top by then.
+		const open = (id) => navigation.isFocused() && navigation.replace("Card", { id });
+		findByCode(token).then(open, setError);
+	}, [navigation, token, error, isFocused]);
 
 	return <Loaded entry={{ error, reload: () => setError(null) }} />;
 }

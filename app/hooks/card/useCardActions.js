@@ -13,7 +13,7 @@ export function useChangeHolder() {
 
 	return useAction(async (card, holderId) => {
 		const saved = await changeSummary(card, { holder_id: holderId });
-		if (saved.hidden) navigation.goBack();
+		if (saved.hidden && navigation.isFocused()) navigation.goBack();
 	});
 }
 

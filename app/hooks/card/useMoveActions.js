@@ -57,7 +57,7 @@ export function useMoveAndFollow(board) {
 
 	return async (card, stageId, reason) => {
 		const result = await move(card, stageId, reason);
-		if (!result.card) navigation.goBack();
+		if (!result.card && navigation.isFocused()) navigation.goBack();
 	};
 }
 

@@ -28,7 +28,7 @@ export function useBilling() {
 		const { afterUpgrade } = useOverlays.getState();
 		applyPlan(plan);
 		showToast({ icon: "checkmark-circle", text: t("The workshop is on Pro") });
-		if (!cameFromLimit) return;
+		if (!cameFromLimit || !navigation.isFocused()) return;
 		navigation.goBack();
 		afterUpgrade?.();
 	});
