@@ -4,6 +4,7 @@ import { check } from "../../../rules/inputs/basics.js";
 import { describeProblem } from "../../locales/format";
 import { t } from "../../locales/i18n";
 import { newId } from "../../services/device/ids";
+import { noteTouch } from "../../stores/this-station";
 import { showLimit } from "../../stores/useOverlays";
 
 const errorsOf = (problems = []) =>
@@ -72,6 +73,7 @@ export function useForm({
 	}
 
 	function set(key, value) {
+		noteTouch();
 		formik.setFieldValue(key, value);
 		const others = Object.entries(formik.errors).filter(
 			([field]) => field !== key && !field.startsWith(`${key}.`),
