@@ -4,6 +4,7 @@ import { ordersAtWork, ordersByConcern, overviewPages } from "../../../rules/wal
 import { inZone } from "../../../rules/zones.js";
 import { useConcernWords } from "../../hooks/board/useConcernWords";
 import { useStanding } from "../../hooks/board/useStanding";
+import { holdWords } from "../../hooks/card/holdReasons";
 import { themedStyles, useTheme } from "../../hooks/theme/useTheme";
 import { useTurningPage } from "../../hooks/wall/useWall";
 import Icon from "../ui/Icon";
@@ -98,7 +99,7 @@ function Section({ name, orders, zone }) {
 	const { label, icon } = useSectionWords()[name];
 
 	function describeCause({ hold, promised_at: promisedAt }) {
-		if (name === "hold") return hold.reason;
+		if (name === "hold") return holdWords(t, hold.reason);
 		if (name === "late" || name === "working" || !promisedAt) return null;
 		return t("Promised {{day}}", { day: inZone(promisedAt, zone).format(t("D MMM")) });
 	}
