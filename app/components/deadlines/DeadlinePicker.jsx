@@ -12,7 +12,7 @@ import { deadlineState } from "../../../rules/deadlines.js";
 import { toIso } from "../../../rules/time.js";
 import { addDays, dayOf, inZone } from "../../../rules/zones.js";
 import { SPACE } from "../../constants/Theme";
-import { useClock } from "../../hooks/common/useClock";
+import { useClock, useToday } from "../../hooks/common/useClock";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant } from "../../locales/format";
 import Button from "../ui/Button";
@@ -72,7 +72,7 @@ export default function DeadlinePicker({
 function DeadlineSheet({ title, action, advise, start, canClear, onPick, onClose }) {
 	const { t } = useTranslation();
 	const { zone, calendar } = useWorkshop();
-	const today = useClock((now) => dayOf(now, zone));
+	const today = useToday(zone);
 
 	const [day, setDay] = useState(start ? dayOf(start, zone) : nextWorkingDay(today, calendar));
 	const [time, setTime] = useState(start ? inZone(start, zone).format("HH:mm") : calendar.closes);

@@ -1,8 +1,12 @@
 import moment from "moment";
 import { useTranslation } from "react-i18next";
-import { addDays, dayOf, daysBetween } from "../../../rules/zones.js";
-import { useClock } from "../../hooks/common/useClock";
-import { useClosingForm, useHoursForm, useReopening } from "../../hooks/settings/useCalendarForms";
+import { addDays, daysBetween } from "../../../rules/zones.js";
+import { useToday } from "../../hooks/common/useClock";
+import {
+	useClosingForm,
+	useReopening,
+	useWorkingHoursForm,
+} from "../../hooks/settings/useCalendarForms";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatDay } from "../../locales/format";
 import Button from "../ui/Button";
@@ -24,7 +28,7 @@ const nameOfWeekday = (day) => moment.weekdaysShort(day % 7);
 export default function CalendarSettings() {
 	const { t } = useTranslation();
 	const { calendar, zone } = useWorkshop();
-	const today = useClock((now) => dayOf(now, zone));
+	const today = useToday(zone);
 	const closings = runsOf(calendar.closed_days).filter(
 		({ last }) => daysBetween(last, today) <= PAST_DAYS_LISTED,
 	);
@@ -39,7 +43,7 @@ export default function CalendarSettings() {
 				title={t("Working hours")}
 				detail={`${calendar.days.map(nameOfWeekday).join(", ")} · ${calendar.opens}–${calendar.closes}`}
 			>
-				{(close) => <HoursSheet onClose={close} />}
+				{(close) => <WorkingHoursSheet onClose={close} />}
 			</SettingRow>
 
 			<SettingRow title={t("Add closed days")} detail={t("Holidays and shutdowns")}>
@@ -64,9 +68,9 @@ function runsOf(days) {
 	return runs;
 }
 
-function HoursSheet({ onClose }) {
+function WorkingHoursSheet({ onClose }) {
 	const { t } = useTranslation();
-	const form = useHoursForm(onClose);
+	const form = useWorkingHoursForm(onClose);
 	const { days } = form.values;
 
 	const toggle = (day) =>

@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { stageName } from "../../../rules/stages.js";
 import { dayOf, daysBetween, inZone } from "../../../rules/zones.js";
-import { useClock } from "../common/useClock";
+import { useToday } from "../common/useClock";
 import { useWorkshop } from "../workshop/useWorkshop";
 
 /** A `forecast` in words, as `{ dates, reason }`. Without dates, the reason says why there are none. */
 export function useForecastWords(forecast, board, promisedAt) {
 	const { t } = useTranslation();
 	const { zone } = useWorkshop();
-	const today = useClock((now) => dayOf(now, zone));
+	const today = useToday(zone);
 
 	if (!forecast) return {};
 

@@ -17,7 +17,7 @@ function readTime(typed) {
 
 // Each part is saved into the calendar as it is now, so that another admin's change to the rest stands.
 
-export function useHoursForm(onSaved) {
+export function useWorkingHoursForm(onSaved) {
 	const { id, calendar } = useWorkshop();
 
 	return useForm({
