@@ -79,7 +79,7 @@ atBothSizes("6. 6-hour reminder", async (open) => {
 	await user.press(/^Cut holder/);
 	await user.press(/^Bao/);
 	await user.press("Save order");
-	await bao.reads("toast", /Order #1 is due within 6 hours: Gate/);
+	await bao.reads("toast", /Order #1 has a stage due within 6 hours: Gate/);
 	await bao.reads("notice-due_6h", /Order #1/);
 
 	for (const wait of [5 * MINUTE, 2 * HOUR, 24 * HOUR]) {

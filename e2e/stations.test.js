@@ -34,7 +34,7 @@ story(
 		const [gate, rail] = [await shop.addCard(), await shop.addCard({ title: "Rail" })];
 
 		const admin = await open(owner, "team");
-		await admin.press("Add a worker");
+		await admin.press("Add a station worker");
 		await admin.type("Name", "Tam");
 		await admin.type("PIN", "1100");
 		await admin.tick("Orders: Cut");

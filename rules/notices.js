@@ -12,8 +12,8 @@ export const NOTICE_KINDS = [
 
 /** By a notice's `wording`. None names an order's title, as the reader may lose sight of it. */
 export const NOTICE_TEXTS = {
-	due_morning: "Order #{{number}} is due today",
-	due_6h: "Order #{{number}} is due within 6 hours",
+	due_morning: "Order #{{number}} has a stage due today",
+	due_6h: "Order #{{number}} has a stage due within 6 hours",
 	late: "Order #{{number}} is late",
 
 	stage_change: "Order #{{number}} moved to {{stage}}",

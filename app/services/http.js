@@ -1,6 +1,7 @@
 import { noteServerTime } from "./clock";
 
 const TIME_LIMIT = 15_000;
+const USER_LEFT = { code: "no_access", reason: "signed_out", isForNobody: true };
 
 /** Where requests go and as whom, and who is told of what they find. The session store sets these. */
 export const apiSettings = { serverUrl: "", token: null, onReachable() {}, onSignedOut() {} };
@@ -45,7 +46,8 @@ export function settle(status, text, token = apiSettings.token) {
 	throw new ApiError(status, body);
 }
 
-async function send(token, method, path, body, { timeLimit = TIME_LIMIT, asBytes = false } = {}) {
+async function send(tokenNow, method, path, body, { timeLimit = TIME_LIMIT, asBytes = false } = {}) {
+	const token = tokenNow();
 	const isJson = body && !(body instanceof FormData);
 	const abort = new AbortController();
 	const timer = setTimeout(() => abort.abort(), timeLimit);
@@ -67,6 +69,10 @@ async function send(token, method, path, body, { timeLimit = TIME_LIMIT, asBytes
 	} finally {
 		clearTimeout(timer);
 	}
+
+	// What one person asked for must not reach the stores or the screen of the next.
+	if (token && token !== tokenNow()) throw new ApiError(0, USER_LEFT);
+
 	return settle(response.status, text, token);
 }
 
@@ -74,13 +80,13 @@ const requestsWith = (tokenNow) => ({
 	get token() {
 		return tokenNow();
 	},
-	get: (path, query = {}) => send(tokenNow(), "GET", withQuery(path, query)),
-	post: (path, body = {}, options) => send(tokenNow(), "POST", path, body, options),
-	put: (path, body) => send(tokenNow(), "PUT", path, body),
-	patch: (path, body, options) => send(tokenNow(), "PATCH", path, body, options),
-	delete: (path, body, options) => send(tokenNow(), "DELETE", path, body, options),
+	get: (path, query = {}) => send(tokenNow, "GET", withQuery(path, query)),
+	post: (path, body = {}, options) => send(tokenNow, "POST", path, body, options),
+	put: (path, body) => send(tokenNow, "PUT", path, body),
+	patch: (path, body, options) => send(tokenNow, "PATCH", path, body, options),
+	delete: (path, body, options) => send(tokenNow, "DELETE", path, body, options),
 	download: (path) =>
-		send(tokenNow(), "GET", path, undefined, { timeLimit: 20 * TIME_LIMIT, asBytes: true }),
+		send(tokenNow, "GET", path, undefined, { timeLimit: 20 * TIME_LIMIT, asBytes: true }),
 });
 
 /** Requests as whoever is signed in. */

@@ -40,7 +40,7 @@ export const withoutItem = (list, id) => ({
 export function withItem(list, item) {
 	const isKnown = list.items.some(({ id }) => id === item.id);
 	// A new item goes on top. An unknown one from below the pages that are loaded stays out.
-	if (!isKnown && list.next && item.arrival < list.items.at(-1).arrival) return list;
+	if (!isKnown && list.next && item.arrival < list.items.at(-1)?.arrival) return list;
 	const items = isKnown
 		? list.items.map((other) => (other.id === item.id ? { ...other, ...item } : other))
 		: [item, ...list.items];

@@ -32,6 +32,8 @@ export const dismissToast = (shown) =>
 export const hideToast = () => useOverlays.setState({ toast: null, news: [] });
 
 export function showProblem(problem) {
+	if (problem.isForNobody) return;
+
 	if (problem.code === "plan_limit") showLimit(problem);
 	else showToast({ text: describeProblem(problem), tone: "error" });
 }

@@ -82,7 +82,7 @@ describe("the alarms of an order", () => {
 
 	test("name it by number only, and open it when tapped", async () => {
 		const [alarm] = finalAlarms();
-		expect(alarm.content.title).toBe("Order #1 is due within 6 hours");
+		expect(alarm.content.title).toBe("Order #1 has a stage due within 6 hours");
 		expect(tray.channels).toContain(alarm.trigger.channelId);
 		expect(JSON.stringify(tray.scheduled)).not.toMatch(/Secret|Acme/);
 

@@ -85,7 +85,7 @@ test("a muted kind, and a reminder whose alarm has rung, are left out", async ()
 	await noteAlarms([{ cardId: rung.id, at: Date.now() - 60_000 }]);
 
 	await runTask();
-	expect(titles()).toEqual(["Order #3 is due within 6 hours"]);
+	expect(titles()).toEqual(["Order #3 has a stage due within 6 hours"]);
 });
 
 test("with no Wi-Fi the task fails, and the next one shows the notice", async () => {

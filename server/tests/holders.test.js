@@ -9,7 +9,7 @@ const server = useServer();
 
 const textsOf = async (person) => (await person.list("/notices")).map(({ text }) => text).reverse();
 const undo = (move) => `POST /cards/${move.card_id}/moves/${move.id}/undo`;
-const CLOSE = "Order #1 is due within 6 hours";
+const CLOSE = "Order #1 has a stage due within 6 hours";
 
 async function shopOfThree() {
 	server.setTime("2031-03-11T12:00:00Z");

@@ -23,7 +23,7 @@ export function SignInForm({ email = "" }) {
 			<ServerField form={form} />
 			<Field label={t("Email")} {...EMAIL} onSubmit={form.submit} {...form.field("email")} />
 			<PasswordField label={t("Password")} onSubmit={form.submit} {...form.field("password")} />
-			<FormFooter form={form} label={t("Sign in")} />
+			<FormFooter isFullWidth form={form} label={t("Sign in")} />
 		</>
 	);
 }
@@ -46,7 +46,7 @@ export function SignUpForm({ email = "" }) {
 				{...form.field("display_name")}
 			/>
 			<NewAccountFields form={form} />
-			<FormFooter form={form} label={t("Sign up")} />
+			<FormFooter isFullWidth form={form} label={t("Sign up")} />
 		</>
 	);
 }
@@ -95,7 +95,7 @@ function CodeForm({ challenge, onBack }) {
 				onSubmit={form.submit}
 				{...form.field("code")}
 			/>
-			<FormFooter form={form} label={t("Verify")} />
+			<FormFooter isFullWidth form={form} label={t("Verify")} />
 			<Button kind="quiet" label={t("Back")} onPress={onBack} />
 		</>
 	);

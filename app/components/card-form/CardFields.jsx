@@ -29,13 +29,6 @@ export default function CardFields({ form, board, isNew, planning, files }) {
 				{planning}
 			</Panel>
 			<Panel>
-				<Field
-					multiline
-					numberOfLines={3}
-					label={t("Description")}
-					{...form.field("description")}
-				/>
-				<Field label={t("Job number")} autoCorrect={false} {...form.field("reference")} />
 				{board.fields.map((field) => (
 					<CustomField
 						key={field.id}
@@ -44,6 +37,13 @@ export default function CardFields({ form, board, isNew, planning, files }) {
 						{...form.field(`value:${field.id}`)}
 					/>
 				))}
+				<Field
+					multiline
+					numberOfLines={3}
+					label={t("Description")}
+					{...form.field("description")}
+				/>
+				<Field label={t("Job number")} autoCorrect={false} {...form.field("reference")} />
 				<Toggle
 					label={t("Rush")}
 					detail={t("Goes to the top of its column")}

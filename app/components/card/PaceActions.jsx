@@ -14,7 +14,7 @@ import SteadyButton from "./SteadyButton";
 export default function PaceActions({ card }) {
 	const { t } = useTranslation();
 	const sheet = useOrderSheet(card);
-	const { isPending } = usePendingCard(card);
+	const { isPending, hold } = usePendingCard(card);
 	const [setRush, isBusy] = useSetRush();
 
 	const ahead = remainingRoute(card.board.stages, card.stage_id, card.skipped_stage_ids);
@@ -24,7 +24,7 @@ export default function PaceActions({ card }) {
 
 	return (
 		<Row wrap>
-			<Button grow label={t("Hold")} onPress={() => sheet.open("hold")} />
+			<Button grow icon={hold && "hand-left"} label={hold ? t("On hold") : t("Hold")} onPress={() => sheet.open("hold")} />
 			<SteadyButton
 				grow
 				label={card.rush ? t("End the rush") : t("Rush")}

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { stageRecords } from "../../../rules/history.js";
 import { routeOf } from "../../../rules/stages.js";
 import { SPACE } from "../../constants/Theme";
+import { useDeadlineState } from "../../hooks/common/useClock";
 import { themedStyles } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import { formatInstant } from "../../locales/format";
@@ -61,6 +62,7 @@ function Step({ card, stage, place, outcome, isLive, isLast }) {
 	const { zone, nameOf } = useWorkshop();
 
 	const dueAt = card.schedule.find((step) => step.stage_id === stage.id)?.due_at;
+	const hasPassed = useDeadlineState(dueAt) === "late";
 	const isAhead = isLive && place === "ahead";
 	const detail = [
 		dueAt && formatInstant(dueAt, zone),
@@ -95,7 +97,7 @@ function Step({ card, stage, place, outcome, isLive, isLast }) {
 						{detail}
 					</Text>
 				) : null}
-				{isAhead && dueAt ? <LaterStageLine stage={stage.name} dueAt={dueAt} /> : null}
+				{isAhead && hasPassed ? <LaterStageLine stage={stage.name} dueAt={dueAt} /> : null}
 			</Stack>
 		</Row>
 	);

@@ -33,7 +33,7 @@ export default function ClaimScreen({ navigation, route }) {
 				{() => (
 					<>
 						<NewAccountFields form={form} />
-						<FormFooter form={form} label={t("Save")} />
+						<FormFooter isFullWidth form={form} label={t("Save")} />
 					</>
 				)}
 			</Loaded>

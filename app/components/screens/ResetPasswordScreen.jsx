@@ -36,7 +36,7 @@ export default function ResetPasswordScreen({ navigation, route }) {
 							onSubmit={form.submit}
 							{...form.field("new_password")}
 						/>
-						<FormFooter form={form} label={t("Save")} />
+						<FormFooter isFullWidth form={form} label={t("Save")} />
 					</>
 				)}
 			</Loaded>

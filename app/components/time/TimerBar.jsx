@@ -43,7 +43,7 @@ export default function TimerBar({ navigation, style }) {
 
 const Elapsed = ({ timer }) => <Text style={EVEN_DIGITS}>{useElapsed(timer)}</Text>;
 
-const EVEN_DIGITS = { fontVariant: ["tabular-nums"] };
+const EVEN_DIGITS = { fontVariant: ["tabular-nums"], flexShrink: 0 };
 
 const useStyles = themedStyles(({ colors, touch }) => ({
 	bar: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs, backgroundColor: colors.brandTint },

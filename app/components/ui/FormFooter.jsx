@@ -6,7 +6,7 @@ import Button from "./Button";
 const AT_THE_END = { alignSelf: "flex-end", minWidth: 200 };
 
 /** A form's main button, with why it did not work, as the marked field may be out of view. */
-export default function FormFooter({ form, label }) {
+export default function FormFooter({ form, label, isFullWidth }) {
 	const { t } = useTranslation();
 	const hasErrors = Object.keys(form.errors).length > 0;
 	return (
@@ -16,7 +16,7 @@ export default function FormFooter({ form, label }) {
 				kind="main"
 				label={label}
 				isBusy={form.isBusy}
-				style={useIsDesk() && AT_THE_END}
+				style={useIsDesk() && !isFullWidth && AT_THE_END}
 				onPress={form.submit}
 			/>
 		</>

@@ -33,11 +33,10 @@ export function useForecastWords(forecast, board, promisedAt) {
 		return isLaterThatDay ? `${words} ${inZone(instant, zone).format("HH:mm")}` : words;
 	}
 
+	const [likely, safe] = [forecast.likely_at, forecast.safe_at].map(say);
+
 	return {
-		dates: t("Likely {{likely}}, safe by {{safe}}", {
-			likely: say(forecast.likely_at),
-			safe: say(forecast.safe_at),
-		}),
+		dates: likely === safe ? t("Likely {{likely}}", { likely }) : t("Likely {{likely}}, safe by {{safe}}", { likely, safe }),
 		reason: t("It will wait longest in {{stage}}", {
 			stage: stageName(board, forecast.longest_stage_id),
 		}),

@@ -36,7 +36,18 @@ begin
 
 	perform app.emit('notice.new', '{}', array[p_user], (
 		app.notice_json(n, p_title) || jsonb_build_object(
-			'push', (select p_kind <> all (muted_kinds) from users where id = p_user)))::json);
+			'push', app.is_pushed(n)))::json);
+end $$;
+
+-- Someone who enters an order that nobody holds needs no banner about its deadline.
+create function app.is_pushed(n notices) returns boolean language plpgsql stable as $$
+begin
+	if n.kind = 'due_6h' and n.user_id = request.user_id() then
+		perform from cards where id = n.card_id and holder_id is null;
+		if found then return false; end if;
+	end if;
+
+	return (select n.kind <> all (muted_kinds) from users where id = n.user_id);
 end $$;
 
 create function app.notify_about_card(

@@ -9,6 +9,7 @@ import AdminsOnly from "../../shell/AdminsOnly";
 import Screen, { Page } from "../../shell/Screen";
 import { RoleChoice, StageChoice } from "../../team/AccessFields";
 import { InviteLink } from "../../team/SharedLink";
+import Banner from "../../ui/Banner";
 import Button from "../../ui/Button";
 import Field, { EMAIL } from "../../ui/Field";
 import FormFooter from "../../ui/FormFooter";
@@ -25,6 +26,16 @@ export default function NewInviteScreen({ navigation }) {
 	});
 	useLeaveGuard(form.isDirty && !made);
 
+	const { role, stage_ids: stageIds } = form.values;
+	const footer = (
+		<>
+			{role === "member" && stageIds.length === 0 && (
+				<Banner text={t("With no stage ticked, they see only the orders handed to them.")} />
+			)}
+			<FormFooter form={form} label={t("Create invite link")} />
+		</>
+	);
+
 	return (
 		<Screen isBroad={!made} title={t("Invite someone")}>
 			<AdminsOnly>
@@ -36,7 +47,7 @@ export default function NewInviteScreen({ navigation }) {
 						<InviteLink invite={made} />
 					</Page>
 				) : (
-					<Page footer={<FormFooter form={form} label={t("Create invite link")} />}>
+					<Page footer={footer}>
 						<Panel>
 							<Field
 								autoFocus
@@ -47,7 +58,7 @@ export default function NewInviteScreen({ navigation }) {
 							/>
 							<RoleChoice {...form.field("role")} />
 						</Panel>
-						{form.values.role === "member" && <StageChoice {...form.field("stage_ids")} />}
+						{role === "member" && <StageChoice {...form.field("stage_ids")} />}
 					</Page>
 				)}
 			</AdminsOnly>

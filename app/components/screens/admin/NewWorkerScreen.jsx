@@ -28,7 +28,7 @@ export default function NewWorkerScreen({ navigation }) {
 	const leave = useLeaveGuard(form.isDirty);
 
 	return (
-		<Screen isBroad title={t("Add a worker")}>
+		<Screen isBroad title={t("Add a station worker")}>
 			<AdminsOnly>
 				<Page footer={<FormFooter form={form} label={t("Add worker")} />}>
 					<Panel>

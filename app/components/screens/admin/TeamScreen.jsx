@@ -32,7 +32,7 @@ export default function TeamScreen({ navigation }) {
 						<Button
 							grow={!isWide}
 							icon="keypad-outline"
-							label={t("Add a worker")}
+							label={t("Add a station worker")}
 							onPress={withSeat("NewWorker")}
 						/>
 					</Row>
