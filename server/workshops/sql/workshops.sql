@@ -46,6 +46,10 @@ returns json language plpgsql security definer as $$
 begin
 	perform app.require_own_device();
 
+	-- Its last backup is still kept under that id.
+	perform from deleted_workshops where workshop_id = p_id;
+	if found then perform app.refuse('id_taken'); end if;
+
 	insert into workshops (id, name, time_zone, trial_ends_at)
 	values (p_id, p_name, p_time_zone, request.now() + app.trial_length())
 	on conflict (id) do nothing;
