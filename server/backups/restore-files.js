@@ -46,15 +46,15 @@ export async function restoreFiles(services, backup, { skipMissingFiles }) {
 	return wanted.size;
 }
 
-/** Deletes the files that were uploaded after the backup. The backup before the restore has them. */
-export async function dropLaterFiles({ files }, { manifest, spool }) {
+/** The keys of the files that were uploaded after the backup. */
+export async function findLaterFiles({ files }, { manifest, spool }) {
 	const prefix = filesPrefix(manifest.workshop.id);
 	const kept = new Set((await storedFilesOf(spool)).map(({ name }) => name));
 
-	for (const name of (await files.list(prefix)).keys()) {
-		// A thumbnail has its file's name and an ending.
-		if (!kept.has(name.split(".")[0])) await files.delete(`${prefix}/${name}`);
-	}
+	const names = [...(await files.list(prefix)).keys()];
+
+	// A thumbnail has its file's name and an ending.
+	return names.filter((name) => !kept.has(name.split(".")[0])).map((name) => `${prefix}/${name}`);
 }
 
 // Beside the archive, wherever both were moved to, and then where this server keeps its backups.

@@ -6,7 +6,7 @@ import { storedArchive } from "./archive.js";
 import { closeWorkshop, openWorkshop, takeWayOut, withWorkshopAlone } from "./closing.js";
 import { openBackup } from "./open-backup.js";
 import { findPresent, noteCopy } from "./present.js";
-import { dropLaterFiles, restoreFiles } from "./restore-files.js";
+import { findLaterFiles, restoreFiles } from "./restore-files.js";
 import { recordBackup } from "./schedule.js";
 import { writeWorkshop } from "./write-workshop.js";
 
@@ -22,12 +22,15 @@ export const restore = (services, location, options) =>
 		return withWorkshopAlone(services, manifest.workshop.id, async () => {
 			const isHere = await requireFit(services.database.operator, backup, options);
 			const lacks = await restoreFiles(services, backup, options);
+			// Listed now, as uploads arrive again the moment that the workshop reopens.
+			const laterFiles = isHere ? await findLaterFiles(services, backup) : [];
 
 			const replaced = await restoreRows(services, backup, isHere).catch(async (error) => {
 				await takeWayOut(services, manifest.workshop.id);
 				throw error;
 			});
-			if (replaced) await dropLaterFiles(services, backup);
+			// The backup of what was replaced has them.
+			for (const key of laterFiles) await services.files.delete(key);
 
 			return { manifest, lacks, replaced };
 		});
