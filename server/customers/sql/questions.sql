@@ -100,18 +100,9 @@ begin
 end $$;
 
 create function app.lift_hold_of(a approvals) returns void language plpgsql as $$
-declare
-	c cards;
-	wanted cards;
 begin
-	select * into c from cards
+	perform app.set_hold(c, null) from cards c
 	where id = a.card_id and status = 'open' and hold_reason = a.hold_reason;
-	if not found then return; end if;
-
-	wanted := c;
-	wanted.hold_reason := null;
-	wanted.held_since := null;
-	perform app.store_change(c, wanted);
 end $$;
 
 -- Nobody approves a file that they can no longer see, and a new version needs a new question.

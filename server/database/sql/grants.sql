@@ -3,6 +3,7 @@ grant execute on function
 	app.emit,
 	app.flagged_entry_minutes,
 	app.iso,
+	app.refuse,
 	app.refuse_unseen,
 	app.session_user_id,
 	app.share_workshop

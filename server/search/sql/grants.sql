@@ -6,7 +6,5 @@ grant execute on function
 	app.store_texts,
 	app.table_orders,
 	app.take_stale_texts,
-	app.visible_values,
-	app.works_in_stage,
 	app.workshops_to_index
 to pg_database_owner;

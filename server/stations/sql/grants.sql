@@ -4,7 +4,6 @@ grant execute on function
 	app.enrol_station,
 	app.offer_account,
 	app.open_station_session,
-	app.refuse,
 	app.rename_worker,
 	app.require_own_device,
 	app.revoke_station,
