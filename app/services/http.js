@@ -46,7 +46,13 @@ export function settle(status, text, token = apiSettings.token) {
 	throw new ApiError(status, body);
 }
 
-async function send(tokenNow, method, path, body, { timeLimit = TIME_LIMIT, asBytes = false } = {}) {
+async function send(
+	tokenNow,
+	method,
+	path,
+	body,
+	{ timeLimit = TIME_LIMIT, asBytes = false } = {},
+) {
 	const token = tokenNow();
 	const isJson = body && !(body instanceof FormData);
 	const abort = new AbortController();

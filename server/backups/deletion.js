@@ -40,7 +40,8 @@ export async function forgetLongDeletedWorkshops(services) {
 	const cutOff = toIso(services.now() - LAST_BACKUP_LIFETIME);
 	const findDue = () =>
 		services.database.operator.value(sql`
-			select to_json(array(select workshop_id from deleted_workshops where deleted_at <= ${cutOff}))`);
+			select to_json(array(
+				select workshop_id from deleted_workshops where deleted_at <= ${cutOff}))`);
 
 	for (const workshopId of await findDue()) {
 		await withWorkshopAlone(services, workshopId, async () => {

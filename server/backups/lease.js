@@ -10,7 +10,8 @@ export async function withLease({ database: { operator }, log }, name, work) {
 	// A lease that reaches far ahead was taken under a wrong clock.
 	const take = () =>
 		operator.value(sql`
-			insert into job_leases as lease values (${name}, now() + make_interval(secs => ${SECONDS_HELD}))
+			insert into job_leases as lease
+			values (${name}, now() + make_interval(secs => ${SECONDS_HELD}))
 			on conflict (name) do update set held_until = excluded.held_until
 			where lease.held_until not between now() and now() + interval '1 minute'
 			returning to_json(true)`);

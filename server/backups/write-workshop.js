@@ -62,7 +62,8 @@ export async function eraseWorkshop(db, workshopId) {
 async function eraseLongTables(db, workshopId) {
 	for await (const { after, upTo } of numberRanges(db, workshopId, ORDERS_A_SLICE)) {
 		await db.json(sql`
-			delete from cards where workshop_id = ${workshopId} and number > ${after} and number <= ${upTo}`);
+			delete from cards
+			where workshop_id = ${workshopId} and number > ${after} and number <= ${upTo}`);
 	}
 
 	for await (const values of pagesOf(db, workshopId)) {

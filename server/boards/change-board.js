@@ -75,7 +75,8 @@ async function* valuesOf(db, board, conversions) {
 
 	for await (const { after, upTo } of numberRanges(db, board.workshop_id)) {
 		yield* await db.value(sql`
-			select app.values_to_convert(${board.id}, ${JSON.stringify(conversions)}, ${after}, ${upTo})`);
+			select app.values_to_convert(
+				${board.id}, ${JSON.stringify(conversions)}, ${after}, ${upTo})`);
 	}
 }
 

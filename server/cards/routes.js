@@ -98,8 +98,8 @@ function moveRoutes(route) {
 		},
 		({ db, params, body }) =>
 			db.json(
-				sql`select app.move_card(${params.id}, ${body.id}, ${body.from_stage_id}, ${body.to_stage_id},
-					${body.reason})`,
+				sql`select app.move_card(${params.id}, ${body.id}, ${body.from_stage_id},
+					${body.to_stage_id}, ${body.reason})`,
 			),
 	);
 

@@ -34,7 +34,8 @@ export function commentRoutes(route, services) {
 		},
 		({ db, params, body: { id, body, created_at: writtenAt } }) =>
 			db.json(
-				sql`select app.post_comment(${params.id}, ${id}, ${body}, ${mentionedHandles(body)}, ${writtenAt})`,
+				sql`select app.post_comment(${params.id}, ${id}, ${body},
+					${mentionedHandles(body)}, ${writtenAt})`,
 			),
 	);
 
@@ -43,7 +44,8 @@ export function commentRoutes(route, services) {
 		{ summary: "Edit one's own comment", body: messageBody, gives: commentShape },
 		({ db, params, body: { body } }) =>
 			db.json(
-				sql`select app.edit_comment(${params.id}, ${params.comment_id}, ${body}, ${mentionedHandles(body)})`,
+				sql`select app.edit_comment(${params.id}, ${params.comment_id}, ${body},
+					${mentionedHandles(body)})`,
 			),
 	);
 

@@ -28,7 +28,8 @@ export function customerRoutes(route) {
 		{ summary: "Make the order's link, or get the one that it has (admins)", body: linkInput },
 		({ params, body }) => {
 			const token = randomToken(16);
-			return sql`select app.make_customer_link(${params.id}, ${token}, ${hashToken(token)}, ${body})`;
+			return sql`select app.make_customer_link(${params.id}, ${token},
+				${hashToken(token)}, ${body})`;
 		},
 	);
 

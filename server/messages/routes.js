@@ -13,7 +13,8 @@ export function messageRoutes(route) {
 		async ({ db, params }) =>
 			wholeList(
 				await db.json(sql`
-					select to_json(array(select app.thread_json(t) from direct_threads t where workshop_id = w))
+					select to_json(array(
+						select app.thread_json(t) from direct_threads t where workshop_id = w))
 					from app.require_role(${params.id}, 'member') w`),
 			),
 	);
@@ -39,7 +40,8 @@ export function messageRoutes(route) {
 			const { thread, messages } = await db.value(sql`
 				select json_build_object('thread', app.thread_json(t), 'messages', array(
 					select app.message_json(m) from direct_messages m
-					where thread_id = t.id and arrival < ${query.cursor} order by arrival desc limit ${PAGE_SIZE + 1}))
+					where thread_id = t.id and arrival < ${query.cursor}
+					order by arrival desc limit ${PAGE_SIZE + 1}))
 				from app.own_thread(${params.id}) t`);
 			return { ...page(messages), thread };
 		},

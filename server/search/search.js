@@ -13,8 +13,10 @@ export async function searchOrders(db, workshopId, query, cursor) {
 
 	const { exact, others, matched } = await db.value(sql`
 		select json_build_object(
-			'exact', array(select (select summary::json from cards where id = hit) from unnest(exact) hit),
-			'others', array(select (select summary::json from cards where id = hit) from unnest(others) hit),
+			'exact', array(
+				select (select summary::json from cards where id = hit) from unnest(exact) hit),
+			'others', array(
+				select (select summary::json from cards where id = hit) from unnest(others) hit),
 			'matched', app.matched_parts(${workshopId}, others, ${patterns}))
 		from app.exactly_numbered(${workshopId}, ${number}, ${searchableCode(query)}) exact,
 			app.search_cards(${workshopId}, ${indexQuery(words) || null}::tsquery, ${patterns},

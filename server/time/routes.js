@@ -32,7 +32,8 @@ export function timeRoutes(route) {
 		{ summary: "Add time by hand. A repeated id adds it once", body: timeLogInput, gives },
 		({ db, params, body }) =>
 			db.json(
-				sql`select app.log_time(${params.id}, ${body.id}, ${body.stage_id}, ${body.minutes}, ${body.ended_at})`,
+				sql`select app.log_time(${params.id}, ${body.id}, ${body.stage_id},
+					${body.minutes}, ${body.ended_at})`,
 			),
 	);
 
@@ -46,7 +47,8 @@ export function timeRoutes(route) {
 			wholeList(
 				await db.json(sql`
 					select coalesce(
-						(select json_agg(app.time_log_json(t) order by arrival desc) from time_logs t where card_id = wanted),
+						(select json_agg(app.time_log_json(t) order by arrival desc) from time_logs t
+							where card_id = wanted),
 						(select '[]'::json from cards where id = wanted),
 						app.refuse_unseen('card', wanted))
 					from cast(${params.id} as uuid) wanted`),
@@ -83,7 +85,8 @@ export function timeRoutes(route) {
 		{ summary: "Correct an entry (its author, or an admin)", body: timeCorrectionInput, gives },
 		({ db, params, body }) =>
 			db.json(
-				sql`select app.correct_time(${params.id}, ${body.minutes}, ${body.stage_id}, ${body.ended_at})`,
+				sql`select app.correct_time(${params.id}, ${body.minutes},
+					${body.stage_id}, ${body.ended_at})`,
 			),
 	);
 

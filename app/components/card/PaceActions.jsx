@@ -24,7 +24,12 @@ export default function PaceActions({ card }) {
 
 	return (
 		<Row wrap>
-			<Button grow icon={hold && "hand-left"} label={hold ? t("On hold") : t("Hold")} onPress={() => sheet.open("hold")} />
+			<Button
+				grow
+				icon={hold && "hand-left"}
+				label={hold ? t("On hold") : t("Hold")}
+				onPress={() => sheet.open("hold")}
+			/>
 			<SteadyButton
 				grow
 				label={card.rush ? t("End the rush") : t("Rush")}

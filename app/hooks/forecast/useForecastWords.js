@@ -36,7 +36,10 @@ export function useForecastWords(forecast, board, promisedAt) {
 	const [likely, safe] = [forecast.likely_at, forecast.safe_at].map(say);
 
 	return {
-		dates: likely === safe ? t("Likely {{likely}}", { likely }) : t("Likely {{likely}}, safe by {{safe}}", { likely, safe }),
+		dates:
+			likely === safe
+				? t("Likely {{likely}}", { likely })
+				: t("Likely {{likely}}, safe by {{safe}}", { likely, safe }),
 		reason: t("It will wait longest in {{stage}}", {
 			stage: stageName(board, forecast.longest_stage_id),
 		}),

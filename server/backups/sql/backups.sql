@@ -62,7 +62,8 @@ begin
 				where board_id = any (board_ids) and deleted_at is not null order by id),
 			array(select (id, sweep) from boards
 				where id = any (board_ids) and sweep is not null order by id),
-			array(select (id, type, options) from field_defs where board_id = any (board_ids) order by id),
+			array(select (id, type, options) from field_defs
+				where board_id = any (board_ids) order by id),
 			array(select id from memberships where workshop_id = w.id and not active order by id))),
 		'description', json_build_object(
 			'workshop', json_build_object('id', w.id, 'name', w.name),

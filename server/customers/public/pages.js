@@ -79,7 +79,8 @@ export async function customerPages(app, { services }) {
 
 		try {
 			await asLink(request).json(sql`
-				select app.answer_question(${value.question}, ${value.outcome}, ${value.name}, ${value.message})`);
+				select app.answer_question(
+					${value.question}, ${value.outcome}, ${value.name}, ${value.message})`);
 		} catch (error) {
 			if (error.body?.reason !== "question_closed") throw error;
 			return showOrder(request, reply.code(409), { typed, isTooLate: true });

@@ -26,7 +26,8 @@ begin
 	if a.outcome is null then return 'asked'; end if;
 	if a.outcome = 'changes' then return 'changes'; end if;
 
-	perform from attachments later, jsonb_to_recordset(a.files) as shown (filename text, field_id uuid)
+	perform from attachments later,
+		jsonb_to_recordset(a.files) as shown (filename text, field_id uuid)
 	where later.card_id = p_card and later.created_at >= a.asked_at
 		and later.id <> all (app.file_ids_of(a))
 		and (lower(later.filename) = lower(shown.filename) or later.field_id = shown.field_id);

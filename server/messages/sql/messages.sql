@@ -1,7 +1,8 @@
 create function app.message_json(m direct_messages) returns json language sql stable
 return json_build_object(
 	'id', m.id, 'workshop_id', m.workshop_id, 'thread_id', m.thread_id, 'sender_id', m.sender_id,
-	'body', m.body, 'created_at', app.iso(m.created_at), 'read_at', app.iso(m.read_at), 'arrival', m.arrival);
+	'body', m.body, 'created_at', app.iso(m.created_at), 'read_at', app.iso(m.read_at),
+	'arrival', m.arrival);
 
 create function app.thread_json(t direct_threads) returns json language plpgsql stable as $$
 begin
@@ -56,7 +57,8 @@ begin
 
 	perform app.require_members(t.workshop_id, people);
 	insert into direct_messages (id, workshop_id, thread_id, sender_id, body, created_at)
-	values (p_id, t.workshop_id, p_thread, request.user_id(), p_body, least(written_at, request.now()))
+	values (p_id, t.workshop_id, p_thread, request.user_id(), p_body,
+		least(written_at, request.now()))
 	returning * into m;
 	perform app.emit('dm.new', '{}', people, app.message_json(m));
 	perform app.notify(t.workshop_id, (array_remove(people, request.user_id()))[1], 'dm',
@@ -74,7 +76,8 @@ begin
 	where thread_id = p_thread and read_at is null and sender_id <> request.user_id();
 	if found then
 		perform app.emit('dm.read', '{}',
-			array(select unnest(array[t.member_a, t.member_b]) intersect select unnest(app.member_ids(t.workshop_id))),
+			array(select unnest(array[t.member_a, t.member_b])
+				intersect select unnest(app.member_ids(t.workshop_id))),
 			json_build_object('workshop_id', t.workshop_id, 'thread_id', p_thread,
 				'reader_id', request.user_id(), 'read_at', app.iso(request.now())));
 	end if;

@@ -9,7 +9,8 @@ return jsonb_build_object(
 create function app.notice_text(details jsonb) returns text language plpgsql immutable as $$
 begin
 	return (
-		select string_agg(case when place % 2 = 0 then details ->> piece else piece end, '' order by place)
+		select string_agg(
+			case when place % 2 = 0 then details ->> piece else piece end, '' order by place)
 		from string_to_table(replace(app.notice_texts() ->> (details ->> 'wording'), '}}', '{{'), '{{')
 			with ordinality as pieces (piece, place));
 end $$;
@@ -54,7 +55,8 @@ create function app.notify_about_card(
 	c cards, readers uuid[], recipients uuid[], p_kind notice_kind, details jsonb default '{}')
 returns void language plpgsql as $$
 begin
-	perform app.notify(c.workshop_id, user_id, p_kind, details || jsonb_build_object('number', c.number),
+	perform app.notify(c.workshop_id, user_id, p_kind,
+		details || jsonb_build_object('number', c.number),
 		c.id, case when user_id = any (readers) then c.title end)
 	from (select distinct unnest(recipients) as user_id) people where user_id is not null;
 end $$;
@@ -65,7 +67,8 @@ begin
 end $$;
 
 -- Takes back a card's unread notices whose details hold `matching`, such as those of one move.
-create function app.withdraw_notices(p_card uuid, matching jsonb) returns void language plpgsql as $$
+create function app.withdraw_notices(p_card uuid, matching jsonb) returns void
+language plpgsql as $$
 declare
 	withdrawn record;
 begin
