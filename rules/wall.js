@@ -1,4 +1,5 @@
 // How a display's orders are laid out on the pages that a wall turns through.
+import { slicesOf } from "./lists.js";
 import { byUrgency, CONCERNS } from "./standing.js";
 
 const SHOWN_CONCERNS = ["late", "behind", "risk", "hold", "today"];
@@ -53,10 +54,10 @@ export function boardPages(board, { across, down }) {
 	}));
 
 	// Seven stages at five across are four and three, and not five and two.
-	const groups = chunks(columns, Math.ceil(columns.length / Math.ceil(columns.length / across)));
+	const groups = slicesOf(columns, Math.ceil(columns.length / Math.ceil(columns.length / across)));
 
 	return groups.flatMap((group) => {
-		const parts = group.map(({ orders }) => chunks(orders, down));
+		const parts = group.map(({ orders }) => slicesOf(orders, down));
 		const depth = Math.max(1, ...parts.map(({ length }) => length));
 
 		// A shorter column starts again, so that no stage with work in it ever looks empty.
@@ -70,8 +71,3 @@ export function boardPages(board, { across, down }) {
 		}));
 	});
 }
-
-const chunks = (items, size) =>
-	Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-		items.slice(index * size, (index + 1) * size),
-	);

@@ -16,7 +16,7 @@ import { followLiveEvents } from "./live-events";
 import { eachCache } from "./server-cache";
 import { wake } from "./sync";
 import { noteTouch, restoreStation, useThisStation, watchForIdleness } from "./this-station";
-import { discardOutbox, restoreOutbox, useOutbox } from "./useOutbox";
+import { allPrepared, discardOutbox, restoreOutbox, useOutbox } from "./useOutbox";
 import { hideToast } from "./useOverlays";
 import { restorePreferences } from "./usePreferences";
 import { ownId, useConnection, useSession } from "./useSession";
@@ -80,6 +80,8 @@ export const signOut = () => discardOutbox().then(leave);
  * when it can be, after it has been sent what is still in the outbox.
  */
 export async function leave() {
+	// A photo that is still being made smaller belongs in this person's outbox.
+	await allPrepared();
 	if (!apiSettings.token) return;
 
 	await Promise.all([

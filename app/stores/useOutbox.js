@@ -52,6 +52,18 @@ export function enqueue(kind, target, label, input, { isDraft } = {}) {
 	return store({ id: input.id ?? newId(), kind, target, label, input, place, isDraft });
 }
 
+// Photos are made smaller one at a time, as each takes much of a phone's memory.
+let preparing = Promise.resolve();
+
+/** Runs `work`, which ends in `enqueue`, after the work that was given before it. */
+export function prepareInTurn(work) {
+	const turn = preparing.then(work);
+	preparing = Promise.allSettled([turn]);
+	return turn;
+}
+
+export const allPrepared = () => preparing;
+
 export const retry = ({ refusal: _refusal, ...item }) => store(item);
 
 async function store(item) {

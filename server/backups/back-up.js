@@ -78,7 +78,7 @@ export const backUpToFolder = (services, workshopId, folder) =>
 
 async function withRows(services, workshopId, write, triesLeft = TRIES) {
 	// A change to a board's every order is seen through first, so that no order is read before it.
-	await finishSweeps(services);
+	await finishSweeps(services, workshopId);
 
 	try {
 		return await withSpool(services.spoolDir, async (folder) => {

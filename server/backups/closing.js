@@ -3,6 +3,7 @@
 import { sql } from "../database/sql.js";
 import { withSpool } from "../spool.js";
 import { filesPrefix } from "../storage/keys.js";
+import { tryEach } from "../try-each.js";
 import { storedArchive } from "./archive.js";
 import { withLease } from "./lease.js";
 import { openBackup } from "./open-backup.js";
@@ -35,7 +36,7 @@ export async function finishInterruptedWork(services) {
 	const closed = await services.database.operator.value(
 		sql`select to_json(array(select workshop_id from closed_workshops))`,
 	);
-	for (const workshopId of closed) await withWorkshopAlone(services, workshopId, () => {});
+	await tryEach(closed, (workshopId) => withWorkshopAlone(services, workshopId, () => {}));
 }
 
 export const closeWorkshop = (db, workshopId, wayOut, key = null) =>

@@ -3,12 +3,12 @@
 // get their turn between slices, and a sweep that was cut short goes on from its note.
 import { convert } from "../../rules/conversions.js";
 import { sql } from "../database/sql.js";
+import { tryEach } from "../try-each.js";
 
 /** The job, for sweeps that no request sees through: a purge, or one cut short by a restart. */
-export async function finishSweeps({ database }) {
-	for (const boardId of await database.job.value(sql`select app.boards_to_sweep()`)) {
-		await sweepBoard(database, boardId);
-	}
+export async function finishSweeps({ database }, workshopId = null) {
+	const boardIds = await database.job.value(sql`select app.boards_to_sweep(${workshopId})`);
+	await tryEach(boardIds, (boardId) => sweepBoard(database, boardId));
 }
 
 export async function sweepBoard(database, boardId) {

@@ -1,4 +1,5 @@
 import { calendarOf } from "../../rules/calendar.js";
+import { slicesOf } from "../../rules/lists.js";
 import { remainingRoute } from "../../rules/planning.js";
 import { REASONS } from "../../rules/reasons.js";
 import { postpone } from "../../rules/schedule.js";
@@ -11,8 +12,7 @@ const SLICE = 20;
 export async function changeCards(db, workshopId, { id, cards, change }) {
 	const outcomes = [];
 
-	for (let start = 0; start < cards.length; start += SLICE) {
-		const slice = cards.slice(start, start + SLICE);
+	for (const slice of slicesOf(cards, SLICE)) {
 		const seen = change.kind === "postpone" ? await withPostponedSteps(db, slice, change) : slice;
 
 		outcomes.push(

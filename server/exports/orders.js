@@ -1,8 +1,9 @@
+import { slicesOf } from "../../rules/lists.js";
 import { hasMissedPromise, isBehind } from "../../rules/standing.js";
 import { numberRanges } from "../cards/number-ranges.js";
 import { sql } from "../database/sql.js";
 import { namesById } from "./names.js";
-import { pageSizeFor, pagesOf } from "./workbook.js";
+import { pageSizeFor } from "./workbook.js";
 
 const STATUS = { open: "Open", done: "Done", cancelled: "Cancelled" };
 
@@ -32,7 +33,7 @@ export function ordersSheet(db, { workshop, boards, now }, ids) {
 	const withFiles = columns.some(({ kind }) => kind === "file");
 
 	async function* pages() {
-		for (const page of pagesOf(ids, pageSizeFor(columns))) {
+		for (const page of slicesOf(ids, pageSizeFor(columns))) {
 			yield cardsFrom(
 				await db.value(sql`select app.export_orders(${workshop.id}, ${page}, ${withFiles})`),
 			);

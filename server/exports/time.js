@@ -1,7 +1,7 @@
+import { slicesOf } from "../../rules/lists.js";
 import { dayOf } from "../../rules/zones.js";
 import { sql } from "../database/sql.js";
 import { namesById } from "./names.js";
-import { pagesOf } from "./workbook.js";
 
 const PAGE_SIZE = 1_000;
 
@@ -75,5 +75,5 @@ function addTo(sums, key, entry) {
 
 // A generator, as the sums are whole only once the entries have been written.
 function* sorted(sums, compare) {
-	yield* pagesOf([...sums.values()].sort(compare), PAGE_SIZE);
+	yield* slicesOf([...sums.values()].sort(compare), PAGE_SIZE);
 }

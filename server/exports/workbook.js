@@ -21,10 +21,6 @@ const writer = new Tinypool({
 
 export const pageSizeFor = (columns) => Math.min(1_000, Math.ceil(CELLS_A_PAGE / columns.length));
 
-export function* pagesOf(items, size) {
-	for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}
-
 /**
  * Writes `sheets` as .xlsx to `output`. Each has a `name`, `columns` of `{ title, kind, width, of }`
  * and `pages`, an iterator over lists of what `of` reads. The sheets are read one after another.

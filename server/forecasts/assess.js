@@ -4,6 +4,7 @@ import { isAtRisk } from "../../rules/forecast/risk.js";
 import { visitsOf } from "../../rules/forecast/visits.js";
 import { toIso } from "../../rules/time.js";
 import { sql } from "../database/sql.js";
+import { tryEach } from "../try-each.js";
 import { logsOf, modelOf } from "./models.js";
 
 // Changes are gathered for this long, so that a burst of moves is assessed once.
@@ -13,10 +14,10 @@ const GATHERING = 2_000;
 export async function assessAllOrders(services) {
 	const { job } = services.database;
 
-	for (const boardId of await job.value(sql`select app.boards_to_forecast()`)) {
+	await tryEach(await job.value(sql`select app.boards_to_forecast()`), async (boardId) => {
 		const ids = await job.value(sql`select app.orders_to_assess(${boardId})`);
 		if (ids.length > 0) await assess(services, boardId, ids, { isRenewed: true });
-	}
+	});
 }
 
 /** Between the job's runs, assesses a promised order soon after it changes. Gives how to stop. */
@@ -37,7 +38,7 @@ export function watchOrders(services) {
 		const boards = changed;
 		changed = new Map();
 
-		for (const [boardId, ids] of boards) await assess(services, boardId, [...ids]);
+		await tryEach(boards, ([boardId, ids]) => assess(services, boardId, [...ids]));
 	}
 
 	const report = (error) => services.log.error({ err: error }, "Assessing changed orders failed");

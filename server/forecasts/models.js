@@ -2,6 +2,7 @@ import { LRUCache } from "lru-cache";
 import { calendarOf } from "../../rules/calendar.js";
 import { learn } from "../../rules/forecast.js";
 import { visitsOf } from "../../rules/forecast/visits.js";
+import { slicesOf } from "../../rules/lists.js";
 import { MINUTE } from "../../rules/time.js";
 import { sql } from "../database/sql.js";
 
@@ -49,8 +50,7 @@ async function learnBoard({ database }, boardId, basis, now) {
 
 /** The orders with their moves and holds, a slice at a time. */
 export async function* logsOf(database, ids) {
-	for (let start = 0; start < ids.length; start += ORDERS_A_SLICE) {
-		const slice = ids.slice(start, start + ORDERS_A_SLICE);
+	for (const slice of slicesOf(ids, ORDERS_A_SLICE)) {
 		yield await database.job.value(sql`select app.order_logs(${slice}::uuid[])`);
 	}
 }

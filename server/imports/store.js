@@ -2,6 +2,7 @@
 // between. An import that fails, or that a restart cuts short, is undone.
 import { randomUUID } from "node:crypto";
 import { NEW_FIELD } from "../../rules/import/targets.js";
+import { slicesOf } from "../../rules/lists.js";
 import { sql } from "../database/sql.js";
 import { randomToken } from "../tokens.js";
 
@@ -51,8 +52,7 @@ export async function storeImport(
 }
 
 async function addCards(db, id, cards) {
-	for (let start = 0; start < cards.length; start += ORDERS_A_SLICE) {
-		const slice = cards.slice(start, start + ORDERS_A_SLICE);
+	for (const slice of slicesOf(cards, ORDERS_A_SLICE)) {
 		const orders = slice.map(({ schedule: _schedule, ...order }) => order);
 		const steps = slice.flatMap((card) =>
 			card.schedule.map((step) => ({ ...step, card_id: card.id })),

@@ -3,6 +3,7 @@ import {
 	pendingReminders,
 	prematureReminders,
 } from "../../rules/reminders.js";
+import { slicesOf } from "../../rules/lists.js";
 import { toIso } from "../../rules/time.js";
 import { sql } from "../database/sql.js";
 import "../workshops/zones.js";
@@ -50,9 +51,7 @@ function* batchesOf(items) {
 
 	for (const workshopId of new Set(items.map((item) => item.workshop_id))) {
 		const own = inOrder.filter((item) => item.workshop_id === workshopId);
-		for (let start = 0; start < own.length; start += BATCH) {
-			yield JSON.stringify(own.slice(start, start + BATCH));
-		}
+		for (const batch of slicesOf(own, BATCH)) yield JSON.stringify(batch);
 	}
 }
 

@@ -1,6 +1,7 @@
 import { searchableCode, searchableProse } from "../../rules/text.js";
 import { numberRanges } from "../cards/number-ranges.js";
 import { sql } from "../database/sql.js";
+import { tryEach } from "../try-each.js";
 
 // One transaction's worth, which others then wait for.
 const ORDERS_AT_ONCE = 50;
@@ -13,9 +14,8 @@ const PROSE = /^(title|customer|description|comment)/;
 
 /** The job, which keeps a search from having much to index first. */
 export async function indexAllWorkshops({ database }) {
-	for (const workshopId of await database.job.value(sql`select app.workshops_to_index()`)) {
-		await indexChangedOrders(database.job, workshopId);
-	}
+	const workshopIds = await database.job.value(sql`select app.workshops_to_index()`);
+	await tryEach(workshopIds, (workshopId) => indexChangedOrders(database.job, workshopId));
 }
 
 /** After an upgrade or a restore. `db` is the operator's. */

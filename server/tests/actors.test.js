@@ -5,6 +5,8 @@ import { startTestServer } from "./support/server.js";
 
 // What sign-in needs before there is a user.
 const FOR_ANYONE = ["user_id_for", "wrong_passwords"];
+// Gives a stranger null where the others refuse, and writes nothing.
+const NULL_FOR_STRANGERS = "board_revision";
 
 let server;
 let shop;
@@ -74,7 +76,7 @@ test("a routine for one actor refuses every other", async () => {
 
 test("a user's routine does nothing for a link, whatever it is pointed at", async () => {
 	const calls = (await privilegedCalls()).filter(
-		({ name, actor }) => !actor && !FOR_ANYONE.includes(name),
+		({ name, actor }) => !actor && ![...FOR_ANYONE, NULL_FOR_STRANGERS].includes(name),
 	);
 	assert.ok(calls.length > 30);
 
@@ -85,4 +87,7 @@ test("a user's routine does nothing for a link, whatever it is pointed at", asyn
 		}
 	}
 	assert.deepEqual([...done], []);
+
+	const text = `select to_json(app.${NULL_FOR_STRANGERS}($1) is null)`;
+	assert.equal(await actors.link.value({ text, values: [shop.board.id] }), true);
 });

@@ -199,6 +199,11 @@ test("a deleted workshop's last backup is kept for 30 days", async (t) => {
 	await remove();
 	assert.deepEqual(await readdir(folder("")), ["backup-files", "backups"]);
 	assert.deepEqual(await readdir(folder("backups")), [path.basename(last)]);
+	await an.refused("409 conflict id_taken", "POST /workshops", {
+		id: shop.id,
+		name: "Mine now",
+		time_zone: "UTC",
+	});
 
 	await restore(server, last);
 	await assertFileOpens();

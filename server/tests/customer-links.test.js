@@ -191,6 +191,22 @@ test("the office is offered a message when the promise changes or the order is d
 	assert.deepEqual(await offers(), [null]);
 });
 
+test("orders that are finished together are each offered a message", async () => {
+	const { owner, path, addCard } = await openShop(server);
+	const cards = [await addCard(), await addCard()];
+	for (const card of cards) await linkFor(owner, card);
+
+	await owner.call(`POST ${path}/bulk-changes`, {
+		id: randomUUID(),
+		change: { kind: "move", to_stage_id: null },
+		cards: cards.map(({ id, version }) => ({ id, version })),
+	});
+	assert.deepEqual(
+		(await owner.list("/notices")).map(({ details }) => details.wording),
+		["tell_of_done", "tell_of_done"],
+	);
+});
+
 test("the fullest page is under 30 kB, and all that was typed stays text", async () => {
 	const typed = (length) => '<img src=x>"{{url}}'.padEnd(length, "x");
 	const { owner, path, addBoard } = await openShop(server, { name: typed(LIMITS.name) });

@@ -58,7 +58,7 @@ test("an order in tiny tables is still read by index, and a report may scan", as
 		});
 
 	const owner = server.services.database.asUser(shop.owner.id);
-	const reading = sql`select app.card_json(app.visible_card(${card.id}))`;
+	const reading = sql`select app.read_card(${card.id})`;
 	assert.equal(await scansBy(owner, reading), 0);
 	assert.equal(await scansBy(operator(), sql`select max(title) from cards`), 1);
 });

@@ -150,6 +150,19 @@ test("an admin on a station sees every stage, and nothing private, for admins or
 	assert.equal((await hears.socket.emitWithAck("join", { card_id: foreign.id })).ok, false);
 });
 
+test("a worker's account link ends with the rights of the admin who made it", async () => {
+	const shop = await openShop(server);
+	const [ada, tam] = [await shop.hire("Ada", { role: "admin" }), await addWorker(shop, "Tam", [])];
+	const { token } = await ada.call(`POST /members/${tam.membership.id}/account-link`);
+
+	await shop.owner.call(`PATCH /members/${ada.membership.id}`, { role: "member" });
+	await client(server).refused("401 unauthenticated reset_link_expired", "POST /auth/claim", {
+		token,
+		email: "taken.over@example.com",
+		password: PASSWORD,
+	});
+});
+
 test("a worker is given an email and a password, and keeps their history and PIN", async () => {
 	const shop = await openShop(server);
 	const { owner, cut } = shop;

@@ -6,7 +6,7 @@ import { compressPhoto } from "../../services/device/photos";
 import { pickFiles } from "../../services/device/picking";
 import { saveFile } from "../../services/device/sharing";
 import { discardFile, keepFile, readKeptFile } from "../../services/device/uploads";
-import { enqueue, useOutbox } from "../../stores/useOutbox";
+import { allPrepared, enqueue, prepareInTurn, useOutbox } from "../../stores/useOutbox";
 import { showProblem } from "../../stores/useOverlays";
 import { useAction } from "../common/useAction";
 import { useQueued } from "../thread/useQueued";
@@ -38,19 +38,13 @@ export function useAttach(card) {
 	};
 }
 
-// Photos are made smaller one at a time, as each takes much of a phone's memory.
-let preparing = Promise.resolve();
-
 /** Queues picked files and photos, and gives how many. Those that the server would refuse are named. */
-export function attachFiles(card, files, options) {
-	const queueing = preparing.then(() => queueFiles(card, files, options));
-	preparing = Promise.allSettled([queueing]);
-	return queueing;
-}
+export const attachFiles = (card, files, options) =>
+	prepareInTurn(() => queueFiles(card, files, options));
 
 /** The files that wait for a comment on the card, including one that was picked a moment ago. */
 export async function draftFilesOf(cardId) {
-	await preparing;
+	await allPrepared();
 	return useOutbox.getState().items.filter(({ target, isDraft }) => isDraft && target === cardId);
 }
 

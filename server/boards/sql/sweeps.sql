@@ -19,10 +19,13 @@ begin
 	where id = b.id;
 end $$;
 
-create function app.boards_to_sweep() returns json language plpgsql security definer as $$
+-- In one workshop, or with null in all.
+create function app.boards_to_sweep(p_workshop uuid) returns json
+language plpgsql security definer as $$
 begin
 	perform app.require_actor('job');
-	return to_json(array(select id from boards where sweep is not null));
+	return to_json(array(
+		select id from boards where sweep is not null and coalesce(workshop_id = p_workshop, true)));
 end $$;
 
 -- Up to 150 orders out of the next 2,000 numbers, which takes a small part of a second.

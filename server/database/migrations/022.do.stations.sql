@@ -22,6 +22,7 @@ alter table users alter column email drop not null;
 -- A "claim" is the link by which such a worker takes an address and a password.
 alter table sessions
 	add column station_id uuid references stations on delete cascade,
+	add column offered_by uuid references users on delete cascade,
 	drop constraint sessions_purpose_check,
 	add check (purpose in ('session', 'challenge', 'reset', 'claim'));
 create index on sessions (station_id) where station_id is not null;

@@ -21,8 +21,8 @@ create function app.notify(
 	p_card uuid default null, p_title text default null, p_thread uuid default null)
 returns void language plpgsql as $$
 declare
-	-- A person has one timer, so its notice cannot flood and need not be merged.
-	batch uuid := case when p_kind <> 'timer_stopped'
+	-- Only these can be told as one. A stopped timer or a message to a customer is about its order.
+	batch uuid := case when p_kind in ('stage_change', 'due_6h')
 		then nullif(current_setting('request.batch_id', true), '') end;
 	details jsonb := jsonb_build_object('wording', p_kind) || p_details;
 	n notices;

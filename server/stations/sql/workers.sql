@@ -96,6 +96,6 @@ begin
 	if not app.is_station_only(m.user_id) then perform app.refuse('has_own_account'); end if;
 
 	delete from sessions where user_id = m.user_id and purpose = 'claim';
-	insert into sessions (token_hash, user_id, purpose, expires_at)
-	values (p_token_hash, m.user_id, 'claim', request.now() + app.invite_lifetime());
+	insert into sessions (token_hash, user_id, purpose, offered_by, expires_at)
+	values (p_token_hash, m.user_id, 'claim', request.user_id(), request.now() + app.invite_lifetime());
 end $$;

@@ -40,6 +40,10 @@ begin
 	delete from invites
 	where m.role = 'admin' and workshop_id = m.workshop_id and accepted_at is null
 		and coalesce(invited_by = m.user_id, true);
+
+	-- So are their links by which a worker takes an account.
+	delete from sessions s using memberships worker
+	where worker.workshop_id = m.workshop_id and s.user_id = worker.user_id and offered_by = m.user_id;
 end $$;
 
 create function app.usable_invite(p_token_hash text) returns invites language plpgsql as $$
