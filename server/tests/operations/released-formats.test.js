@@ -1,10 +1,12 @@
 // What earlier releases stored has to open for good. Mend the server, and never a fixture.
 import assert from "node:assert/strict";
-import { cp, writeFile } from "node:fs/promises";
+import { cp, readFile, writeFile } from "node:fs/promises";
 import { test } from "node:test";
 import { start } from "../../database/embedded.js";
 import { migrate } from "../../database/migrate.js";
 import { connect } from "../../database/postgres.js";
+import { client } from "../support/client.js";
+import { customerAt } from "../support/customers.js";
 import { emptyInstallation } from "../support/databases.js";
 import { runCommand } from "../support/process.js";
 import { fixture, releasedInstallation, signIn } from "../support/releases.js";
@@ -17,7 +19,7 @@ async function serve(t, options) {
 	return server;
 }
 
-/** Reads the shop of 1.0.0 back, works on in it, and gives the gate's attachment. */
+/** Reads the shop back that every release's fixtures hold, works on in it, and gives its file. */
 async function assertFirstShop(server) {
 	const [owner, an, bao] = await Promise.all(
 		["owner", "an", "bao"].map((name) => signIn(server, name)),
@@ -74,23 +76,63 @@ async function assertFirstShop(server) {
 	return file;
 }
 
-test("a database of 1.0.0 opens", async (t) => {
-	const installation = await releasedInstallation("1.0.0");
-	// A dump has no files, which the weekly backup would report.
-	await assertFirstShop(await serve(t, { installation, environment: { LOG_LEVEL: "silent" } }));
-});
+/** What 1.1.0 added to the same shop. */
+async function assertPromiseAndLinks(server) {
+	const links = JSON.parse(await readFile(fixture("1.1.0/links.json")));
+	const owner = await signIn(server, "owner");
+	const [shop] = await owner.list("/workshops");
 
-test("a backup of 1.0.0 restores, with its files", async (t) => {
-	const installation = await emptyInstallation();
-	const { stdout, stderr } = await runCommand(
-		installation.environment,
-		"restore",
-		fixture("1.0.0/backup.tar.gz"),
+	const [found] = await owner.list(`/workshops/${shop.id}/search?q=J-0042`);
+	const bracket = await owner.call(`GET /cards/${found.id}`);
+	assert.deepEqual(
+		[bracket.title, bracket.promised_at, bracket.rush, bracket.skipped_stage_ids.length],
+		["Bracket", "2027-01-08T16:00:00.000Z", true, 1],
 	);
-	assert.equal(stdout, "Restored Test Works as it was at 2027-01-04T09:00:00.000Z.", stderr);
-	const { url } = await assertFirstShop(await serve(t, { installation }));
-	assert.equal(await (await fetch(url)).text(), "drawing \0 bytes");
-});
+
+	assert.match((await customerAt(server.url + links.customer).open()).text, /Classified price/);
+	assert.match(JSON.stringify(await client(server, links.display).call("GET /display")), /Railing/);
+	const an = await signIn(server, "an");
+	const { token } = await client(server, links.station).call("POST /station/sign-in", {
+		user_id: an.id,
+		pin: links.pin,
+	});
+	assert.equal((await client(server, token).list("/workshops"))[0].id, shop.id);
+}
+
+const RELEASES = {
+	"1.0.0": { archives: ["backup.tar.gz"] },
+	"1.1.0": {
+		archives: ["backup.tar.gz", "scheduled/backups/backup.tar.gz"],
+		assertMore: assertPromiseAndLinks,
+	},
+};
+
+for (const [release, { archives, assertMore }] of Object.entries(RELEASES)) {
+	test(`a database of ${release} opens`, async (t) => {
+		const installation = await releasedInstallation(release);
+		// A dump has no files, which the weekly backup would report.
+		const server = await serve(t, { installation, environment: { LOG_LEVEL: "silent" } });
+		await assertFirstShop(server);
+		await assertMore?.(server);
+	});
+
+	for (const archive of archives) {
+		test(`${archive} of ${release} restores, with its files`, async (t) => {
+			const installation = await emptyInstallation();
+			const { stdout, stderr } = await runCommand(
+				installation.environment,
+				"restore",
+				fixture(`${release}/${archive}`),
+			);
+			assert.equal(stdout, "Restored Test Works as it was at 2027-01-04T09:00:00.000Z.", stderr);
+
+			const server = await serve(t, { installation });
+			const { url } = await assertFirstShop(server);
+			assert.equal(await (await fetch(url)).text(), "drawing \0 bytes");
+			await assertMore?.(server);
+		});
+	}
+}
 
 test("an ordinary migration runs on a database of 1.0.0", async (t) => {
 	const { environment, remove } = await releasedInstallation("1.0.0");
