@@ -41,8 +41,8 @@ story(
 		await user.reads("card-2", /Promise missed/);
 		await isColoured(user.card(2), "normal");
 
-		await user.press("On hold");
-		await user.press("Rush");
+		await user.press("On hold 1");
+		await user.press("Rush 1");
 		await user.type("Search this board", "gate");
 		await addressHas(user, "show", "hold,rush");
 		await addressHas(user, "q", "gate");

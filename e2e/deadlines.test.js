@@ -87,7 +87,7 @@ story(
 		const { owner, board, cut, addCard } = await openShop(server);
 		const [user, list] = [await open(owner, `boards/${board.id}`), await open(owner, "boards")];
 		await Promise.all([user.isLive(), list.isLive()]);
-		await user.press("Late");
+		await user.press(/^Late \d/);
 		await addCard({ schedule: [dueIn(server, cut, 3 / 3600)] });
 		await isColoured(user.card(1), "red");
 		await list.sees("1 late");
@@ -118,9 +118,9 @@ atBothSizes(
 		if (size === "phone") await user.press("Filter");
 		for (const [filter, numbers] of [
 			["Mine", [4, 2]],
-			["Due soon", [3]],
-			["Late", [4]],
-			["Behind", [2]],
+			["Due soon 1", [3]],
+			["Late 1", [4]],
+			["Behind 1", [2]],
 		]) {
 			await user.press(filter);
 			await user.lists("column-Cut", numbers);

@@ -34,7 +34,7 @@ const SIGNED_IN = [
 	["Code", /Two leaves/, () => demo.card.qr_token],
 	["Finished", /Done/, () => demo.board.id],
 	["Search", "Search"],
-	["Orders", /Garden gate/],
+	["Orders", /^Fabrication · /],
 	["Jobs", /Garden gate/, null, () => `?holder=${demo.card.holder_id}`],
 	["Conversation", /last tin of black primer/, () => demo.thread.id],
 	["Menu", "My hours"],

@@ -67,7 +67,6 @@ function Chips({ filters: { chosen, toggle }, counts }) {
 	return [...offered].map((name) => (
 		<Chip
 			key={name}
-			name={words[name].label}
 			label={words[name].label}
 			icon={words[name].icon}
 			iconTone={words[name].tone}
@@ -75,7 +74,7 @@ function Chips({ filters: { chosen, toggle }, counts }) {
 			onPress={() => toggle(name)}
 		>
 			{counts[name] > 0 && (
-				<Text bold aria-hidden tone="muted" style={styles.count}>
+				<Text bold tone="muted" style={styles.count}>
 					{counts[name]}
 				</Text>
 			)}
