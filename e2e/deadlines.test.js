@@ -87,7 +87,7 @@ story(
 		const { owner, board, cut, addCard } = await openShop(server);
 		const [user, list] = [await open(owner, `boards/${board.id}`), await open(owner, "boards")];
 		await Promise.all([user.isLive(), list.isLive()]);
-		await user.press(/^Late \d/);
+		await user.press("Late");
 		await addCard({ schedule: [dueIn(server, cut, 3 / 3600)] });
 		await isColoured(user.card(1), "red");
 		await list.sees("1 late");

@@ -55,7 +55,7 @@ test("a translation has its text's placeholders", () => {
 });
 
 test("a starting set has as many stages in Vietnamese", () => {
-	const sets = textsIn(path.join(APP, "components/editor/startingSets.js"));
+	const sets = textsIn(path.join(APP, "hooks/editor/startingSets.js"));
 	const lengths = (lists) => lists.map((list) => list.split(", ").length);
 	assert.ok(sets.length > 0);
 	assert.deepEqual(lengths(sets.map((text) => vietnamese[text])), lengths(sets));
