@@ -63,7 +63,8 @@ end $$;
 
 create function app.unread_notices() returns bigint language plpgsql stable as $$
 begin
-	return (select count(*) from notices where user_id = request.user_id() and not read);
+	-- As a sub-select, so that one person's many unread notices do not shape the plan for everyone.
+	return (select count(*) from notices where user_id = (select request.user_id()) and not read);
 end $$;
 
 -- Takes back a card's unread notices whose details hold `matching`, such as those of one move.
