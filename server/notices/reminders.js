@@ -1,11 +1,12 @@
+import { slicesOf } from "../../rules/lists.js";
 import {
 	LONGEST_REMINDER_LEAD,
 	pendingReminders,
 	prematureReminders,
 } from "../../rules/reminders.js";
-import { slicesOf } from "../../rules/lists.js";
 import { toIso } from "../../rules/time.js";
 import { sql } from "../database/sql.js";
+import { tryEach } from "../try-each.js";
 import "../workshops/zones.js";
 
 const BATCH = 20;
@@ -14,8 +15,14 @@ const MOST_SCHEDULED = 60;
 
 /** The job. Each flag is set with its notice in one transaction, so a crash or a twin repeats none. */
 export async function sendDueReminders({ database: { job }, now }) {
+	// A board at a time, so that requests get their turn in between.
+	const boardIds = await job.value(sql`select app.boards_with_open_orders()`);
+	await tryEach(boardIds, (boardId) => remindOnBoard(job, boardId, now));
+}
+
+async function remindOnBoard(job, boardId, now) {
 	const { waiting, sent, promises } = await job.value(
-		sql`select app.reminder_work(${toIso(now() + LONGEST_REMINDER_LEAD)})`,
+		sql`select app.reminder_work(${boardId}, ${toIso(now() + LONGEST_REMINDER_LEAD)})`,
 	);
 
 	for (const batch of batchesOf(remindersOf(sent, prematureReminders, now()))) {
@@ -45,14 +52,10 @@ const remindersOf = (deadlines, rule, now) =>
 		rule(deadline, now).map((reminder) => ({ ...deadline, ...reminder })),
 	);
 
-/** As JSON. A batch locks one workshop, then its cards by id, as every other transaction does. */
-function* batchesOf(items) {
+/** As JSON. A batch locks its workshop, then its cards by id, as every other transaction does. */
+function batchesOf(items) {
 	const inOrder = items.toSorted((a, b) => a.card_id.localeCompare(b.card_id));
-
-	for (const workshopId of new Set(items.map((item) => item.workshop_id))) {
-		const own = inOrder.filter((item) => item.workshop_id === workshopId);
-		for (const batch of slicesOf(own, BATCH)) yield JSON.stringify(batch);
-	}
+	return slicesOf(inOrder, BATCH).map((batch) => JSON.stringify(batch));
 }
 
 /** The user's coming reminders, for a phone to schedule, as nothing else wakes a closed app. */

@@ -1,6 +1,7 @@
 grant execute on function
 	app.announce_notices_read,
 	app.arm_reminder,
+	app.boards_with_open_orders,
 	app.mark_notices_read,
 	app.notice_json,
 	app.own_coming_deadlines,

@@ -1,7 +1,15 @@
+create function app.boards_with_open_orders() returns json language plpgsql security definer as $$
+begin
+	perform app.require_actor('job');
+	return to_json(array(
+		select id from boards b
+		where (select true from cards where board_id = b.id and status = 'open' limit 1)));
+end $$;
+
 -- What the job has to look at: deadlines that may remind by `horizon`, those ahead that have
 -- reminded already, and promises whose notice is due or went out early. A clock that reads earlier
 -- than an order's creation is itself the wild one, and arms nothing again.
-create function app.reminder_work(horizon timestamptz) returns json
+create function app.reminder_work(p_board uuid, horizon timestamptz) returns json
 language plpgsql security definer as $$
 begin
 	perform app.require_actor('job');
@@ -9,15 +17,16 @@ begin
 	return json_build_object(
 		'waiting', array(
 			select deadline from app.current_deadlines
-			where due_at <= horizon
+			where board_id = p_board and due_at <= horizon
 				and (not reminded_6h or not reminded_morning and due_at >= request.now())),
 		'sent', array(
 			select deadline from app.current_deadlines
-			where due_at > request.now() and created_at <= request.now()
+			where board_id = p_board and due_at > request.now() and created_at <= request.now()
 				and (reminded_6h or reminded_morning)),
 		'promises', array(
-			select json_build_object('card_id', id, 'workshop_id', workshop_id) from cards c
-			where status = 'open' and promised_at is not null and app.promise_needs_telling(c)));
+			select json_build_object('card_id', id) from cards c
+			where board_id = p_board and status = 'open'
+				and promised_at is not null and app.promise_needs_telling(c)));
 end $$;
 
 create function app.promise_needs_telling(c cards) returns boolean language sql stable
