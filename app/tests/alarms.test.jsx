@@ -95,7 +95,7 @@ describe("the alarms of an order", () => {
 		screen.unmount();
 		tray.tap(finalAlarms()[0]);
 		openApp();
-		expect(await screen.findByText("#1 Secret prototype")).toBeOnTheScreen();
+		await waitFor(() => expect(screen.getByText("#1 Secret prototype")).toBeOnTheScreen());
 	});
 
 	test("are replaced and never doubled, and stay when there is no Wi-Fi", async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { openApp, press, signInAs } from "./support/app";
 import { phone } from "./support/phone";
@@ -19,7 +19,7 @@ test("the camera is asked for on a press, and then shows", async () => {
 	phone.camera = { permission: "undetermined", answer: "granted" };
 	openApp("scan");
 	await press("Allow the camera");
-	expect(await screen.findByTestId("camera")).toBeOnTheScreen();
+	await waitFor(() => expect(screen.getByTestId("camera")).toBeOnTheScreen());
 });
 
 test("a denied camera leads to the system's settings, and works on coming back", async () => {
@@ -31,7 +31,7 @@ test("a denied camera leads to the system's settings, and works on coming back",
 
 	phone.camera.permission = "granted";
 	act(() => phone.setAppState("active"));
-	expect(await screen.findByTestId("camera")).toBeOnTheScreen();
+	await waitFor(() => expect(screen.getByTestId("camera")).toBeOnTheScreen());
 });
 
 test("a scanned label opens its order, and the camera is let go", async () => {
@@ -44,12 +44,12 @@ test("a scanned label opens its order, and the camera is let go", async () => {
 test("any other code is not recognised", async () => {
 	openApp("scan");
 	await scan("4006381333931");
-	expect(await screen.findByText("Code not recognised")).toBeOnTheScreen();
+	await waitFor(() => expect(screen.getByText("Code not recognised")).toBeOnTheScreen());
 });
 
 test("a permission that was given for one time only is asked for again", async () => {
 	phone.camera = { permission: "denied", canAskAgain: true, answer: "granted" };
 	openApp("scan");
 	await press("Allow the camera");
-	expect(await screen.findByTestId("camera")).toBeOnTheScreen();
+	await waitFor(() => expect(screen.getByTestId("camera")).toBeOnTheScreen());
 });

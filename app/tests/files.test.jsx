@@ -174,7 +174,7 @@ test("a printer's fault is shown", async () => {
 	printAsync.mockRejectedValueOnce(new Error("The printer is out of paper"));
 	openApp(`cards/${card.id}/label`);
 	await press("Print");
-	expect(await screen.findByText("The printer is out of paper")).toBeOnTheScreen();
+	await waitFor(() => expect(screen.getByText("The printer is out of paper")).toBeOnTheScreen());
 });
 
 test("a label is shared as a PDF", async () => {

@@ -27,7 +27,7 @@ test("a long column draws only the cards near the view, and scrolls to its last"
 		},
 	});
 
-	expect(await screen.findByTestId("card-80")).toBeOnTheScreen();
+	await waitFor(() => expect(screen.getByTestId("card-80")).toBeOnTheScreen());
 	expect(screen.queryByTestId("card-1")).toBeNull();
 	expect(within(screen.getByTestId("column-Cut")).getAllByTestId(/^card-/).length).toBeLessThan(25);
 });

@@ -48,7 +48,7 @@ test("a phone set 3 hours fast takes the time from the server", async () => {
 	openApp(`boards/${shop.board.id}`);
 	phone.setAppState("active");
 	const onBoard = within(await screen.findByTestId(`card-${card.number}`));
-	expect(await onBoard.findByText(/Due in (2 h|1 h 59 min)/)).toBeOnTheScreen();
+	await waitFor(() => expect(onBoard.getByText(/Due in (2 h|1 h 59 min)/)).toBeOnTheScreen());
 });
 
 test("a comment written with no Wi-Fi shows as pending, and is sent on waking", async () => {
@@ -106,13 +106,13 @@ test("an order is found by a part of its title", async () => {
 	await addToWeld("Café table");
 	openApp("search");
 	await type("Find an order", "cafe");
-	expect(await screen.findByText(/Café table/)).toBeOnTheScreen();
+	await waitFor(() => expect(screen.getByText(/Café table/)).toBeOnTheScreen());
 });
 
 test("in Vietnamese, the words and the weekdays are Vietnamese", async () => {
 	const card = await addToWeld("Cổng sắt");
 	await setPreferences({ language: "vi" });
 	openApp(`cards/${card.id}`);
-	expect(await screen.findByText(vietnamese.Info)).toBeOnTheScreen();
+	await waitFor(() => expect(screen.getByText(vietnamese.Info)).toBeOnTheScreen());
 	expect(await screen.findAllByText(/\b(T[2-7]|CN)\b/)).not.toHaveLength(0);
 });

@@ -23,7 +23,7 @@ const storedText = async () =>
 test("an address that is none is refused beside its field", async () => {
 	openApp();
 	await submit("our server");
-	expect(await screen.findByText(/Enter your server's address/)).toBeOnTheScreen();
+	await waitFor(() => expect(screen.getByText(/Enter your server's address/)).toBeOnTheScreen());
 	expect(screen.getByLabelText("Email")).toHaveDisplayValue(DEMO_OWNER.email);
 });
 
