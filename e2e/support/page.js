@@ -37,9 +37,10 @@ export function personAt(page, origin) {
 		sees: (words) => text(words).waitFor(),
 		seesNo: (words) => text(words).waitFor({ state: "hidden" }),
 		reads: (id, pattern) =>
-			eventually(async () => assert.match(await byId(id).first().innerText(), pattern), {
-				tries: 150,
-			}),
+			eventually(
+				async () => assert.match(await byId(id).first().innerText({ timeout: 500 }), pattern),
+				{ tries: 150 },
+			),
 		card: (number) => byId(`card-${number}`),
 		isLive: () => eventually(() => assert.ok(isLive)),
 		/** A move button's name goes on to say who gets the order. */
