@@ -29,11 +29,9 @@ export const createCard = (db, boardId, { id = randomUUID(), ...card }) =>
 
 export const changeCard = (db, cardId, change) =>
 	db.transaction(async (tx) => {
-		const setting = await tx.value(
-			sql`select app.board_for_saving((app.visible_card(${cardId})).board_id)`,
-		);
-		const saved = await tx.value(sql`select app.read_card(${cardId})`);
+		const saved = await tx.value(sql`select app.card_for_saving(${cardId})`);
 		if (saved.version !== change.version) throw new Refusal("changed_meanwhile");
+		const setting = await tx.value(sql`select app.board_for_saving(${saved.board_id})`);
 
 		// A value that is sent back as it was stands, even if its option has since been dropped.
 		const changed = Object.entries(change.values ?? {}).filter(

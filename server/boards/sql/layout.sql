@@ -32,6 +32,8 @@ language sql stable as $$
 	) fields
 $$;
 
+-- A statement under the row policies is planned again whenever its role has changed, which takes
+-- longer than running it. So a definer that is called often reads app.board_layout itself.
 create function app.board_json(b boards) returns json language plpgsql stable as $$
 begin
 	return (select layout from app.board_layout(b) layout);

@@ -17,9 +17,9 @@ create function app.require_reader(c cards) returns uuid[] language plpgsql as $
 declare
 	readers uuid[] := app.card_readers(c);
 begin
-	-- A session may be confined to one of its user's workshops.
+	-- A session on a station is confined to one of its user's workshops.
 	if (request.user_id() = any (readers)) is not true
-		or c.workshop_id <> all (request.workshop_ids())
+		or c.workshop_id <> request.station_workshop_id()
 	then
 		perform app.refuse('card_hidden');
 	end if;

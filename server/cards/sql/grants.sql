@@ -3,6 +3,7 @@ grant execute on function
 	app.cancel_card,
 	app.card_for_code,
 	app.card_for_number,
+	app.card_for_saving,
 	app.change_card,
 	app.change_cards,
 	app.create_card,

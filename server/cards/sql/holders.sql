@@ -44,10 +44,12 @@ end $$;
 create function app.tell_of_arrival(c cards, readers uuid[], recipients uuid[], details jsonb)
 returns void language plpgsql as $$
 declare
-	reminded uuid[] := app.remind_if_close(c, details - 'wording');
-	others uuid[] := array(
-		select unnest(recipients) except select unnest(reminded || request.user_id() || null::uuid));
+	others uuid[] := array_remove(array_remove(recipients, null), request.user_id());
+	reminded uuid;
 begin
+	foreach reminded in array app.remind_if_close(c, details - 'wording') loop
+		others := array_remove(others, reminded);
+	end loop;
 	if others = '{}' then return; end if;
 
 	perform app.notify_about_card(c, readers, others, 'stage_change',

@@ -7,7 +7,7 @@ create function app.card_json(c cards) returns jsonb language plpgsql stable as 
 declare
 	stage_ids uuid[] := app.stage_order(c.board_id);
 begin
-	return c.summary::jsonb || jsonb_build_object(
+	return c.summary::jsonb || app.route_json(c, stage_ids) || jsonb_build_object(
 		'workshop_id', c.workshop_id, 'description', c.description,
 		'customer_phone', c.customer_phone, 'customer_note', c.customer_note,
 		'created_at', app.iso(c.created_at), 'updated_at', app.iso(c.updated_at),
@@ -15,16 +15,13 @@ begin
 		'first_promised_at', app.iso(c.first_promised_at),
 		'promise_correction', case when c.promise_corrector_id is not null then jsonb_build_object(
 			'user_id', c.promise_corrector_id, 'until', app.iso(c.promise_correctable_until)) end,
-		'skipped_stage_ids', array(
-			select id from unnest(stage_ids) id where id = any (c.skipped_stage_ids)),
-		'schedule', app.schedule_json(c.id, stage_ids),
 		'holders_on_entry', (
 			select jsonb_object_agg(id, app.holder_on_entry(c.workshop_id, c.id, id))
 			from unnest(stage_ids) id),
 		'moves', array(
 			select app.move_json(m) from stage_moves m where card_id = c.id order by arrival),
 		'reader_ids', app.card_readers(c),
-		'board', (select app.board_json(b) from boards b where id = c.board_id));
+		'board', (select layout from boards b, app.board_layout(b) layout where id = c.board_id));
 end $$;
 
 create function app.card_for_number(p_workshop uuid, p_number int) returns json

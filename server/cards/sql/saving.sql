@@ -10,8 +10,20 @@ begin
 			'board', app.board_json(b), 'calendar', w.calendar, 'time_zone', w.time_zone,
 			'now', app.iso(request.now()),
 			'own_stage_ids', array(
-				select id from unnest(app.stage_order(b.id)) id where app.works_in_stage(w.id, id)))
+				select id from stages where board_id = b.id and app.works_in_stage(w.id, id)))
 		from workshops w where id = b.workshop_id);
+end $$;
+
+-- What a change is compared with.
+create function app.card_for_saving(p_id uuid) returns jsonb
+language plpgsql security definer as $$
+declare
+	c cards := app.visible_card(p_id);
+begin
+	return jsonb_build_object(
+		'board_id', c.board_id, 'version', c.version, 'status', c.status, 'stage_id', c.stage_id,
+		'values', c."values", 'promised_at', app.iso(c.promised_at))
+		|| app.route_json(c, app.stage_order(c.board_id));
 end $$;
 
 create function app.create_card(p_board uuid, input jsonb) returns jsonb
@@ -134,6 +146,8 @@ return (select holder_id from stage_deadlines where card_id = c.id and stage_id 
 create function app.require_writable_values(c cards, given jsonb) returns void
 language plpgsql as $$
 begin
+	if given = '{}' then return; end if;
+
 	perform from field_defs
 	where board_id = c.board_id and admins_only and given ? id::text
 		and c.workshop_id <> all (request.admin_workshop_ids());

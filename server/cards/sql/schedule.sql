@@ -1,3 +1,13 @@
+-- What an order skips and what is planned for it, among its board's present `stage_ids`.
+create function app.route_json(c cards, stage_ids uuid[]) returns jsonb
+language plpgsql stable as $$
+begin
+	return jsonb_build_object(
+		'skipped_stage_ids', array(
+			select id from unnest(stage_ids) id where id = any (c.skipped_stage_ids)),
+		'schedule', app.schedule_json(c.id, stage_ids));
+end $$;
+
 create function app.schedule_json(p_card uuid, stage_ids uuid[]) returns jsonb
 language plpgsql stable as $$
 begin

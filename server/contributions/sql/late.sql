@@ -4,8 +4,9 @@ create function app.require_contributor(c cards) returns uuid[] language plpgsql
 declare
 	readers uuid[] := app.card_readers(c);
 begin
-	if c.workshop_id <> all (request.workshop_ids()) then perform app.refuse('card_hidden'); end if;
-	if request.user_id() <> all (readers) and not app.left_my_sight_lately(c) then
+	if c.workshop_id <> request.station_workshop_id()
+		or (request.user_id() = any (readers)) is not true and not app.left_my_sight_lately(c)
+	then
 		perform app.refuse('card_hidden');
 	end if;
 
@@ -17,6 +18,8 @@ create function app.left_my_sight_lately(c cards) returns boolean language plpgs
 declare
 	since timestamptz := request.now() - app.late_window();
 begin
+	if c.workshop_id <> all (request.workshop_ids()) then return false; end if;
+
 	return exists (
 		select from stage_moves
 		where card_id = c.id and at >= since

@@ -3,7 +3,7 @@ create table board_stamps (
 	id uuid primary key default gen_random_uuid(),
 	workshop_id uuid not null,
 	board_id uuid not null references boards on delete cascade,
-	stamp uuid not null default gen_random_uuid()
+	stamp xid8 not null default pg_current_xact_id()
 ) with (fillfactor = 20);
 create index on board_stamps (board_id);
 

@@ -7,12 +7,14 @@ return jsonb_build_object(
 
 -- Filled in one pass, so that braces in a stage's name or a reason stay as they were typed.
 create function app.notice_text(details jsonb) returns text language plpgsql immutable as $$
+declare
+	pieces text[] :=
+		string_to_array(replace(app.notice_texts() ->> (details ->> 'wording'), '}}', '{{'), '{{');
 begin
-	return (
-		select string_agg(
-			case when place % 2 = 0 then details ->> piece else piece end, '' order by place)
-		from string_to_table(replace(app.notice_texts() ->> (details ->> 'wording'), '}}', '{{'), '{{')
-			with ordinality as pieces (piece, place));
+	for place in 2..cardinality(pieces) by 2 loop
+		pieces[place] := details ->> pieces[place];
+	end loop;
+	return array_to_string(pieces, '');
 end $$;
 
 -- A muted kind still fills the inbox. It only comes without the push.
@@ -48,17 +50,22 @@ begin
 		if found then return false; end if;
 	end if;
 
-	return (select n.kind <> all (muted_kinds) from users where id = n.user_id);
+	perform from users where id = n.user_id and n.kind <> all (muted_kinds);
+	return found;
 end $$;
 
 create function app.notify_about_card(
 	c cards, readers uuid[], recipients uuid[], p_kind notice_kind, details jsonb default '{}')
 returns void language plpgsql as $$
+declare
+	untold uuid[] := array_remove(recipients, null);
 begin
-	perform app.notify(c.workshop_id, user_id, p_kind,
-		details || jsonb_build_object('number', c.number),
-		c.id, case when user_id = any (readers) then c.title end)
-	from (select distinct unnest(recipients) as user_id) people where user_id is not null;
+	while untold <> '{}' loop
+		perform app.notify(c.workshop_id, untold[1], p_kind,
+			details || jsonb_build_object('number', c.number),
+			c.id, case when untold[1] = any (readers) then c.title end);
+		untold := array_remove(untold, untold[1]);
+	end loop;
 end $$;
 
 create function app.unread_notices() returns bigint language plpgsql stable as $$
