@@ -12,6 +12,9 @@ const MENTION = new RegExp(`(${OPENING}${NAME})`, "u");
 const UNFINISHED_MENTION = new RegExp(`${OPENING}((?:${NAME}${JOINT}?)?)$`, "u");
 const NOT_A_LETTER = new RegExp(`[^${LETTER}]`, "gu");
 
+// Patterns over all of Unicode's letters are slow to compile, and most texts need none.
+const mayMention = (text) => text.includes("@");
+
 const asHandle = (name) => fold(name).replace(NOT_A_LETTER, "");
 
 export const isHandle = (text) => text !== "" && text === text.replace(NOT_A_LETTER, "");
@@ -24,9 +27,10 @@ export function handleFor(displayName) {
 
 /** `text` in pieces, where those that look like a mention carry the `handle` that they name. */
 export const splitMentions = (text) =>
-	text
-		.split(MENTION)
-		.map((piece, index) => ({ text: piece, handle: index % 2 ? asHandle(piece) : null }));
+	(mayMention(text) ? text.split(MENTION) : [text]).map((piece, index) => ({
+		text: piece,
+		handle: index % 2 ? asHandle(piece) : null,
+	}));
 
 export const mentionedHandles = (text) => [
 	...new Set(splitMentions(text).flatMap(({ handle }) => handle ?? [])),
@@ -34,6 +38,8 @@ export const mentionedHandles = (text) => [
 
 /** The mention being typed just before the caret, as `{ start, query }`, or null. */
 export function mentionAt(text, caret) {
+	if (!mayMention(text)) return null;
+
 	const match = UNFINISHED_MENTION.exec(text.slice(0, caret));
 	return match && { start: match.index, query: asHandle(match[1]) };
 }

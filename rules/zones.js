@@ -1,9 +1,9 @@
 // This build of moment-timezone has no zone data. The server loads all of it, and the app only
 // its workshops' zones, so both read a wall clock by the same table.
 import moment from "moment-timezone/moment-timezone.js";
-import { HOUR, MINUTE, toIso, toMillis } from "./time.js";
+import { DAY, HOUR, MINUTE, toIso, toMillis } from "./time.js";
 
-const DAY_FORMAT = "YYYY-MM-DD";
+const utcDayOf = (millis) => toIso(millis).split("T")[0];
 
 export const addZone = (packedZone) => moment.tz.add(packedZone);
 
@@ -13,7 +13,10 @@ export const inZone = (instant, zone) => moment.tz(toMillis(instant), zone);
 
 export const minutesBehindUtc = (millis, zone) => moment.tz.zone(zone).utcOffset(millis);
 
-export const dayOf = (instant, zone) => inZone(instant, zone).format(DAY_FORMAT);
+export function dayOf(instant, zone) {
+	const millis = toMillis(instant);
+	return utcDayOf(millis - minutesBehindUtc(millis, zone) * MINUTE);
+}
 
 /**
  * The instant at which the zone's clocks show what UTC's show at `wallClock`. An hour that the
@@ -28,7 +31,7 @@ export const instantAt = (day, hour, zone) => fromWallClock(Date.parse(day) + ho
 export const startOfHour = (millis, zone) =>
 	millis - ((millis - minutesBehindUtc(millis, zone) * MINUTE) % HOUR);
 
-export const addDays = (day, days) => moment.utc(day).add(days, "days").format(DAY_FORMAT);
+export const addDays = (day, days) => utcDayOf(Date.parse(day) + days * DAY);
 
 /** As instants for PostgreSQL. Both days are included, and one that is left out sets no limit. */
 export const rangeOfDays = ({ from, to }, zone) => ({
@@ -36,4 +39,4 @@ export const rangeOfDays = ({ from, to }, zone) => ({
 	end: to ? toIso(instantAt(addDays(to, 1), 0, zone)) : "infinity",
 });
 
-export const daysBetween = (from, to) => moment.utc(to).diff(moment.utc(from), "days");
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;

@@ -19,7 +19,16 @@ i18n.use(initReactI18next).init({
 	interpolation: { escapeValue: false },
 });
 
-export const t = i18n.t.bind(i18n);
+const plainTexts = new Map();
+i18n.on("languageChanged", () => plainTexts.clear());
+
+/** A board says the same few things on every card, so a text with no values is looked up once. */
+export function t(key, values) {
+	if (values) return i18n.t(key, values);
+
+	if (!plainTexts.has(key)) plainTexts.set(key, i18n.t(key));
+	return plainTexts.get(key);
+}
 
 export async function loadLanguage(language) {
 	if (!i18n.hasResourceBundle(language, "translation")) {

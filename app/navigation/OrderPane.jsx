@@ -41,7 +41,7 @@ function useBoardBeside(route, navigation) {
 		const [home, ...above] = navigation.getState().routes;
 		if (!boardId || home.state || above.length > 1) return;
 
-		navigation.reset({ index: 1, routes: [tabsOnBoard(boardId), ...above] });
+		navigation.reset({ index: 1, routes: [tabsOnBoard({ id: boardId }), ...above] });
 	}, [boardId, navigation]);
 }
 

@@ -3,6 +3,7 @@ import { pageMemory } from "../services/device/page-memory";
 import { awaitLink } from "./awaited";
 import { withRoutes } from "./orders";
 import { ALWAYS, BOARDS_TAB, IN_WORKSHOP, OTHER_TABS, SIGNED_IN, SIGNED_OUT } from "./routes";
+import { tabsOnBoard } from "./targets";
 
 const pathsOf = (routes) =>
 	Object.fromEntries(Object.entries(routes).map(([name, [path]]) => [name, path]));
@@ -19,7 +20,7 @@ const config = {
 	screens: {
 		Tabs: {
 			screens: {
-				BoardsTab: { initialRouteName: "Boards", screens: pathsOf(BOARDS_TAB) },
+				BoardsTab: { screens: pathsOf(BOARDS_TAB) },
 				...pathsOf(OTHER_TABS),
 			},
 		},
@@ -39,13 +40,20 @@ export const linkingFor = (phase) => ({
 	config,
 	getStateFromPath(path, options) {
 		const linked = getStateFromPath(path, options);
-		const route = linked?.routes.at(-1);
+		const route = linked && linkedRoute(linked);
 		const needsUser = route && (route.name === "Invite" || !(route.name in PHASES.signedOut));
 		if (phase === "signedOut" && needsUser) awaitLink(route);
 
 		return (linked && screensBeforeReload(phase, linked)) ?? stateFor(phase, route);
 	},
 });
+
+// A board lies on the list of boards. The router's `initialRouteName` would do the same, but it
+// compares by locale, and the first such comparison holds a browser up for 20 ms.
+function linkedRoute(linked) {
+	const { name, params } = findFocusedRoute(linked);
+	return name === "Board" ? tabsOnBoard(params) : linked.routes.at(-1);
+}
 
 export const noteScreens = (state) => pageMemory.note("screens", settled(state));
 

@@ -10,8 +10,8 @@ export const toBoard = (id) =>
 	inTabs("BoardsTab", { screen: "Board", params: { id }, initial: false, pop: true });
 
 /** The route of the tabs, open on a board. */
-export function tabsOnBoard(id) {
-	const boards = { index: 1, routes: [{ name: "Boards" }, { name: "Board", params: { id } }] };
+export function tabsOnBoard(params) {
+	const boards = { index: 1, routes: [{ name: "Boards" }, { name: "Board", params }] };
 	return { name: "Tabs", state: { routes: [{ name: "BoardsTab", state: boards }] } };
 }
 

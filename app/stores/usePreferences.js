@@ -16,6 +16,9 @@ export const usePreferences = create(() => ({
 	pushToken: null,
 }));
 
+/** Redraws a component in a new language. For what is drawn by the hundred, useTranslation is dear. */
+export const useLanguage = () => usePreferences((preferences) => preferences.language);
+
 let chosen = {};
 
 export async function restorePreferences() {

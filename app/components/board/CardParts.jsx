@@ -149,24 +149,19 @@ export function Contents({ card }) {
 		card.has_comments && { icon: "chatbubble-outline", label: t("Has comments") },
 	];
 
-	return marks.filter(Boolean).map(({ icon, label }) => (
-		<View key={icon} role="img" aria-label={label}>
-			<Icon name={icon} size={14} />
-		</View>
-	));
+	return marks
+		.filter(Boolean)
+		.map(({ icon, label }) => <Icon key={icon} name={icon} label={label} size={14} />);
 }
 
 export function Holder({ card, tone = "muted" }) {
 	const styles = useStyles();
 	const name = useWorkshop().nameOf(card.holder_id);
+	if (name) return <Avatar isAlone name={name} size="tiny" />;
 
 	return (
-		<View role="img" aria-label={name ?? t("Nobody holds it")} style={!name && styles.vacant}>
-			{name ? (
-				<Avatar name={name} size="tiny" />
-			) : (
-				<Icon name="person-outline" size={12} tone={tone} />
-			)}
+		<View style={styles.vacant}>
+			<Icon name="person-outline" label={t("Nobody holds it")} size={12} tone={tone} />
 		</View>
 	);
 }

@@ -79,11 +79,9 @@ function Cards({ column, board, openId, filterKey }) {
 
 	const renderCard = useCallback(
 		(card) => (
-			<View style={styles.cell}>
-				<DragSource card={card} isOn={!board.archived}>
-					<OrderCard card={card} board={board} isOpen={card.id === openId} />
-				</DragSource>
-			</View>
+			<DragSource card={card} isOn={!board.archived} style={styles.cell}>
+				<OrderCard card={card} board={board} isOpen={card.id === openId} />
+			</DragSource>
 		),
 		[board, openId, styles],
 	);

@@ -1,5 +1,7 @@
 // Cards are dragged with a mouse only. On a phone a drag scrolls, and the card's own button moves it.
-export const DragSource = ({ children }) => children;
+import { View } from "../ui/primitives";
+
+export const DragSource = ({ style, children }) => <View style={style}>{children}</View>;
 
 export const DropZone = ({ children }) => children;
 

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { RADIUS } from "../../constants/Theme";
 import { useTheme } from "../../hooks/theme/useTheme";
+import { View } from "../ui/primitives";
 
 const hasMouse = matchMedia("(pointer: fine)").matches;
 
@@ -11,21 +12,21 @@ const PIXELS_A_FRAME = 20;
 let dragged = null;
 const hold = (card) => void (dragged = card);
 
-export function DragSource({ card, isOn, children }) {
+export function DragSource({ card, isOn, style, children }) {
 	function start(event) {
 		hold(card);
 		event.dataTransfer.setData("application/x-order", card.id);
 		event.dataTransfer.effectAllowed = "move";
 	}
 	return (
-		<div
+		<View
 			draggable={isOn && hasMouse}
-			style={{ display: "grid", gridTemplateColumns: "minmax(0, 1fr)" }}
+			style={style}
 			onDragStart={start}
 			onDragEnd={() => hold(null)}
 		>
 			{children}
-		</div>
+		</View>
 	);
 }
 

@@ -1,11 +1,11 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { activeDeadline } from "../../../rules/deadlines.js";
 import { stageName } from "../../../rules/stages.js";
 import { SPACE } from "../../constants/Theme";
 import { useShowOrder } from "../../hooks/board/useShowOrder";
 import { useDeadlineState } from "../../hooks/common/useClock";
 import { themedStyles } from "../../hooks/theme/useTheme";
+import { useLanguage } from "../../stores/usePreferences";
 import LaterStageLine from "../deadlines/LaterStageLine";
 import PromiseWords from "../deadlines/PromiseWords";
 import { Row } from "../ui/Layout";
@@ -28,7 +28,7 @@ export const USUAL_CARD_HEIGHT = { desk: 76, touch: 88 };
 
 /** An order in a column. In a list that spans stages it also has a `place`, and maybe a `remark`. */
 export default memo(function OrderCard({ card, board, place, remark, isOpen }) {
-	useTranslation();
+	useLanguage();
 	const styles = useStyles();
 	const showOrder = useShowOrder();
 	const state = useDeadlineState(activeDeadline(card, board));

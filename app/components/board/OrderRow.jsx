@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { activeDeadline } from "../../../rules/deadlines.js";
 import { stageName } from "../../../rules/stages.js";
 import { SPACE } from "../../constants/Theme";
@@ -7,6 +6,8 @@ import { useShowOrder } from "../../hooks/board/useShowOrder";
 import { useDeadlineState } from "../../hooks/common/useClock";
 import { themedStyles } from "../../hooks/theme/useTheme";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
+import { t } from "../../locales/i18n";
+import { useLanguage } from "../../stores/usePreferences";
 import LaterStageLine from "../deadlines/LaterStageLine";
 import PromiseWords from "../deadlines/PromiseWords";
 import { Row } from "../ui/Layout";
@@ -27,7 +28,7 @@ export const USUAL_ROW_HEIGHT = 42;
 
 /** An order on one line, for a list at a desk. Beside an open order it `isBrief`. */
 export default memo(function OrderRow({ card, board, place, remark, isOpen, isBrief }) {
-	const { t } = useTranslation();
+	useLanguage();
 	const styles = useStyles();
 	const showOrder = useShowOrder();
 	const { nameOf } = useWorkshop();

@@ -1,6 +1,8 @@
-import { memo, useEffect, useState } from "react";
+import { memo } from "react";
+import { useJustChanged } from "../../hooks/card/useAsSeen";
 import { usePendingCard } from "../../hooks/card/usePending";
 import { useEntry } from "../../hooks/common/useEntry";
+import { useIsDrawn } from "../../hooks/common/useIsDrawn";
 import { histories } from "../../stores/cards";
 import CustomerNews from "../customer/CustomerNews";
 import CustomerStatus from "../customer/CustomerStatus";
@@ -16,14 +18,18 @@ import Timetable from "./Timetable";
 import Warnings from "./Warnings";
 import WhatToMake from "./WhatToMake";
 
+const RESTING = { pointerEvents: "none" };
+
 /** `card` is what is known so far: what its board lists of it, until `entry` has it in full. */
 export default function InfoTab({ card, entry, files, lastComment }) {
 	const isLive = card.status === "open" && !card.board.archived;
 	const shown = usePendingCard(card);
 	const isDrawn = useIsDrawn();
+	// When the move button goes, other controls come to lie where it was.
+	const isResting = useJustChanged(isLive) && !isLive;
 
 	return (
-		<Page footer={isLive && <MoveBar card={card} />}>
+		<Page footer={isLive && <MoveBar card={card} />} contentContainerStyle={isResting && RESTING}>
 			<Standing card={shown} isLive={isLive} />
 			<Warnings card={shown} isLive={isLive} />
 			<Loaded entry={entry}>
@@ -39,21 +45,6 @@ export default function InfoTab({ card, entry, files, lastComment }) {
 			</Loaded>
 		</Page>
 	);
-}
-
-/**
- * What lies below the first screenful follows a frame later, so that a press shows sooner. A deferred
- * value would start over at each reply that comes in, which on a slow device takes seconds.
- */
-function useIsDrawn() {
-	const [isDrawn, setIsDrawn] = useState(false);
-
-	useEffect(() => {
-		const frame = requestAnimationFrame(() => setIsDrawn(true));
-		return () => cancelAnimationFrame(frame);
-	}, []);
-
-	return isDrawn;
 }
 
 const LowerPanels = memo(function LowerPanels({ card, files, isLive }) {

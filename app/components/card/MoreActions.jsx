@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useJustChanged, useOrderSheet } from "../../hooks/card/useAsSeen";
+import { useOrderSheet } from "../../hooks/card/useAsSeen";
 import { useCancel, useReopen } from "../../hooks/card/useCardActions";
 import { useWorkshop } from "../../hooks/workshop/useWorkshop";
 import Button from "../ui/Button";
@@ -14,13 +14,11 @@ export default function MoreActions({ card }) {
 	const sheet = useOrderSheet(card);
 	const [reopen] = useReopen();
 	const [cancel] = useCancel();
-	// When the order closes, these come to lie where the move button was.
-	const isResting = useJustChanged(card.status);
 
 	const repeat = () => navigation.navigate("NewCard", { boardId: card.board_id, repeat: card.id });
 
 	return (
-		<Row wrap style={isResting && { pointerEvents: "none" }}>
+		<Row wrap>
 			{card.board.stages.some(({ id }) => worksIn(id)) && (
 				<Button
 					grow

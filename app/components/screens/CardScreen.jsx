@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useCard, useListedCard } from "../../hooks/card/useCardData";
 import { useEntry } from "../../hooks/common/useEntry";
+import { useIsDrawn } from "../../hooks/common/useIsDrawn";
 import { themedStyles, useIsDesk } from "../../hooks/theme/useTheme";
 import { attachments } from "../../stores/attachments";
 import { comments } from "../../stores/comments";
@@ -76,11 +77,13 @@ function Tabs({ card, entry, tab, onChange }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const isDesk = useIsDesk();
+	const isDrawn = useIsDrawn();
 
 	// All tabs load now, so that each is there to read if the Wi-Fi then goes.
-	const thread = useEntry(comments, card.id).data;
-	const files = useEntry(attachments, card.id).data;
-	useEntry(timeLogs, card.id);
+	const wanted = isDrawn && card.id;
+	const thread = useEntry(comments, wanted).data;
+	const files = useEntry(attachments, wanted).data;
+	useEntry(timeLogs, wanted);
 
 	const counted = (label, list) =>
 		list?.items.length ? `${label} ${list.items.length}${list.next ? "+" : ""}` : label;
@@ -111,7 +114,7 @@ function Tabs({ card, entry, tab, onChange }) {
 				)}
 				{(tab === "thread" || isDesk) && (
 					<Stack gap="none" role="region" aria-label={t("Thread")} style={styles.thread}>
-						<ThreadTab card={card} />
+						{(isDrawn || tab === "thread") && <ThreadTab card={card} />}
 					</Stack>
 				)}
 			</Row>

@@ -8,14 +8,13 @@ import { IconButton } from "../ui/Button";
 import SearchBox from "../ui/SearchBox";
 
 /** Search of all orders. At a desk this is the Search screen's box; a tablet has room for a button. */
-export default function TopBarSearch({ navigation, state }) {
+export default function TopBarSearch({ navigation, searched }) {
 	const { t } = useTranslation();
 	const isDesk = useIsDesk();
 	const input = useRef(null);
 
 	const showResults = (q) => navigation.navigate("Search", { q: q || undefined }, { pop: true });
-	const results = state.routes.find(({ name }) => name === "Search");
-	const [query, setQuery] = useTrailing(results?.params?.q ?? "", showResults);
+	const [query, setQuery] = useTrailing(searched, showResults, { isEager: true });
 
 	useSearchKey(() => (isDesk ? input.current.focus() : showResults(query)));
 

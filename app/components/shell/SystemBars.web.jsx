@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "../../hooks/theme/useTheme";
 
@@ -6,7 +6,9 @@ import { useTheme } from "../../hooks/theme/useTheme";
 export default function SystemBars() {
 	const { dark, colors } = useTheme();
 	const { language } = useTranslation().i18n;
-	useEffect(() => {
+
+	// Before any list measures its rows, as a change of these restyles the whole page.
+	useLayoutEffect(() => {
 		Object.assign(document.documentElement.style, {
 			colorScheme: dark ? "dark" : "light",
 			background: colors.page,

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -54,7 +55,12 @@ export function BottomTabs({ state, navigation }) {
 export function TopBar({ navigation, state }) {
 	const tabs = state.routes[0].state;
 	const current = tabs?.routes[tabs.index ?? 0].name ?? "BoardsTab";
+	const searched = state.routes.find(({ name }) => name === "Search")?.params?.q ?? "";
 
+	return <Bar navigation={navigation} current={current} searched={searched} />;
+}
+
+const Bar = memo(function Bar({ navigation, current, searched }) {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const { scale } = useTheme();
@@ -81,7 +87,7 @@ export function TopBar({ navigation, state }) {
 				))}
 			</Row>
 			<Row grow style={styles.end}>
-				<TopBarSearch navigation={navigation} state={state} />
+				<TopBarSearch navigation={navigation} searched={searched} />
 				<SwitchWorker />
 				<IconButton
 					icon="menu"
@@ -91,7 +97,7 @@ export function TopBar({ navigation, state }) {
 			</Row>
 		</Row>
 	);
-}
+});
 
 const useStyles = themedStyles(({ colors, touch }) => ({
 	bottom: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },

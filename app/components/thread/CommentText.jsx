@@ -37,8 +37,10 @@ export default function CommentText({ comment, ...props }) {
 
 /** Plain text stays in one piece between two links, so that no mention is cut. */
 function splitLinks(body) {
-	const pieces = [{ text: "" }];
+	// The first use of the tokenizer takes a frame's time.
+	if (!/:\/\/|www\./i.test(body)) return [{ text: body }];
 
+	const pieces = [{ text: "" }];
 	for (const token of tokenize(body)) {
 		const text = token.toString();
 		if (token.isLink && WEB_ADDRESS.test(text))

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useEntry } from "../../hooks/common/useEntry";
 import { useQueued } from "../../hooks/thread/useQueued";
@@ -12,20 +12,23 @@ import Transcript from "./Transcript";
 export default function ThreadTab({ card }) {
 	const { t } = useTranslation();
 	const entry = useThread(card.id);
-	const files = useEntry(attachments, card.id).data?.items ?? [];
+	const files = useEntry(attachments, card.id).data?.items;
 	const queued = useQueued(["comment", "upload"], card.id);
 	const [edited, setEdited] = useState(null);
 
-	const renderComment = (comment) => (
-		<Comment
-			comment={comment}
-			files={files.filter((file) => file.comment_id === comment.id)}
-			uploads={queued.filter(
-				({ id, kind, input }) => kind === "upload" && (input.comment_id ?? id) === comment.id,
-			)}
-			isReadOnly={card.board.archived}
-			onEdit={() => setEdited(comment)}
-		/>
+	const renderComment = useCallback(
+		(comment) => (
+			<Comment
+				comment={comment}
+				files={files?.filter((file) => file.comment_id === comment.id) ?? []}
+				uploads={queued.filter(
+					({ id, kind, input }) => kind === "upload" && (input.comment_id ?? id) === comment.id,
+				)}
+				isReadOnly={card.board.archived}
+				onEdit={() => setEdited(comment)}
+			/>
+		),
+		[files, queued, card.board.archived],
 	);
 
 	return (

@@ -1,5 +1,6 @@
 import { RADIUS } from "../../constants/Theme";
 import { themedStyles } from "../../hooks/theme/useTheme";
+import { asPicture } from "./Icon";
 import Text from "./Text";
 
 function initialsOf(name) {
@@ -7,11 +8,13 @@ function initialsOf(name) {
 	return [words[0], ...words.slice(1).slice(-1)].map((word) => [...word][0].toUpperCase()).join("");
 }
 
-export default function Avatar({ name, size = "small" }) {
+/** Screen readers skip it, unless it `isAlone`, with no name written beside it. */
+export default function Avatar({ name, size = "small", isAlone }) {
 	const styles = useStyles();
+
 	return (
 		<Text
-			aria-hidden
+			{...asPicture(isAlone && name)}
 			bold
 			centred
 			tone="brand"

@@ -1,5 +1,7 @@
-import { Checkbox, Switch } from "react-native-paper";
+import { StyleSheet } from "react-native";
+import { Switch } from "react-native-paper";
 import { usePaperTheme } from "../../hooks/theme/usePaperTheme";
+import Icon from "./Icon";
 import ListRow from "./ListRow";
 import { View } from "./primitives";
 import Touchable from "./Touchable";
@@ -19,9 +21,9 @@ export const Tick = ({ value, onChange, ...props }) => (
 /** A setting that takes effect at once. */
 export function SwitchRow(props) {
 	const mark = (
-		<Picture>
+		<View inert aria-hidden style={styles.picture}>
 			<Switch theme={usePaperTheme()} value={props.value} />
-		</Picture>
+		</View>
 	);
 
 	return <ToggleRow role="switch" mark={mark} {...props} />;
@@ -44,16 +46,13 @@ function ToggleRow({ role, label, name, detail, person, value, onChange, mark })
 	);
 }
 
-function TickMark({ isOn }) {
-	return (
-		<Picture>
-			<Checkbox.Android
-				theme={usePaperTheme()}
-				role="none"
-				status={isOn ? "checked" : "unchecked"}
-			/>
-		</Picture>
-	);
-}
+const TickMark = ({ isOn }) => (
+	<View style={styles.mark}>
+		<Icon name={isOn ? "checkbox" : "square-outline"} size={24} tone={isOn ? "brand" : "muted"} />
+	</View>
+);
 
-const Picture = (props) => <View inert aria-hidden style={{ pointerEvents: "none" }} {...props} />;
+const styles = StyleSheet.create({
+	picture: { pointerEvents: "none" },
+	mark: { alignItems: "center", justifyContent: "center", minWidth: 36, minHeight: 36 },
+});

@@ -3,9 +3,20 @@
 import { View as MeasuredView, StyleSheet } from "react-native";
 import "./primitives.css";
 
+// A path of style objects leads to what they add up to. A page has hundreds of elements of a kind.
+const newBranch = () => ({ next: new WeakMap() });
+const resolved = newBranch();
+
+function follow(branch, style) {
+	if (!style) return branch;
+	if (Array.isArray(style)) return style.reduce(follow, branch);
+	if (!branch.next.has(style)) branch.next.set(style, newBranch());
+	return branch.next.get(style);
+}
+
 /** The `className` and `style` of an element of a `kind` in primitives.css. */
 export function styled(kind, style) {
-	const [className, inline] = StyleSheet([style]);
+	const [className, inline] = (follow(resolved, style).props ??= StyleSheet([style]));
 	return { className: `${kind} ${className}`, style: inline };
 }
 
@@ -18,8 +29,18 @@ export function View(props) {
 // The page itself shrinks for a phone's keyboard.
 export const KeyboardAvoidingView = ({ style, children }) => <View style={style}>{children}</View>;
 
-export function Text({ numberOfLines, style, testID, selectable: _selectable, ...rest }) {
-	const kind = !numberOfLines ? "text" : numberOfLines === 1 ? "text one-line" : "text few-lines";
-	const clamp = numberOfLines > 1 && { WebkitLineClamp: numberOfLines };
+const clamps = [];
+
+export function Text(props) {
+	const {
+		numberOfLines: lines,
+		style,
+		testID,
+		selectable: _selectable,
+		allowFontScaling: _scaling,
+		...rest
+	} = props;
+	const kind = !lines ? "text" : lines === 1 ? "text one-line" : "text few-lines";
+	const clamp = lines > 1 && (clamps[lines] ??= { WebkitLineClamp: lines });
 	return <span dir="auto" data-testid={testID} {...styled(kind, [style, clamp])} {...rest} />;
 }

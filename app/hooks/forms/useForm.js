@@ -35,21 +35,7 @@ export function useForm({
 }) {
 	// What the form creates keeps one id over every try, so that it is created once.
 	const [id] = useState(newId);
-	const formik = useFormik({
-		initialValues,
-		validateOnBlur: false,
-		validateOnChange: false,
-		validate: (values) => errorsOf(read(values).problems),
-		onSubmit: save,
-	});
-
-	async function save(values, { resetForm }) {
-		try {
-			await onSubmit(read(values).value, { id, values, resetForm, resume });
-		} catch (error) {
-			showFailure(error);
-		}
-	}
+	const formik = useFormik({ initialValues, validateOnBlur: false, validateOnChange: false });
 
 	function resume({ values, problem }) {
 		formik.setValues(values);
@@ -65,11 +51,23 @@ export function useForm({
 		else formik.setStatus(describeProblem(error));
 	}
 
+	// formik's submitForm draws the whole form twice more before it saves.
 	async function submit() {
 		if (formik.isSubmitting) return;
 
+		const { values, resetForm } = formik;
+		const { value, problems } = read(values);
 		formik.setStatus(null);
-		await formik.submitForm();
+		formik.setErrors(errorsOf(problems));
+		if (problems?.length) return;
+
+		formik.setSubmitting(true);
+		try {
+			await onSubmit(value, { id, values, resetForm, resume });
+		} catch (error) {
+			showFailure(error);
+		}
+		formik.setSubmitting(false);
 	}
 
 	function set(key, value) {

@@ -3,8 +3,6 @@
 import { createContext, use } from "react";
 
 const IONICON_FOR = {
-	"checkbox-blank-outline": "square-outline",
-	"checkbox-marked": "checkbox",
 	"chevron-left": "chevron-back",
 	"chevron-right": "chevron-forward",
 	"menu-down": "caret-down",
