@@ -1,6 +1,7 @@
 // Restoring or erasing a workshop takes many transactions. Meanwhile it is closed, and the database
 // holds its way out: what to do if the work fails or its process dies.
 import { sql } from "../database/sql.js";
+import { OperatorError } from "../errors.js";
 import { withSpool } from "../spool.js";
 import { filesPrefix } from "../storage/keys.js";
 import { tryEach } from "../try-each.js";
@@ -24,11 +25,20 @@ const WAYS_OUT = {
 	},
 };
 
-/** Runs `work` with no other backup, restore or deletion of the workshop under way or half done. */
-export const withWorkshopAlone = (services, workshopId, work) =>
+/**
+ * Runs `work` with no other backup, restore or deletion of the workshop under way or half done.
+ * Work that `replacesAll` of it also runs where the archive to go back to is lost or damaged, and is
+ * then told that the workshop `isStranded`.
+ */
+export const withWorkshopAlone = (services, workshopId, work, { replacesAll } = {}) =>
 	withLease(services, `backup ${workshopId}`, async () => {
-		await takeWayOut(services, workshopId);
-		return work();
+		try {
+			await takeWayOut(services, workshopId);
+		} catch (error) {
+			if (replacesAll && error instanceof OperatorError) return work({ isStranded: true });
+			throw error;
+		}
+		return work({ isStranded: false });
 	});
 
 /** The job that clears up after a killed process. */

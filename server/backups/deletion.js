@@ -8,24 +8,25 @@ import { keepLastBackup } from "./retention.js";
 
 /** Deletes a workshop with its files. Its last backup stays for a while, unless `withBackups`. */
 export const removeWorkshop = (services, workshopId, { withBackups } = {}) =>
-	withWorkshopAlone(services, workshopId, async () => {
-		await services.database.operator.transaction(async (tx) => {
-			await tx.json(sql`select app.lock_workshop(${workshopId})`);
-			const present = await readPresent(tx, workshopId);
-			await tx.json(sql`select app.retire_workshop(${workshopId}, ${present})`);
-		});
-
-		try {
-			await takeWayOut(services, workshopId);
-			await (withBackups ? forgetWorkshop : clearAllButLastBackup)(services, workshopId);
-		} catch (error) {
-			// The workshop is gone for its people either way, and the jobs finish what is left.
-			services.log.error(
-				{ err: error, workshop: workshopId },
-				"Could not delete all of a workshop",
-			);
-		}
+	withWorkshopAlone(services, workshopId, () => retire(services, workshopId, withBackups), {
+		replacesAll: true,
 	});
+
+async function retire(services, workshopId, withBackups) {
+	await services.database.operator.transaction(async (tx) => {
+		await tx.json(sql`select app.lock_workshop(${workshopId})`);
+		const present = await readPresent(tx, workshopId);
+		await tx.json(sql`select app.retire_workshop(${workshopId}, ${present})`);
+	});
+
+	try {
+		await takeWayOut(services, workshopId);
+		await (withBackups ? forgetWorkshop : clearAllButLastBackup)(services, workshopId);
+	} catch (error) {
+		// The workshop is gone for its people either way, and the jobs finish what is left.
+		services.log.error({ err: error, workshop: workshopId }, "Could not delete all of a workshop");
+	}
+}
 
 async function clearAllButLastBackup(services, workshopId) {
 	await keepLastBackup(services, workshopId);

@@ -17,24 +17,32 @@ import { writeWorkshop } from "./write-workshop.js";
 export const restore = (services, location, options) =>
 	withSpool(services.spoolDir, async (folder) => {
 		const backup = await openBackup(sourceAt(services, location), folder);
-		const { manifest } = backup;
+		const work = (state) => bringIn(services, backup, { ...options, ...state });
 
-		return withWorkshopAlone(services, manifest.workshop.id, async () => {
-			const isHere = await requireFit(services.database.operator, backup, options);
-			const lacks = await restoreFiles(services, backup, options);
-			// Listed now, as uploads arrive again the moment that the workshop reopens.
-			const laterFiles = isHere ? await findLaterFiles(services, backup) : [];
-
-			const replaced = await restoreRows(services, backup, isHere).catch(async (error) => {
-				await takeWayOut(services, manifest.workshop.id);
-				throw error;
-			});
-			// The backup of what was replaced has them.
-			for (const key of laterFiles) await services.files.delete(key);
-
-			return { manifest, lacks, replaced };
-		});
+		return withWorkshopAlone(services, backup.manifest.workshop.id, work, { replacesAll: true });
 	});
+
+// A stranded workshop has nothing whole to back up or to go back to. It stays closed until this works.
+async function bringIn(services, backup, { isStranded, ...options }) {
+	const { manifest } = backup;
+	const isHere = await requireFit(services.database.operator, backup, options);
+	const lacks = await restoreFiles(services, backup, options);
+	// Listed now, as uploads arrive again the moment that the workshop reopens.
+	const laterFiles = isHere ? await findLaterFiles(services, backup) : [];
+
+	let replaced;
+	try {
+		replaced = !isStranded && (await closeWithWayBack(services, manifest.workshop.id, isHere));
+		await restoreRows(services, backup);
+	} catch (error) {
+		if (!isStranded) await takeWayOut(services, manifest.workshop.id);
+		throw error;
+	}
+	// The backup of what was replaced has them.
+	if (replaced) for (const key of laterFiles) await services.files.delete(key);
+
+	return { manifest, lacks, replaced };
+}
 
 function sourceAt({ archives }, location) {
 	const root = archives.locate("");
@@ -67,14 +75,19 @@ async function requireFit(db, { manifest, spool }, { replace }) {
 	return isHere;
 }
 
-async function restoreRows(services, backup, isHere) {
+/** Gives the key of the backup that a failure goes back to, which is taken once nobody can write. */
+async function closeWithWayBack(services, id, isHere) {
 	const db = services.database.operator;
-	const { id } = backup.manifest.workshop;
 
-	// Closed first, so that nothing is written after the backup that a failure goes back to.
 	await closeWorkshop(db, id, isHere ? "open" : "erase");
 	const replaced = isHere && (await recordBackup(services, id, "before_restore")).key;
 	if (replaced) await closeWorkshop(db, id, "load", replaced);
+	return replaced;
+}
+
+async function restoreRows(services, backup) {
+	const db = services.database.operator;
+	const { id } = backup.manifest.workshop;
 
 	const present = await findPresent(db, backup.manifest);
 	const settled = await db.value(sql`
@@ -87,7 +100,6 @@ async function restoreRows(services, backup, isHere) {
 	else await noteCopy(db, backup.manifest);
 
 	await openWorkshop(db, id);
-	return replaced;
 }
 
 /** The backup may have orders and timers in the hands of people who have left since. */

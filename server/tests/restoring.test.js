@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { cp, mkdir, readdir, readFile, truncate, writeFile } from "node:fs/promises";
+import { cp, mkdir, readdir, readFile, rm, truncate, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { test } from "node:test";
 import * as tar from "tar";
+import { removeWorkshop } from "../backups/deletion.js";
 import { TABLES } from "../backups/tables.js";
 import {
 	interruptWhen,
@@ -122,6 +123,19 @@ test("a file that is cut short in storage is restored, and one that is damaged i
 	assert.match(await restore(other, archive, { skipMissingFiles: true }), /not be restored: 1/);
 });
 
+const isHalfway = (on) => async () => (await on.sql("select count(*) from cards")) === 50;
+
+/** Like a process that is killed, it gets no further with the database, not even to clear up. */
+async function killRestore(t, server, archive, lastAct) {
+	interruptWhen(t, server, isHalfway(server), async () => {
+		await lastAct?.();
+		for (const name of ["json", "value", "transaction"]) {
+			server.services.database.operator[name] = () => Promise.reject(new Error("Killed"));
+		}
+	});
+	await assert.rejects(restore(server, archive, REPLACE), /Killed/);
+}
+
 test("a restore that fails or is killed halfway leaves the workshop as it was", async (t) => {
 	const server = await ownServer(t);
 	const shop = await openBusyShop(server);
@@ -132,7 +146,6 @@ test("a restore that fails or is killed halfway leaves the workshop as it was", 
 	await shop.owner.comment(shop.card, "Later");
 	const before = await allRows(server);
 
-	const isHalfway = (on) => async () => (await on.sql("select count(*) from cards")) === 50;
 	interruptWhen(t, server, isHalfway(server), async () => {
 		await shop.an.refused("503 unavailable being_restored", `GET /boards/${shop.board.id}`);
 		await neighbour.owner.call(`GET /boards/${neighbour.board.id}`);
@@ -143,19 +156,42 @@ test("a restore that fails or is killed halfway leaves the workshop as it was", 
 
 	for (const target of [server, await ownServer(t)]) {
 		const expected = await allRows(target);
-		// Like a process that is killed, it gets no further with the database, not even to clear up.
-		interruptWhen(t, target, isHalfway(target), () => {
-			for (const name of ["json", "value", "transaction"]) {
-				target.services.database.operator[name] = () => Promise.reject(new Error("Killed"));
-			}
-		});
-		await assert.rejects(restore(target, archive, REPLACE), /Killed/);
+		await killRestore(t, target, archive);
 		await target.restart();
 
 		const { users, credentials } = expected;
 		assert.deepEqual({ ...(await allRows(target)), users, credentials }, expected);
 	}
 	assert.equal(await fileOf(shop.owner, shop.card), "later");
+});
+
+test("a half-restored workshop whose way back is lost can be restored or deleted", async (t) => {
+	const server = await ownServer(t);
+	const shop = await openShop(server);
+	const leaver = await shop.hire("An", { stages: [shop.cut] });
+	await Promise.all(Array.from({ length: 60 }, () => shop.addCard()));
+	const archive = await writtenBackup(server, shop);
+	await shop.owner.call(`DELETE /members/${leaver.membership.id}`);
+	const board = `GET /boards/${shop.board.id}`;
+
+	async function strand() {
+		await killRestore(t, server, archive, async () => {
+			const key = await server.sql("select to_json(object_key) from closed_workshops");
+			await rm(server.services.archives.locate(key));
+		});
+		await server.restart();
+		await shop.owner.refused("503 unavailable being_restored", board);
+	}
+
+	await strand();
+	await restore(server, archive, REPLACE);
+	assert.equal((await shop.owner.call(board)).cards.length, 60);
+	await leaver.refused("403 no_access board_hidden", board);
+
+	await strand();
+	await removeWorkshop(server.services, shop.id);
+	assert.deepEqual((await shop.owner.call("GET /me")).workshops, []);
+	assert.equal(await server.sql("select count(*) from cards"), 0);
 });
 
 test("going back to a backup gives back no access, link or order number", async (t) => {
