@@ -152,3 +152,21 @@ test("bytes that storage could not delete leave it with the next job", async (t)
 	await deleteRemovedFiles(server.services);
 	assert.deepEqual(await stored(), []);
 });
+
+test("bytes that storage keeps refusing to delete hold up no others", async (t) => {
+	const { an, at, stored } = await shopWithCard();
+	const failing = t.mock.method(server.services.files, "delete");
+	const failOnce = () =>
+		failing.mock.mockImplementationOnce(() => Promise.reject(new Error("Not permitted")));
+
+	for (const name of ["a", "b"]) {
+		const file = await an.call(`POST ${at}/attachments`, fileForm(name, name));
+		failOnce();
+		await an.call(`DELETE /attachments/${file.id}`);
+	}
+	assert.equal((await stored()).length, 2);
+
+	failOnce();
+	await deleteRemovedFiles(server.services);
+	assert.equal((await stored()).length, 1);
+});
