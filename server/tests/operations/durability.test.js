@@ -11,6 +11,7 @@ import { pipeline } from "../../database/pipeline.js";
 import { sql } from "../../database/sql.js";
 import { tidy } from "../../database/upkeep.js";
 import { client } from "../support/client.js";
+import { ask } from "../support/customers.js";
 import { emptyInstallation } from "../support/databases.js";
 import { eventually } from "../support/eventually.js";
 import { importing } from "../support/imports.js";
@@ -114,9 +115,12 @@ test("upkeep vacuums worn tables, large ones only at a quiet time, and makes a c
 	assert.equal(await vacuums(), 1);
 });
 
-/** Enters an order and works on it, noting the history that each answer has promised. */
+/** Enters an order and works on it, noting what each answer has promised. */
 async function writeAnOrder(writer, { path, board, cut, weld, owner }, promised) {
-	const card = await writer.call(`POST /boards/${board.id}/cards`, { title: "Gate" });
+	const card = await writer.call(`POST /boards/${board.id}/cards`, {
+		title: "Gate",
+		schedule: [{ stage_id: cut.id, due_at: "2039-01-01T12:00:00Z" }],
+	});
 	const kinds = ["create"];
 	promised.set(card.id, kinds);
 
@@ -126,12 +130,22 @@ async function writeAnOrder(writer, { path, board, cut, weld, owner }, promised)
 		cards: [card],
 	});
 	kinds.push("holder");
-	await writer.edit(card, { promised_at: "2040-01-02" });
+	await writer.call(`POST /cards/${card.id}/postponements`, {
+		steps: [{ stage_id: cut.id, from: card.due_at, to: "2039-01-02T12:00:00Z" }],
+	});
+	kinds.push("deadline");
+	await writer.edit(card, { promised_at: "2040-01-02", replan: false });
 	kinds.push("promise");
 	await writer.move(card, cut, weld);
 	kinds.push("move");
 	await writer.call(`POST /cards/${card.id}/hold`, { reason: "No steel" });
 	kinds.push("hold");
+
+	const { id, customer } = await ask(writer, card);
+	kinds.push("asked");
+	const { status } = await customer.answer({ question: id, outcome: "approved", name: "Cara" });
+	assert.equal(status, 303);
+	kinds.push("approved");
 }
 
 test(`${KILLS} kills under writes lose no acknowledged write, and leave no half import`, async (t) => {
@@ -174,8 +188,11 @@ test(`${KILLS} kills under writes lose no acknowledged write, and leave no half 
 	assert.ok(promised.size > 0);
 	for (const [id, kinds] of promised) {
 		const history = (await asOwner().list(`/cards/${id}/history`)).map(({ kind }) => kind);
+		const { approval } = await asOwner().call(`GET /cards/${id}`);
+		const kept = [...history, approval && "asked", approval];
+
 		assert.deepEqual(
-			kinds.filter((kind) => !history.includes(kind)),
+			kinds.filter((kind) => !kept.includes(kind)),
 			[],
 		);
 	}

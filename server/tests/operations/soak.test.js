@@ -6,6 +6,7 @@ import { setTimeout } from "node:timers/promises";
 import { inspect } from "node:util";
 import { DAY, toIso } from "../../../rules/time.js";
 import { client, fileForm, moveInput } from "../support/client.js";
+import { customerAt } from "../support/customers.js";
 import { emptyInstallation } from "../support/databases.js";
 import { importing } from "../support/imports.js";
 import { spawnServer } from "../support/process.js";
@@ -32,6 +33,9 @@ async function workARound(server, shop, person, ask) {
 		title: `Gate ${randomInt(1_000)}`,
 		promised_at: toIso(Date.now() + randomInt(1, 9) * DAY),
 		schedule: [{ stage_id: shop.cut.id, due_at: new Date(Date.now() + 3_600_000).toISOString() }],
+	});
+	await ask("postpone", `POST /cards/${created.id}/postponements`, {
+		steps: [{ stage_id: shop.cut.id, from: created.due_at, to: toIso(Date.now() + DAY) }],
 	});
 	await ask("boards", `GET ${shop.path}/boards`);
 	const { cards } = await ask("board", `GET /boards/${shop.board.id}`);
@@ -83,8 +87,15 @@ async function runTheOffice(shop, ask, askAs) {
 		await ask(read, `GET ${path}/${read}`);
 	}
 
-	const { url } = await ask("link", `POST /cards/${pick(cards).id}/customer-link`, {});
-	if (url) await askAs()("customer", `GET ${new URL(url).pathname}`);
+	const order = `/cards/${pick(cards).id}`;
+	const question = randomUUID();
+	await ask("link", `POST ${order}/customer-link`, {});
+	const { url } = await ask("ask", `POST ${order}/approvals`, { id: question, text: "900?" });
+	if (url) {
+		await askAs()("customer", `GET ${new URL(url).pathname}`);
+		const reply = await customerAt(url).answer({ question, outcome: "approved", name: "Cara" });
+		assert.ok([303, 409].includes(reply.status), reply.text);
+	}
 
 	const display = await ask("display", `POST ${path}/displays`, {
 		name: "Hall",
@@ -147,7 +158,17 @@ test(`${CLIENTS} clients doing mixed work for ${SECONDS} s meet no server error`
 
 	t.diagnostic(`${events} live events, and answers: ${JSON.stringify(answers)}`);
 	assert.ok(events > 0);
-	for (const kind of ["timer", "comment", "move", "hold", "import", "bulk", "wall", "pin"])
+	for (const kind of [
+		"timer",
+		"comment",
+		"move",
+		"hold",
+		"postpone",
+		"import",
+		"bulk",
+		"wall",
+		"pin",
+	])
 		assert.ok(answers[`${kind} 200`] > 0, kind);
 	if (!WATCHES_MEMORY) return;
 
