@@ -240,3 +240,17 @@ atBothSizes("a worker can undo a move that took the card out of their sight", as
 	await user.card(1).click();
 	await user.reads("standing", /^Cut/);
 });
+
+story("a repeat keeps what was typed when its original leaves the user's sight", async () => {
+	const { owner, cut, weld, addCard, hire } = await openShop(server);
+	const [card, an] = [await addCard(), await hire("An", { stages: [cut] })];
+	const user = await open(an, `cards/${card.id}`);
+	await user.isLive();
+	await user.press("Repeat order");
+	await user.type("Customer", "Example Farms");
+
+	await owner.move(card, cut, weld);
+	await eventually(async () => assert.doesNotMatch(await user.stored(), /cache\/cards\//));
+	await user.press("Save order");
+	await user.reads("card-2", /Example Farms/);
+});

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useBoard } from "../../hooks/board/useBoardData";
 import { useNewCard } from "../../hooks/card-form/useNewCard";
@@ -20,15 +21,19 @@ export default function NewCardScreen({ route }) {
 	const { worksIn } = useWorkshop();
 	const { boardId, repeat } = route.params;
 	const board = useBoard(boardId);
-	const original = useCard(repeat);
 	const ownStages = board.data?.stages.filter(({ id }) => worksIn(id));
+
+	// The form stays, with what was typed, if the order that it repeats leaves the user's sight.
+	const repeated = useCard(repeat);
+	const [original, setOriginal] = useState();
+	if (repeated.data && repeated.data !== original) setOriginal(repeated.data);
 
 	return (
 		<Screen isBroad title={t("New order")} subtitle={board.data?.name}>
-			<Loaded entry={repeat && !original.data ? original : board}>
+			<Loaded entry={repeat && !original ? repeated : board}>
 				{() =>
 					ownStages.length > 0 ? (
-						<NewCardForm board={board.data} ownStages={ownStages} original={original.data} />
+						<NewCardForm board={board.data} ownStages={ownStages} original={original} />
 					) : (
 						<EmptyState
 							icon="lock-closed-outline"
