@@ -4,7 +4,7 @@ import { eventually } from "../server/tests/support/eventually.js";
 import { openShop } from "../server/tests/support/shop.js";
 import { useStage } from "./support/stage.js";
 import { comment, fromMenu } from "./support/steps.js";
-import { file, photo } from "./support/files.js";
+import { file, fireWithFile, photo } from "./support/files.js";
 
 const { server, open, story, atBothSizes } = useStage();
 
@@ -154,33 +154,15 @@ story("files are dropped or pasted onto an order, and pasted cells stay text", a
 	const { owner, card, hasFiles } = await shopWithCard();
 	const user = await open(owner, `cards/${card.id}?tab=thread`);
 	const composer = user.input("Write a comment");
-	const send = (target, type, name, text) =>
-		target.evaluate(
-			(node, [kind, filename, cells]) => {
-				const data = new DataTransfer();
-				data.items.add(new File(["LINE"], filename));
-				if (cells) for (const format of ["text/plain", "text/html"]) data.setData(format, cells);
-				const Kind = kind === "paste" ? ClipboardEvent : DragEvent;
-				node.dispatchEvent(
-					new Kind(kind, {
-						bubbles: true,
-						cancelable: true,
-						clipboardData: data,
-						dataTransfer: data,
-					}),
-				);
-			},
-			[type, name, text],
-		);
 
-	await send(composer, "dragover", "dropped.dxf");
+	await fireWithFile(composer, "dragover", "dropped.dxf");
 	await user.sees("Drop to add to #1");
-	await send(composer, "drop", "dropped.dxf");
-	await send(user.page.locator("body"), "paste", "pasted.dxf");
+	await fireWithFile(composer, "drop", "dropped.dxf");
+	await fireWithFile(user.page.locator("body"), "paste", "pasted.dxf");
 	await hasFiles(["dropped.dxf", "pasted.dxf"]);
 
-	await send(composer, "paste", "cells.png", "1\t2");
-	await send(composer, "paste", "sketch.dxf");
+	await fireWithFile(composer, "paste", "cells.png", { cells: "1\t2" });
+	await fireWithFile(composer, "paste", "sketch.dxf");
 	await user.sees("sketch.dxf");
 	await comment(user, "Like this");
 	await user.reads("bubble", /Like this[^]*sketch.dxf/);

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { PASSWORD } from "../server/tests/support/client.js";
 import { workbookOf } from "../server/tests/support/imports.js";
 import { openShop } from "../server/tests/support/shop.js";
+import { fireWithFile } from "./support/files.js";
 import { printedBy } from "./support/paper.js";
 import { useStage } from "./support/stage.js";
 import { fromBoard, MORNING, signUp } from "./support/steps.js";
@@ -102,3 +103,15 @@ story(
 		assert.deepEqual((await read()).cards, []);
 	},
 );
+
+story("a spreadsheet that is dropped on the screen is imported", async () => {
+	const { owner, board } = await openShop(server);
+	const user = await openOnDesktop(owner, `boards/${board.id}/import`);
+
+	await fireWithFile(user.text("Choose a file"), "drop", "orders.csv", {
+		content: "Part\nGate\nDoor",
+	});
+	await user.press("Import 2 orders");
+	await user.press("Open the board");
+	await user.reads("card-2", /Door/);
+});

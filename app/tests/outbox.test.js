@@ -130,3 +130,15 @@ test("what someone left on a shared device is sent as theirs", async () => {
 	expect([await send(an.token), await storedKeys()]).toEqual([0, []]);
 	expect(await shop.owner.list(`/cards/${card.id}/comments`)).toMatchObject([{ author_id: an.id }]);
 });
+
+test("what is still being prepared when its author leaves is sent as theirs", async () => {
+	let finish;
+	const prepared = new Promise((resolve) => (finish = resolve));
+	app.prepareInTurn(() => prepared.then(() => comment("Before I go")));
+
+	const left = app.leave();
+	setTimeout(finish, 100);
+	await left;
+
+	await eventually(async () => expect(await posted()).toEqual(["Before I go"]));
+});
