@@ -156,3 +156,24 @@ story(
 		);
 	},
 );
+
+story("a tab that is open over an upgrade offers to reload, and keeps a draft", async () => {
+	const { owner, addCard } = await openShop(server);
+	const user = await open(owner, `cards/${(await addCard()).id}`);
+	await user.type("Write a comment", "Half a thought");
+	await user.isLive();
+	await user.seesNo("A new version is ready");
+
+	await user.page.route("**/me", async (route) =>
+		route.fulfill({ json: { ...(await owner.call("GET /me")), release: "99.0.0" } }),
+	);
+	await server.restart();
+	await user.sees("A new version is ready");
+
+	await user.page.unroute("**/me");
+	await Promise.all([user.page.waitForEvent("load"), user.press("Reload")]);
+	await eventually(async () =>
+		assert.equal(await user.input("Write a comment").inputValue(), "Half a thought"),
+	);
+	await user.seesNo("A new version is ready");
+});

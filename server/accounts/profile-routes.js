@@ -1,6 +1,7 @@
 import * as inputs from "../../rules/inputs/accounts.js";
 import { sql } from "../database/sql.js";
 import { outsideOrigin } from "../http/addresses.js";
+import { VERSION } from "../http/openapi.js";
 import { array, count, flag, object, text } from "../http/shapes.js";
 import { timeLogShape } from "../time/shapes.js";
 import { workshopShape } from "../workshops/shapes.js";
@@ -23,6 +24,7 @@ export function profileRoutes(route, { settings }) {
 				network_url: text.nullable().describe("Where other devices reach the server, if they can"),
 				sandbox_billing: flag,
 				takes_new_workshops: flag,
+				release: text.describe("The server's version"),
 			}),
 		},
 		({ db, tokenHash, socket }) =>
@@ -39,6 +41,7 @@ export function profileRoutes(route, { settings }) {
 					network_url: outsideOrigin(settings, socket.localPort),
 					sandbox_billing: settings.SANDBOX_BILLING,
 					takes_new_workshops: settings.NEW_WORKSHOPS,
+					release: VERSION,
 				};
 			}),
 	);

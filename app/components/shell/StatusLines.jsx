@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useClock } from "../../hooks/common/useClock";
+import { useNewRelease } from "../../hooks/shell/useNewRelease";
 import { describeProblem, formatSpan } from "../../locales/format";
 import { useOutbox } from "../../stores/useOutbox";
 import { useConnection } from "../../stores/useSession";
@@ -17,10 +18,18 @@ export default function StatusLines({ entry }) {
 		isListingUnsent ? 0 : items.filter(({ refusal }) => refusal).length,
 	);
 	const isOld = lostAt !== null || Boolean(entry?.data && entry.error);
-	if (!isOld && !refused) return null;
+	const loadNewRelease = useNewRelease();
+	if (!isOld && !refused && !loadNewRelease) return null;
+
 	return (
 		<Stack gap="sm" style={layout.inset}>
 			{isOld && <Age entry={entry} lostAt={lostAt} />}
+			{!isOld && loadNewRelease && (
+				<Banner
+					text={t("A new version is ready")}
+					action={{ label: t("Reload"), onPress: loadNewRelease }}
+				/>
+			)}
 			{refused > 0 && (
 				<Banner
 					look="error"

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { MINUTE } from "../../../rules/time.js";
-import { keepScreenAwake, loadNewRelease } from "../../services/device/television";
+import { environment } from "../../services/device/environment";
+import { keepScreenAwake } from "../../services/device/television";
 import { walls } from "../../stores/displays";
 import { useClock } from "../common/useClock";
 import { useEntry } from "../common/useEntry";
@@ -24,7 +25,7 @@ export function useWall(token) {
 	const firstRelease = useRef();
 	useEffect(() => {
 		firstRelease.current ??= release;
-		if (release && release !== firstRelease.current) loadNewRelease();
+		if (release && release !== firstRelease.current) environment.loadNewRelease();
 	}, [release]);
 
 	return { ...entry, isOld };

@@ -19,6 +19,8 @@ export const environment = {
 		AppState.addEventListener("change", (state) => state === "active" && listener()),
 	onSleep: (listener) =>
 		AppState.addEventListener("change", (state) => state === "background" && listener()),
+	// A phone's app does not come from the server.
+	isBehind: () => false,
 	// A phone has no page to leave.
 	warnBeforeUnload() {},
 	linkedBoardId: () => undefined,

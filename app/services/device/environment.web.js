@@ -1,3 +1,5 @@
+import { version } from "../../../package.json";
+
 const onVisibility = (state, listener) =>
 	document.addEventListener(
 		"visibilitychange",
@@ -19,6 +21,12 @@ export const environment = {
 	openSettings: null,
 	confirmByTouch() {},
 	reload: () => location.reload(),
+	isBehind: (release) => release !== version,
+	/** The service worker would serve the release that it has kept, so it goes first. */
+	async loadNewRelease() {
+		await (await navigator.serviceWorker?.getRegistration())?.unregister();
+		location.reload();
+	},
 	onWake(listener) {
 		onVisibility("visible", listener);
 		for (const name of ["online", "offline"]) addEventListener(name, listener);

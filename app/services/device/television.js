@@ -7,9 +7,3 @@ export function keepScreenAwake() {
 	ask();
 	document.addEventListener("visibilitychange", ask);
 }
-
-/** The service worker would serve the release that it has kept, so it goes first. */
-export async function loadNewRelease() {
-	await (await navigator.serviceWorker?.getRegistration())?.unregister();
-	location.reload();
-}
