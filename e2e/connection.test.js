@@ -207,13 +207,17 @@ story(
 	},
 );
 
-story("an outbox that 1.0.0 wrote is sent whole", async () => {
+for (const release of ["1.0.0", "1.1.0"]) {
+	story(`an outbox that ${release} wrote is sent whole`, () => sendOutboxOf(release));
+}
+
+async function sendOutboxOf(release) {
 	const { owner, cut, path, addCard, hire } = await openShop(server);
 	const [card, an] = [await addCard(), await hire("An")];
 	const thread = await owner.call(`POST ${path}/threads`, { user_id: an.id });
 	const timer = await owner.call(`POST /cards/${card.id}/timer`);
 
-	let written = await readFile(new URL("fixtures/outbox-1.0.0.json", import.meta.url), "utf8");
+	let written = await readFile(new URL(`fixtures/outbox-${release}.json`, import.meta.url), "utf8");
 	const here = { user: owner, card, stage: cut, thread, timer };
 	for (const [name, id] of Object.entries(JSON.parse(written).ids))
 		written = written.replaceAll(id, here[name].id);
@@ -248,4 +252,4 @@ story("an outbox that 1.0.0 wrote is sent whole", async () => {
 		entries.map(({ minutes }) => minutes),
 		[90, 1],
 	);
-});
+}
