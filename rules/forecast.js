@@ -3,7 +3,7 @@
 import "moment-timezone";
 import { workingClock } from "./calendar.js";
 import { learnLengths } from "./forecast/lengths.js";
-import { draws, fromShare, mean, sum, toShare } from "./forecast/scores.js";
+import { draws, fromShare, mean, toShare } from "./forecast/scores.js";
 import { learnPaces, learnStage } from "./forecast/slowness.js";
 import { HOUR } from "./time.js";
 
@@ -61,15 +61,15 @@ export function forecast({ now, clock, stages, paces }, { route, entered, held =
 		const queue = index === 0 && stay ? stay.queue : stage.queue;
 		const expected = stage.slowness(queue, String(route[index + 1] ?? ""));
 		const spread = Math.sqrt(stage.variance * (1 - paces.share));
+		const timeLeft = timeLeftIn(stage.lengths, index === 0 ? spent : 0, spread);
 
-		return draws(index + 1).map((draw, run) =>
-			timeLeft(stage.lengths, index === 0 ? spent : 0, expected + orderScores[run], spread, draw),
-		);
+		return draws(index + 1).map((draw, run) => timeLeft(expected + orderScores[run], draw));
 	});
 
-	const totals = orderScores
-		.map((_, run) => sum(lengths.map((runs) => runs[run])))
-		.sort((a, b) => a - b);
+	const totals = new Float64Array(orderScores.length);
+	for (const runs of lengths) runs.forEach((length, run) => (totals[run] += length));
+	totals.sort();
+
 	const finish = (share) =>
 		Math.max(now, Math.round(clock.instantAt(start + totals[Math.floor(share * totals.length)])));
 	const means = lengths.map((runs) => mean(runs.map(Math.sqrt)));
@@ -105,9 +105,13 @@ function staysIn(visits, now, clock) {
 	return byStage;
 }
 
-/** One run's time still to go in a stage, from among the stays that last longer than is `spent`. */
-function timeLeft(lengths, spent, expected, spread, draw) {
-	const longer = toShare((lengths.scoreOf(spent) - expected) / spread) * toShare(draw);
+/** Gives one run's time still to go in a stage, from among the stays that outlast what is `spent`. */
+function timeLeftIn(lengths, spent, spread) {
+	if (spent === 0) return (expected, draw) => lengths.lengthAt(expected + spread * draw);
 
-	return Math.max(0, lengths.lengthAt(expected + spread * fromShare(longer)) - spent);
+	const scoreSoFar = lengths.scoreOf(spent);
+	return (expected, draw) => {
+		const longer = toShare((scoreSoFar - expected) / spread) * toShare(draw);
+		return Math.max(0, lengths.lengthAt(expected + spread * fromShare(longer)) - spent);
+	};
 }

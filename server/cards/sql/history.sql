@@ -30,14 +30,34 @@ end $$;
 
 -- `due` is the deadline of the stage that was left. It and the direction are kept as they stood,
 -- so that no later change to the schedule or the board can alter what happened.
+create function app.move_details(m stage_moves, due timestamptz, backwards boolean) returns jsonb
+language sql stable
+return jsonb_build_object(
+	'move_id', m.id, 'from_stage_id', m.from_stage_id, 'to_stage_id', m.to_stage_id,
+	'holder_id', m.to_holder_id, 'due_at', app.iso(due), 'backwards', backwards,
+	'reason', case when backwards then nullif(m.rework_reason, '') end);
+
 create function app.record_move(m stage_moves, due timestamptz, backwards boolean) returns void
 language plpgsql as $$
 begin
 	insert into card_events (workshop_id, card_id, kind, by_user_id, at, arrival, details)
-	values (m.workshop_id, m.card_id, m.kind, m.by_user_id, m.at, m.arrival, jsonb_build_object(
-		'move_id', m.id, 'from_stage_id', m.from_stage_id, 'to_stage_id', m.to_stage_id,
-		'holder_id', m.to_holder_id, 'due_at', app.iso(due), 'backwards', backwards,
-		'reason', case when backwards then nullif(m.rework_reason, '') end));
+	values (m.workshop_id, m.card_id, m.kind, m.by_user_id, m.at, m.arrival,
+		app.move_details(m, due, backwards));
+end $$;
+
+-- New orders' first `moves`, and then the promise or hold that they came with.
+create function app.open_histories(created cards[], moves stage_moves[]) returns void
+language plpgsql as $$
+begin
+	insert into card_events (workshop_id, card_id, kind, by_user_id, at, arrival, details)
+	select workshop_id, card_id, kind, by_user_id, at, arrival, app.move_details(m, null, false)
+	from unnest(moves) m;
+
+	insert into card_events (workshop_id, card_id, kind, by_user_id, details)
+	select workshop_id, id, kind, request.user_id(), jsonb_build_object('from', null, 'to', value)
+	from unnest(created),
+		lateral (values ('promise', app.iso(promised_at)), ('hold', hold_reason)) given (kind, value)
+	where value is not null;
 end $$;
 
 -- 1.0.0 stored moves alone. The deadlines and the order of stages of today stand in for theirs.

@@ -101,12 +101,7 @@ begin
 	select array(select inserted.cards from inserted), array(select moved.stage_moves from moved)
 	into stored, moves;
 
-	perform app.record_move(m, null, false) from unnest(moves) m;
-	perform app.record_change(c, 'promise', null, to_jsonb(app.iso(promised_at)))
-	from unnest(stored) c where promised_at is not null;
-	perform app.record_change(c, 'hold', null, to_jsonb(hold_reason))
-	from unnest(stored) c where hold_reason is not null;
-
+	perform app.open_histories(stored, moves);
 	return stored;
 end $$;
 

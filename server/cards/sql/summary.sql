@@ -22,34 +22,51 @@ end $$;
 create trigger derive before insert or update on cards
 for each row execute function app.derive_card();
 
+create type app.summary as (
+	id uuid, board_id uuid, number int, title text, customer text, reference text, qr_token text,
+	status card_status, stage_id uuid, next_stage_id uuid, holder_id uuid,
+	version int, revision int, rush boolean,
+	due_at text, promised_at text, closed_at text,
+	at_risk boolean, later json, hold json, rework json,
+	shown_values jsonb, approval text,
+	timing_ids uuid[], has_files boolean, has_comments boolean);
+
+-- The last expression holds no query, so a transaction that writes many cards sets it up only once.
 create function app.summarise(c cards) returns json language plpgsql as $$
 declare
 	is_open boolean := c.status = 'open';
 	ahead uuid[] := case when is_open then app.stages_ahead(c) else '{}' end;
-	on_card uuid[] :=
-		case when is_open and c."values" <> '{}' then app.fields_on_card(c.board_id) end;
+	signs record := app.card_signs(c.id);
 begin
-	return (select to_json(summary) from (
-		select
-			c.id, c.board_id, c.number, c.title, c.customer, c.reference, c.qr_token, c.status,
-			c.stage_id, ahead[1] as next_stage_id, c.holder_id, c.version, c.revision, c.rush,
-			app.iso(c.due_at) as due_at, app.iso(c.promised_at) as promised_at,
-			app.iso(c.closed_at) as closed_at,
-			is_open and c.at_risk and c.promised_at is not null as at_risk,
-			-- The earliest deadline of a later stage is the first that can get into trouble.
-			(select json_build_object('stage_id', stage_id, 'due_at', app.iso(due_at))
-				from stage_deadlines
-				where card_id = c.id and due_at is not null and array_position(ahead, stage_id) > 0
-				order by due_at limit 1) as later,
-			case when is_open and c.hold_reason is not null then
-				json_build_object('reason', c.hold_reason, 'since', app.iso(c.held_since)) end as hold,
-			case when is_open and c.rework_reason is not null then
-				json_build_object('reason', c.rework_reason) end as rework,
-			(select coalesce(jsonb_object_agg(id, c."values" -> id::text), '{}')
-				from unnest(on_card) id where c."values" ? id::text) as shown_values,
-			case when is_open then c.approval end as approval,
-			signs.*
-		from app.card_signs(c.id) signs) summary);
+	return to_json(row(
+		c.id, c.board_id, c.number, c.title, c.customer, c.reference, c.qr_token,
+		c.status, c.stage_id, ahead[1], c.holder_id,
+		c.version, c.revision, c.rush,
+		app.iso(c.due_at), app.iso(c.promised_at), app.iso(c.closed_at),
+		is_open and c.at_risk and c.promised_at is not null,
+		case when ahead <> '{}' then app.first_deadline(c.id, ahead) end,
+		case when is_open and c.hold_reason is not null then
+			json_build_object('reason', c.hold_reason, 'since', app.iso(c.held_since)) end,
+		case when is_open and c.rework_reason is not null then
+			json_build_object('reason', c.rework_reason) end,
+		case when is_open and c."values" <> '{}' then app.shown_values(c) else '{}' end,
+		case when is_open then c.approval end,
+		signs.timing_ids, signs.has_files, signs.has_comments)::app.summary);
+end $$;
+
+-- Of the later stages' deadlines, the earliest is the first that can get into trouble.
+create function app.first_deadline(p_card uuid, stage_ids uuid[]) returns json
+language plpgsql stable as $$
+begin
+	return json_build_object('stage_id', stage_id, 'due_at', app.iso(due_at)) from stage_deadlines
+	where card_id = p_card and due_at is not null and array_position(stage_ids, stage_id) > 0
+	order by due_at limit 1;
+end $$;
+
+create function app.shown_values(c cards) returns jsonb language plpgsql stable as $$
+begin
+	return coalesce(jsonb_object_agg(id, c."values" -> id::text), '{}')
+	from unnest(app.fields_on_card(c.board_id)) id where c."values" ? id::text;
 end $$;
 
 -- The stages of an order's route that come after the one it is in.
@@ -62,14 +79,15 @@ begin
 		order by position);
 end $$;
 
-create function app.card_signs(p_card uuid)
-returns table (timing_ids uuid[], has_files boolean, has_comments boolean)
+create function app.card_signs(
+	p_card uuid, out timing_ids uuid[], out has_files boolean, out has_comments boolean)
 language plpgsql stable as $$
 begin
-	return query select
+	select
 		array(select user_id from time_logs where card_id = p_card and ended_at is null order by 1),
 		exists (select from attachments a where card_id = p_card and app.is_shared_file(a)),
-		exists (select from comments where card_id = p_card);
+		exists (select from comments where card_id = p_card)
+	into timing_ids, has_files, has_comments;
 end $$;
 
 -- For after a timer, file or comment has come or gone. It does nothing where no sign has turned.

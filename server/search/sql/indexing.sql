@@ -1,16 +1,20 @@
 -- A change to an order's texts empties and marks its row in card_texts, and indexing.js fills it
--- again. The triggers wait for the commit, so that the row is the last one that a write locks.
+-- again. The marks wait for the commit, so that the row is the last one that a write locks.
 
-create function app.mark_card_texts() returns trigger language plpgsql security definer as $$
+create function app.add_card_texts() returns trigger language plpgsql security definer as $$
 begin
-	insert into card_texts (card_id, workshop_id, number)
-	select id, workshop_id, number from cards where id = new.id
-	on conflict (card_id) do update set is_stale = true, text = '', parts = '{}';
+	insert into card_texts (card_id, workshop_id, number) select id, workshop_id, number from added;
 	return null;
 end $$;
 
-create constraint trigger index_new after insert on cards
-initially deferred for each row execute function app.mark_card_texts();
+create trigger index_new after insert on cards referencing new table as added
+for each statement execute function app.add_card_texts();
+
+create function app.mark_card_texts() returns trigger language plpgsql security definer as $$
+begin
+	update card_texts set is_stale = true, text = '', parts = '{}' where card_id = new.id;
+	return null;
+end $$;
 
 create constraint trigger index_changed
 after update of title, customer, customer_phone, reference, description, "values" on cards
