@@ -182,3 +182,18 @@ story(
 		await user.lists(`column-${cut.name}`, [1]);
 	},
 );
+
+story(
+	"a plain order says nothing twice, and explains a missing forecast once it is promised",
+	async () => {
+		const { owner, addCard } = await openShop(server);
+		const card = await addCard({ title: "Brakes", customer: "Example Farms" });
+		const user = await open(owner, `cards/${card.id}`, { size: "phone" });
+		await user.sees("History");
+		await user.isLive();
+		for (const words of ["Details", "No forecast yet"]) await user.seesNo(words);
+
+		await owner.edit(card, { customer_phone: "555 0100", promised_at: "2040-01-02" });
+		for (const words of ["555 0100", "No forecast yet"]) await user.sees(words);
+	},
+);

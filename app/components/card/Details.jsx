@@ -9,11 +9,18 @@ import Labelled from "../ui/Labelled";
 import { Panel, Row } from "../ui/Layout";
 import Text from "../ui/Text";
 
+// The screen's heading has room for a title and a customer this long.
+const FITS_HEADING = 24;
+
 export default function Details({ card, files }) {
 	const { t } = useTranslation();
 	const [call] = useAction(() =>
 		Linking.openURL(`tel:${card.customer_phone.replace(/[^\d+]/g, "")}`),
 	);
+
+	const fileFields = card.board.fields.filter(({ type }) => type === "file");
+	const isCut = Math.max(card.title.length, card.customer.length) > FITS_HEADING;
+	if (!isCut && !card.reference && !card.customer_phone && fileFields.length === 0) return null;
 
 	return (
 		<Panel title={t("Details")}>
@@ -31,16 +38,14 @@ export default function Details({ card, files }) {
 					/>
 				</Row>
 			) : null}
-			{card.board.fields
-				.filter(({ type }) => type === "file")
-				.map((field) => (
-					<FileField
-						key={field.id}
-						card={card}
-						field={field}
-						file={files?.find(({ id }) => id === card.values[field.id])}
-					/>
-				))}
+			{fileFields.map((field) => (
+				<FileField
+					key={field.id}
+					card={card}
+					field={field}
+					file={files?.find(({ id }) => id === card.values[field.id])}
+				/>
+			))}
 		</Panel>
 	);
 }

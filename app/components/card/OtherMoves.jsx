@@ -8,18 +8,33 @@ import {
 } from "../../hooks/card/useMoveActions";
 import { useAction } from "../../hooks/common/useAction";
 import Button from "../ui/Button";
-import { Row } from "../ui/Layout";
 import { OptionSheet } from "../ui/Select";
 import MoveBackSheet from "./MoveBackSheet";
 
-/** Back along the route, or to any stage. A move backwards first asks why. */
-export default function OtherMoves({ card }) {
+/** One step back along the route, which first asks why. */
+export function MoveBack({ card }) {
+	const { t } = useTranslation();
+	const sheet = useOrderSheet(card);
+	const previous = previousStage(card.board.stages, card);
+
+	return (
+		<>
+			{previous && (
+				<Button
+					label={t("Move back to {{stage}}", { stage: previous.name })}
+					onPress={() => sheet.open("back", { stageId: previous.id })}
+				/>
+			)}
+			<WhyBack sheet={sheet} />
+		</>
+	);
+}
+
+export function MoveAnywhere({ card }) {
 	const { t } = useTranslation();
 	const sheet = useOrderSheet(card);
 	const receiver = useReceiverWords();
 	const [move] = useAction(useMoveAndFollow(card.board), showMoveProblem);
-
-	const previous = previousStage(card.board.stages, card);
 
 	const optionsFor = (seen) => [
 		...seen.board.stages
@@ -35,15 +50,13 @@ export default function OtherMoves({ card }) {
 	}
 
 	return (
-		<Row wrap>
-			{previous && (
-				<Button
-					grow
-					label={t("Move back to {{stage}}", { stage: previous.name })}
-					onPress={() => pick(card, previous.id)}
-				/>
-			)}
-			<Button grow label={t("Move to another stage")} onPress={() => sheet.open("stages")} />
+		<>
+			<Button
+				kind="quiet"
+				label={t("Move to…")}
+				name={t("Move to another stage")}
+				onPress={() => sheet.open("stages")}
+			/>
 
 			{sheet.name === "stages" && (
 				<OptionSheet
@@ -53,9 +66,12 @@ export default function OtherMoves({ card }) {
 					onClose={sheet.close}
 				/>
 			)}
-			{sheet.name === "back" && (
-				<MoveBackSheet card={sheet.seen} stageId={sheet.stageId} onClose={sheet.close} />
-			)}
-		</Row>
+			<WhyBack sheet={sheet} />
+		</>
 	);
 }
+
+const WhyBack = ({ sheet }) =>
+	sheet.name === "back" && (
+		<MoveBackSheet card={sheet.seen} stageId={sheet.stageId} onClose={sheet.close} />
+	);

@@ -9,7 +9,7 @@ import Icon from "../ui/Icon";
 import { Panel, Row, Stack } from "../ui/Layout";
 import Pill from "../ui/Pill";
 import Text from "../ui/Text";
-import OtherMoves from "./OtherMoves";
+import { MoveAnywhere, MoveBack } from "./OtherMoves";
 import PaceActions from "./PaceActions";
 import StageLine from "./StageLine";
 
@@ -17,14 +17,17 @@ export default function Timetable({ card, history, isLive }) {
 	const { t } = useTranslation();
 
 	return (
-		<Panel title={t("Stages")}>
+		<Panel
+			title={t("Stages")}
+			action={isLive && card.board.stages.length > 1 && <MoveAnywhere card={card} />}
+		>
 			<StageLine card={card} history={history} isLive={isLive} />
 			{card.promised_at ? <PromiseLine card={card} /> : null}
 			{isLive && <ForecastLine card={card} />}
 			{isLive && (
 				<Stack gap="sm">
 					<PaceActions card={card} />
-					{card.board.stages.length > 1 && <OtherMoves card={card} />}
+					<MoveBack card={card} />
 				</Stack>
 			)}
 		</Panel>

@@ -13,8 +13,9 @@ export default function ForecastLine({ card }) {
 	const { dates, reason } = useForecastWords(forecast, card.board, card.promised_at);
 	const atRisk = useClock((now) => isAtRisk(forecast?.likely_at, card.promised_at, now));
 
+	// Without a promise, nobody misses a forecast.
 	if (!dates)
-		return reason ? (
+		return reason && card.promised_at ? (
 			<Text size="small" tone="muted">
 				{reason}
 			</Text>
