@@ -1,10 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useAction } from "../../hooks/common/useAction";
 import { useEntry } from "../../hooks/common/useEntry";
 import { openNotice } from "../../hooks/notices/usePushes";
+import { useIsDesk } from "../../hooks/theme/useTheme";
 import { useAccount } from "../../hooks/workshop/useWorkshop";
 import { describeNotice, formatInstant } from "../../locales/format";
+import { t as translate } from "../../locales/i18n";
 import { INBOX, markRead, notices } from "../../stores/notices";
+import { useLanguage } from "../../stores/usePreferences";
 import { NotificationHint } from "../shell/DeviceHints";
 import Screen from "../shell/Screen";
 import Button from "../ui/Button";
@@ -26,34 +30,14 @@ const ICONS = {
 	customer: "person-circle-outline",
 };
 
-export default function InboxScreen({ navigation }) {
+const USUAL_HEIGHT = { desk: 48, touch: 88 };
+
+export default function InboxScreen() {
 	const { t } = useTranslation();
 	const entry = useEntry(notices, INBOX);
-	const workshops = useAccount((me) => me.workshops);
+	const isDesk = useIsDesk();
 	const [markAll, isBusy] = useAction(() => markRead());
 	const hasUnread = useAccount((me) => me.unread_notices > 0);
-
-	function renderNotice(notice) {
-		const workshop = workshops.find(({ id }) => id === notice.workshop_id);
-		const when =
-			workshop &&
-			[formatInstant(notice.created_at, workshop.time_zone), workshops.length > 1 && workshop.name]
-				.filter(Boolean)
-				.join(" · ");
-		return (
-			<ListRow
-				isCard
-				testID={`notice-${notice.kind}`}
-				isQuiet={notice.read}
-				icon={ICONS[notice.kind]}
-				iconTone={notice.read ? "muted" : "brand"}
-				title={describeNotice(notice)}
-				detail={[notice.title, when].filter(Boolean).join("\n")}
-				trailing={notice.read ? null : <Pill look="brand" label={t("New")} />}
-				onPress={() => openNotice(navigation, notice)}
-			/>
-		);
-	}
 
 	const empty = (
 		<EmptyState
@@ -78,6 +62,7 @@ export default function InboxScreen({ navigation }) {
 					<List
 						items={items}
 						renderItem={renderNotice}
+						rowHeight={USUAL_HEIGHT[isDesk ? "desk" : "touch"]}
 						header={<NotificationHint />}
 						empty={empty}
 						onMore={entry.loadMore}
@@ -85,5 +70,34 @@ export default function InboxScreen({ navigation }) {
 				)}
 			</Loaded>
 		</Screen>
+	);
+}
+
+const renderNotice = (notice) => <Notice notice={notice} />;
+
+function Notice({ notice }) {
+	useLanguage();
+	const navigation = useNavigation();
+	const workshops = useAccount((me) => me.workshops);
+
+	const workshop = workshops.find(({ id }) => id === notice.workshop_id);
+	const when =
+		workshop &&
+		[formatInstant(notice.created_at, workshop.time_zone), workshops.length > 1 && workshop.name]
+			.filter(Boolean)
+			.join(" · ");
+
+	return (
+		<ListRow
+			isCard
+			testID={`notice-${notice.kind}`}
+			isQuiet={notice.read}
+			icon={ICONS[notice.kind]}
+			iconTone={notice.read ? "muted" : "brand"}
+			title={describeNotice(notice)}
+			detail={[notice.title, when].filter(Boolean).join("\n")}
+			trailing={notice.read ? null : <Pill look="brand" label={translate("New")} />}
+			onPress={() => openNotice(navigation, notice)}
+		/>
 	);
 }
