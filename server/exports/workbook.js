@@ -69,16 +69,20 @@ async function* writeSheet({ columns, pages }, workshop, texts) {
 		return page.xml;
 	}
 
+	async function nextRows() {
+		const { value: items, done } = await pages.next();
+		return done ? null : items.map((item) => columns.map((column) => column.of(item)));
+	}
+
 	const kinds = columns.map(({ kind }) => kind);
 	let writing = write([columns.map(({ title }) => title)], []);
 
 	// The next page is read while one is written.
 	for (;;) {
-		const [xml, { value: items, done }] = await Promise.all([writing, pages.next()]);
+		const [xml, rows] = await Promise.all([writing, nextRows()]);
 		yield xml;
-		if (done) return;
+		if (!rows) return;
 
-		const rows = items.map((item) => columns.map((column) => column.of(item)));
 		writing = rows.length > 0 ? write(rows, kinds) : "";
 	}
 }

@@ -14,7 +14,8 @@ alter table cards
 	add column promise_correctable_until timestamptz,
 	add column missed_promise_told boolean not null default false;
 
-create index open_promises on cards (promised_at) where status = 'open' and promised_at is not null;
+create index open_promises on cards (board_id, missed_promise_told, promised_at)
+where status = 'open' and promised_at is not null;
 
 -- A deadline that the promise filled in, and may fill in again. The others were set by hand.
 alter table stage_deadlines add column filled boolean not null default false;

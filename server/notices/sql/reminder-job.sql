@@ -20,9 +20,12 @@ begin
 			where board_id = p_board and due_at <= horizon
 				and (not reminded_6h or not reminded_morning and due_at >= request.now())),
 		'sent', array(
-			select deadline from app.current_deadlines
-			where board_id = p_board and due_at > request.now() and created_at <= request.now()
-				and (reminded_6h or reminded_morning)),
+			select deadline from stages s, lateral (
+				select card_id from stage_deadlines
+				where stage_id = s.id and due_at > request.now() and (reminded_6h or reminded_morning)
+				offset 0) reminded
+			join app.current_deadlines d using (card_id)
+			where s.board_id = p_board and d.stage_id = s.id and d.created_at <= request.now()),
 		'promises', array(
 			select json_build_object('card_id', id) from cards c
 			where board_id = p_board and status = 'open'
@@ -30,9 +33,9 @@ begin
 end $$;
 
 create function app.promise_needs_telling(c cards) returns boolean language sql stable
-return case when c.missed_promise_told
-	then c.promised_at > request.now() + app.clock_tolerance() and c.created_at <= request.now()
-	else c.promised_at < request.now() end;
+return not c.missed_promise_told and c.promised_at < request.now()
+	or c.missed_promise_told and c.promised_at > request.now() + app.clock_tolerance()
+		and c.created_at <= request.now();
 
 -- The job decided on an earlier reading, so the card is checked again under its lock.
 create function app.claim_for_reminding(p_card uuid) returns cards language plpgsql as $$

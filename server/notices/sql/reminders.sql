@@ -58,7 +58,7 @@ end $$;
 -- Current deadlines, in the shape that rules/reminders.js reads.
 create view app.current_deadlines as
 select c as card, c.workshop_id, c.board_id, c.holder_id, c.due_at, c.created_at,
-	d.reminded_morning, d.reminded_6h,
+	d.card_id, d.stage_id, d.reminded_morning, d.reminded_6h,
 	json_build_object(
 		'card_id', c.id, 'workshop_id', c.workshop_id, 'number', c.number, 'stage_id', c.stage_id,
 		'due_at', app.iso(c.due_at), 'due_since', app.iso(c.due_since),
