@@ -64,8 +64,12 @@ export function readTable(sheetRows) {
 }
 
 function isTotal(cells) {
-	const [label, ...others] = cells.filter((cell) => isFilled(cell) && !isNumber(cell));
-	return label !== undefined && others.length === 0 && TOTAL.test(fold(textOf(label)));
+	const isWords = (cell) => isFilled(cell) && !isNumber(cell);
+	const place = cells.findIndex(isWords);
+
+	return (
+		place >= 0 && TOTAL.test(fold(textOf(cells[place]))) && !cells.slice(place + 1).some(isWords)
+	);
 }
 
 const repeats = (headings, cells) =>

@@ -95,7 +95,8 @@ begin
 		returning cards),
 	moved as (
 		insert into stage_moves (id, workshop_id, card_id, kind, to_stage_id, to_holder_id, by_user_id)
-		select gen_random_uuid(), workshop_id, id, 'create', stage_id, holder_id, request.user_id()
+		select md5(id || 'create')::uuid, workshop_id, id, 'create', stage_id, holder_id,
+			request.user_id()
 		from inserted, lateral (select (inserted.cards).*) c
 		returning stage_moves)
 	select array(select inserted.cards from inserted), array(select moved.stage_moves from moved)

@@ -1,5 +1,7 @@
 -- A card keeps what a board shows of it as ready JSON, so that loading a board only joins text.
 
+create type app.signs as (timing_ids uuid[], has_files boolean, has_comments boolean);
+
 create function app.derive_card() returns trigger language plpgsql as $$
 declare
 	due timestamptz := (
@@ -15,7 +17,8 @@ begin
 	end if;
 
 	new.due_at := due;
-	new.summary := app.summarise(new);
+	new.summary := app.summarise(new,
+		case tg_op when 'INSERT' then row('{}', false, false)::app.signs else app.card_signs(new.id) end);
 	return new;
 end $$;
 
@@ -32,11 +35,10 @@ create type app.summary as (
 	timing_ids uuid[], has_files boolean, has_comments boolean);
 
 -- The last expression holds no query, so a transaction that writes many cards sets it up only once.
-create function app.summarise(c cards) returns json language plpgsql as $$
+create function app.summarise(c cards, signs app.signs) returns json language plpgsql as $$
 declare
 	is_open boolean := c.status = 'open';
 	ahead uuid[] := case when is_open then app.stages_ahead(c) else '{}' end;
-	signs record := app.card_signs(c.id);
 begin
 	return to_json(row(
 		c.id, c.board_id, c.number, c.title, c.customer, c.reference, c.qr_token,
@@ -79,15 +81,12 @@ begin
 		order by position);
 end $$;
 
-create function app.card_signs(
-	p_card uuid, out timing_ids uuid[], out has_files boolean, out has_comments boolean)
-language plpgsql stable as $$
+create function app.card_signs(p_card uuid) returns app.signs language plpgsql stable as $$
 begin
-	select
+	return row(
 		array(select user_id from time_logs where card_id = p_card and ended_at is null order by 1),
 		exists (select from attachments a where card_id = p_card and app.is_shared_file(a)),
-		exists (select from comments where card_id = p_card)
-	into timing_ids, has_files, has_comments;
+		exists (select from comments where card_id = p_card))::app.signs;
 end $$;
 
 -- For after a timer, file or comment has come or gone. It does nothing where no sign has turned.

@@ -127,9 +127,10 @@ end $$;
 create function app.tell_of_imported(stored cards[], i imports) returns void
 language plpgsql as $$
 begin
-	insert into notices (workshop_id, user_id, kind, card_id, text, details)
-	select i.workshop_id, person, 'stage_change', c.id, '', jsonb_build_object(
-		'wording', 'new_order', 'number', c.number, 'stage', s.name, 'batch_id', i.id)
+	insert into notices (id, workshop_id, user_id, kind, card_id, text, details)
+	-- The embedded database opens a file for each random id.
+	select md5(concat(c.id, person))::uuid, i.workshop_id, person, 'stage_change', c.id, '',
+		jsonb_build_object('wording', 'new_order', 'number', c.number, 'stage', s.name, 'batch_id', i.id)
 	from unnest(stored) c join stages s on s.id = c.stage_id,
 		lateral (
 			select c.holder_id union select user_id from stage_assignees where stage_id = s.id
