@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { MINUTE } from "../rules/time.js";
 import { openShop } from "../server/tests/support/shop.js";
 import { useStage } from "./support/stage.js";
@@ -52,3 +53,22 @@ story(
 		await wall.sees("This display was revoked");
 	},
 );
+
+story("a wall is dark also on a television that prefers light", async () => {
+	const { owner, path, board } = await openShop(server);
+	const { url } = await owner.call(`POST ${path}/displays`, {
+		name: "Hall",
+		board_ids: [board.id],
+	});
+	const wall = await open(null, url.split("/app/")[1], { colorScheme: "light" });
+	await wall.reads("count-late", /^0/);
+
+	const themes = await wall.page
+		.locator("meta[name=theme-color]")
+		.evaluateAll((tags) => tags.map(({ content }) => content));
+	assert.deepEqual(new Set(themes), new Set(["#0C0F17"]));
+	assert.equal(
+		await wall.page.evaluate(() => getComputedStyle(document.documentElement).backgroundColor),
+		"rgb(12, 15, 23)",
+	);
+});
