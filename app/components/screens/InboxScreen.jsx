@@ -77,6 +77,7 @@ const renderNotice = (notice) => <Notice notice={notice} />;
 
 function Notice({ notice }) {
 	useLanguage();
+	const isDesk = useIsDesk();
 	const navigation = useNavigation();
 	const workshops = useAccount((me) => me.workshops);
 
@@ -95,7 +96,7 @@ function Notice({ notice }) {
 			icon={ICONS[notice.kind]}
 			iconTone={notice.read ? "muted" : "brand"}
 			title={describeNotice(notice)}
-			detail={[notice.title, when].filter(Boolean).join("\n")}
+			detail={[notice.title, when].filter(Boolean).join(isDesk ? " · " : "\n")}
 			trailing={notice.read ? null : <Pill look="brand" label={translate("New")} />}
 			onPress={() => openNotice(navigation, notice)}
 		/>
