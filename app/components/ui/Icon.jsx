@@ -18,7 +18,7 @@ export default function Icon({ name, label, size = 20, tone = "muted" }) {
 			allowFontScaling={false}
 			style={styleOf(Math.round(size * scale), colors[tone])}
 		>
-			{String.fromCodePoint(Ionicons.glyphMap[name])}
+			{name in Ionicons.glyphMap && String.fromCodePoint(Ionicons.glyphMap[name])}
 		</Text>
 	);
 }
