@@ -184,12 +184,12 @@ story(
 );
 
 story(
-	"a plain order says nothing twice, and explains a missing forecast once it is promised",
+	"a plain order says nothing twice, and says what a forecast lacks once it is promised",
 	async () => {
 		const { owner, addCard } = await openShop(server);
 		const card = await addCard({ title: "Brakes", customer: "Example Farms" });
 		const user = await open(owner, `cards/${card.id}`, { size: "phone" });
-		await user.sees("History");
+		await user.sees("Too little history for a forecast");
 		await user.isLive();
 		for (const words of ["Details", "No forecast yet"]) await user.seesNo(words);
 

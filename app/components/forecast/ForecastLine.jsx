@@ -13,11 +13,11 @@ export default function ForecastLine({ card }) {
 	const { dates, reason } = useForecastWords(forecast, card.board, card.promised_at);
 	const atRisk = useClock((now) => isAtRisk(forecast?.likely_at, card.promised_at, now));
 
-	// Without a promise, nobody misses a forecast.
+	// Only a promise makes it worth naming the stages that a forecast lacks.
 	if (!dates)
-		return reason && card.promised_at ? (
+		return reason ? (
 			<Text size="small" tone="muted">
-				{reason}
+				{card.promised_at ? reason : t("Too little history for a forecast")}
 			</Text>
 		) : null;
 
