@@ -14,11 +14,11 @@ begin
 		from workshops w where id = b.workshop_id);
 end $$;
 
--- What a change is compared with.
+-- What a change is compared with. It is read under the locks, so that it fits the board.
 create function app.card_for_saving(p_id uuid) returns jsonb
 language plpgsql security definer as $$
 declare
-	c cards := app.visible_card(p_id);
+	c cards := app.visible_card((app.lock_card(p_id)).id);
 begin
 	return jsonb_build_object(
 		'board_id', c.board_id, 'version', c.version, 'status', c.status, 'stage_id', c.stage_id,
