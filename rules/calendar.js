@@ -1,6 +1,6 @@
 // Every function here takes a workshop's calendar together with its zone, as `calendarOf` gives it.
 import { DAY, HOUR, MINUTE, toMillis } from "./time.js";
-import { addDays, dayOf, fromWallClock } from "./zones.js";
+import { addDays, dayOf, fromWallClock, utcDayOf } from "./zones.js";
 
 /** `days` are ISO weekdays: 1 is Monday and 7 is Sunday. */
 export const DEFAULT_CALENDAR = {
@@ -99,7 +99,7 @@ function* shiftsFrom(start, calendar) {
 	let workedBefore = 0;
 
 	for (let midnight = Date.parse(dayOf(start, calendar.time_zone)); ; midnight += DAY) {
-		const day = new Date(midnight).toISOString().slice(0, 10);
+		const day = utcDayOf(midnight);
 		if (!isWorkingDay(day, calendar)) continue;
 
 		const opens = Math.max(start, openingTime(day, calendar));

@@ -3,7 +3,7 @@
 import moment from "moment-timezone/moment-timezone.js";
 import { DAY, HOUR, MINUTE, toIso, toMillis } from "./time.js";
 
-const utcDayOf = (millis) => toIso(millis).split("T")[0];
+export const utcDayOf = (millis) => toIso(millis).split("T")[0];
 
 export const addZone = (packedZone) => moment.tz.add(packedZone);
 

@@ -1,11 +1,11 @@
 import { t } from "../../locales/i18n";
 import { useLanguage } from "../../stores/usePreferences";
 
-const byLanguage = {};
-
 /** The `label` and `icon` of each concern in rules/standing.js. Only deadlines have a `tone`. */
 export function useConcernWords() {
-	return (byLanguage[useLanguage()] ??= {
+	useLanguage();
+
+	return {
 		late: { label: t("Late"), icon: "warning", tone: "late" },
 		soon: { label: t("Due soon"), icon: "alarm", tone: "soon" },
 		behind: { label: t("Behind"), icon: "flag" },
@@ -15,5 +15,5 @@ export function useConcernWords() {
 		hold: { label: t("On hold"), icon: "hand-left" },
 		rush: { label: t("Rush"), icon: "flash" },
 		rework: { label: t("Rework"), icon: "arrow-undo" },
-	});
+	};
 }
